@@ -1,0 +1,4 @@
+export type SetlistsStackParamList = {
+    readonly Setlists: undefined;
+    readonly Setlist: { readonly setlistId: string };
+};
