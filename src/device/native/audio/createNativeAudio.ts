@@ -1,0 +1,77 @@
+import { setAudioModeAsync } from 'expo-audio';
+import { AppState } from 'react-native';
+import { AudioContext, AudioManager } from 'react-native-audio-api';
+import type { AudioServices } from '../../audio';
+import { openAudioTrack } from './openAudioTrack';
+import { PIANO_SAMPLE_ASSETS } from './pianoSampleAssets';
+
+function subscribeToInterruptions(listener: () => void): () => void {
+    const subscriptions = [
+        AudioManager.addSystemEventListener('interruption', (event) => {
+            if (event.type === 'began') {
+                listener();
+            }
+        }),
+        AudioManager.addSystemEventListener('routeChange', (event) => {
+            if (event.reason === 'OldDeviceUnavailable') {
+                listener();
+            }
+        }),
+        // The app has no background audio mode, and the timers that schedule notes stop in the background.
+        AppState.addEventListener('change', (state) => {
+            if (state === 'background') {
+                listener();
+            }
+        }),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+/**
+ * Both libraries can manage the iOS audio session and the Android audio focus. react-native-audio-api owns them here,
+ * because it reports interruptions for the synthesizer as well as for recordings.
+ */
+export function createNativeAudio(): AudioServices {
+    let context: AudioContext | null = null;
+    let isAudioModeSet = false;
+
+    function getGraph(): AudioContext {
+        context ??= new AudioContext();
+        return context;
+    }
+
+    async function activateSession(): Promise<void> {
+        if (!isAudioModeSet) {
+            // 'mixWithOthers' stops expo-audio from requesting the Android focus, which would interrupt the owner.
+            await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+            isAudioModeSet = true;
+        }
+        // The 'playback' category ignores the silent switch.
+        AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default', iosOptions: [] });
+        AudioManager.observeAudioInterruptions('gain');
+        await AudioManager.setAudioSessionActivity(true);
+        await getGraph().resume();
+    }
+
+    async function deactivateSession(): Promise<void> {
+        // An interrupted iOS engine restarts only on a resume that follows a suspend.
+        await context?.suspend();
+        AudioManager.observeAudioInterruptions(false);
+        await AudioManager.setAudioSessionActivity(false);
+    }
+
+    return {
+        getGraph,
+        decodePianoSamples: () =>
+            Promise.all(
+                PIANO_SAMPLE_ASSETS.map(async ({ midiNoteNumber, assetId }) => ({
+                    midiNoteNumber,
+                    buffer: await getGraph().decodeAudioData(assetId),
+                })),
+            ),
+        openTrack: openAudioTrack,
+        activateSession,
+        deactivateSession,
+        subscribeToInterruptions,
+    };
+}
