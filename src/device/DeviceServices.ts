@@ -24,9 +24,9 @@ export interface AppLifecycle {
     subscribeToForeground(listener: () => void): () => void;
 }
 
-export interface KeyEvents {
-    /** Reports hardware key presses by their W3C `code`, such as `ArrowRight`, `PageDown` or `Space`. */
-    subscribe(listener: (keyCode: string) => void): () => void;
+export interface KeyListenerProps {
+    /** Receives the key's W3C `code`, such as `ArrowRight`, `PageDown` or `Space`. */
+    readonly onKeyPress: (keyCode: string) => void;
 }
 
 export interface DateTimePickerProps {
@@ -53,8 +53,9 @@ export interface CoreDeviceServices {
 export interface DeviceServices extends CoreDeviceServices {
     readonly filePicker: FilePicker;
     readonly sharing: FileSharing;
-    readonly keyEvents: KeyEvents;
     readonly audio: AudioServices;
+    /** Draws nothing. Reports hardware key presses, and holds the keyboard focus, while it is mounted. */
+    readonly KeyListener: ComponentType<KeyListenerProps>;
     /** An inline control that shows `value` and opens the platform's date or time picker. */
     readonly DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,0 +1,41 @@
+import type { Database, PreparedStatement } from '@sqlite.org/sqlite-wasm';
+import type { SqlConnection, SqlResult, SqlValue } from '../../src/device/database';
+
+/** Adapts a sqlite-wasm database, in the browser or under Node, to the app's connection interface. */
+export function createSqliteConnection(database: Database): SqlConnection {
+    const lastRowIdStatement = database.prepare('SELECT last_insert_rowid()');
+
+    function getLastInsertRowId(): number {
+        lastRowIdStatement.step();
+        const rowId = Number(lastRowIdStatement.get(0));
+        lastRowIdStatement.reset();
+        return rowId;
+    }
+
+    function runStatement<Row>(
+        sql: string,
+        parameters: readonly SqlValue[],
+        readRow: (statement: PreparedStatement) => Row,
+    ): SqlResult<Row> {
+        const statement = database.prepare(sql);
+        try {
+            if (parameters.length > 0) {
+                statement.bind([...parameters]);
+            }
+            const rows: Row[] = [];
+            while (statement.step()) {
+                rows.push(readRow(statement));
+            }
+            return { rows, changeCount: database.changes(), lastInsertRowId: getLastInsertRowId() };
+        } finally {
+            statement.finalize();
+        }
+    }
+
+    return {
+        queryObjects: (sql, parameters) =>
+            runStatement(sql, parameters, (statement) => statement.get({}) as Record<string, SqlValue>),
+        queryArrays: (sql, parameters) => runStatement(sql, parameters, (statement) => statement.get([]) as SqlValue[]),
+        close: () => database.close(),
+    };
+}

@@ -1,0 +1,13 @@
+import { AppState } from 'react-native';
+import type { AppLifecycle } from '../DeviceServices';
+
+export const nativeLifecycle: AppLifecycle = {
+    subscribeToForeground(listener) {
+        const subscription = AppState.addEventListener('change', (state) => {
+            if (state === 'active') {
+                listener();
+            }
+        });
+        return () => subscription.remove();
+    },
+};

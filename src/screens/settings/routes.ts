@@ -1,0 +1,11 @@
+export type SettingsStackParamList = {
+    readonly Settings: undefined;
+    readonly Account: undefined;
+    readonly ChangePassword: undefined;
+    readonly DeleteAccount: undefined;
+    readonly Storage: undefined;
+    readonly Theme: undefined;
+    readonly StaffSize: undefined;
+    readonly RecentlyDeleted: undefined;
+    readonly Licences: undefined;
+};
