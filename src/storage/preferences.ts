@@ -1,0 +1,29 @@
+import { eq } from 'drizzle-orm';
+import type { Database } from './database';
+import type { LocalStore } from './LocalStore';
+import { preferences } from './schema';
+
+/** A JSON value that belongs to one account on one device. */
+export interface Preference<Value> {
+    readonly key: string;
+    readonly defaultValue: Value;
+}
+
+export function definePreference<Value>(key: string, defaultValue: Value): Preference<Value> {
+    return { key, defaultValue };
+}
+
+export function getPreference<Value>(db: Database, preference: Preference<Value>): Value {
+    const row = db.select().from(preferences).where(eq(preferences.key, preference.key)).get();
+    return row ? (JSON.parse(row.value) as Value) : preference.defaultValue;
+}
+
+export function setPreference<Value>(store: LocalStore, { key }: Preference<Value>, newValue: Value): void {
+    const value = JSON.stringify(newValue);
+    store.db
+        .insert(preferences)
+        .values({ key, value })
+        .onConflictDoUpdate({ target: preferences.key, set: { value } })
+        .run();
+    store.notifyChange('preference', [key]);
+}

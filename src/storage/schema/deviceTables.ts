@@ -1,0 +1,78 @@
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import type { EntityName, SyncedRecord } from '../entities';
+
+const retryColumns = {
+    tries: integer('tries').notNull().default(0),
+    nextAttemptAtMs: integer('next_attempt_at_ms').notNull().default(0),
+    errorCode: text('error_code'),
+};
+
+/** At most one op per record: a later edit replaces the op and keeps its `sequence`. */
+export const outboxOps = sqliteTable(
+    'outbox_ops',
+    {
+        sequence: integer('sequence').primaryKey({ autoIncrement: true }),
+        id: text('id').notNull(),
+        entity: text('entity').$type<EntityName>().notNull(),
+        entityId: text('entity_id').notNull(),
+        op: text('op', { enum: ['upsert', 'delete'] }).notNull(),
+        state: text('state', { enum: ['pending', 'sent', 'failed'] })
+            .notNull()
+            .default('pending'),
+        /** True while the server is not known to hold the record. */
+        isCreate: integer('is_create', { mode: 'boolean' }).notNull(),
+        ...retryColumns,
+        body: text('body', { mode: 'json' }).$type<SyncedRecord>().notNull(),
+    },
+    (table) => [uniqueIndex('outbox_ops_entity_id_entity').on(table.entityId, table.entity)],
+);
+
+/** Score and audio files that are on this device or being fetched. */
+export const localFiles = sqliteTable(
+    'local_files',
+    {
+        blobKey: text('blob_key').primaryKey(),
+        scoreId: text('score_id').notNull(),
+        kind: text('kind', { enum: ['xml', 'audio'] }).notNull(),
+        /** Relative to the FileStore root. */
+        path: text('path').notNull(),
+        state: text('state', { enum: ['none', 'downloading', 'ready', 'error'] }).notNull(),
+        /**
+         * For a file added on this device: `pending` or `failed` until the server has the bytes, then `uploaded`.
+         * Null once the server's score record names the key, and for downloads. Only such files may be evicted.
+         */
+        uploadState: text('upload_state', { enum: ['pending', 'failed', 'uploaded'] }),
+        fileName: text('file_name').notNull(),
+        ...retryColumns,
+    },
+    (table) => [
+        index('local_files_score_id').on(table.scoreId),
+        index('local_files_upload_state').on(table.uploadState),
+    ],
+);
+
+/** What this device knows about a score. It never syncs, so it cannot overwrite another device's edit. */
+export const scoreStates = sqliteTable('score_states', {
+    scoreId: text('score_id').primaryKey(),
+    lastOpenedAt: text('last_opened_at'),
+    keepOffline: integer('keep_offline', { mode: 'boolean' }).notNull().default(false),
+    /** The score `version` at the last opening. */
+    seenVersion: integer('seen_version'),
+    /** The engraved first measures that library cards draw. */
+    opening: text('opening', { mode: 'json' }).$type<unknown>(),
+});
+
+export const preferences = sqliteTable('preferences', {
+    key: text('key').primaryKey(),
+    value: text('value').notNull(),
+});
+
+/** Edits that sync changed or undid. A notice stays until the user dismisses it. */
+export const syncNotices = sqliteTable('sync_notices', {
+    id: integer('id').primaryKey({ autoIncrement: true }),
+    kind: text('kind', { enum: ['annotationKeptPrivate', 'editReverted', 'fileSuperseded'] }).notNull(),
+    entity: text('entity').$type<EntityName>().notNull(),
+    /** The name under which the user knows the record. */
+    label: text('label').notNull(),
+    errorCode: text('error_code'),
+});

@@ -1,0 +1,2 @@
+export * from './deviceTables';
+export * from './recordTables';
