@@ -1,0 +1,164 @@
+import {
+    BottomSheetModal,
+    BottomSheetScrollView,
+    type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
+import { IsInsideSheetContext } from './BaseTextInput';
+import { confirmDiscardChanges } from './dialogs';
+import { IconButton } from './IconButton';
+import { registerOpenSheet } from './overlayStore';
+import { SheetBackdrop } from './SheetBackdrop';
+import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
+import { useStableCallback } from './useStableCallback';
+
+const ANIMATION_CONFIG = { duration: 220 };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+interface SheetProps {
+    /** Unmounting the sheet closes it too, with the same animation. */
+    readonly isOpen?: boolean;
+    readonly onClose: () => void;
+    readonly title: string;
+    readonly subtitle?: string;
+    /** Makes the close button, the backdrop and Android's back button ask first, and turns off drag to close. */
+    readonly hasUnsavedChanges?: boolean;
+    /** `content` fits and scrolls its children. `list` is full height, for a child such as BottomSheetFlatList. */
+    readonly layout?: 'content' | 'list';
+    /** After the children; pinned to the bottom in the `list` layout. */
+    readonly footer?: ReactNode;
+    readonly children: ReactNode;
+}
+
+/** Children render under OverlayProvider, so they do not see contexts that the calling screen provides. */
+export function Sheet({ isOpen = true, ...sheetProps }: SheetProps): ReactElement | null {
+    return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({
+    onClose,
+    title,
+    subtitle,
+    hasUnsavedChanges = false,
+    layout = 'content',
+    footer,
+    children,
+}: SheetProps): ReactElement {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const { width } = useWindowDimensions();
+    const modalRef = useRef<BottomSheetModal>(null);
+
+    useEffect(() => {
+        Keyboard.dismiss();
+        modalRef.current?.present();
+        return registerOpenSheet();
+    }, []);
+
+    // The modal outlives this component while it animates out, and must not close a sheet opened in the meantime.
+    const closeIfMounted = useStableCallback(() => {
+        if (modalRef.current) {
+            onClose();
+        }
+    });
+    const requestClose = useStableCallback(async () => {
+        if (!hasUnsavedChanges || (await confirmDiscardChanges())) {
+            closeIfMounted();
+        }
+    });
+    useHardwareBack(requestClose);
+    const renderBackdrop = useCallback(
+        (backdropProps: BottomSheetBackdropProps) => <SheetBackdrop {...backdropProps} onPress={requestClose} />,
+        [requestClose],
+    );
+
+    const isList = layout === 'list';
+    const body = (
+        <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={requestClose}
+            style={[isList && styles.fill, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+            <View style={styles.header}>
+                <View style={styles.fill}>
+                    <Text variant="heading" role="heading" numberOfLines={2}>
+                        {title}
+                    </Text>
+                    {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+                </View>
+                <IconButton icon="close" label="Close" color="textSecondary" onPress={requestClose} />
+            </View>
+            <IsInsideSheetContext value>
+                <View style={isList ? styles.fill : styles.content}>{children}</View>
+                {footer && <View style={styles.footer}>{footer}</View>}
+            </IsInsideSheetContext>
+        </View>
+    );
+
+    return (
+        <BottomSheetModal
+            ref={modalRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            stackBehavior="push"
+            enableDynamicSizing={!isList}
+            snapPoints={isList ? FULL_HEIGHT_SNAP_POINTS : undefined}
+            enablePanDownToClose={!hasUnsavedChanges}
+            enableBlurKeyboardOnGesture
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + spacing.xl}
+            animationConfigs={ANIMATION_CONFIG}
+            backdropComponent={renderBackdrop}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            style={{ marginHorizontal: Math.max(0, (width - sizes.sheetWidth) / 2) }}
+            onDismiss={closeIfMounted}
+        >
+            {isList ? body : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{body}</BottomSheetScrollView>}
+        </BottomSheetModal>
+    );
+}
+
+// The library's own background and handle announce themselves to screen readers as sliders.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+    return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+    return <View style={useStyles().handle} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+    fill: { flex: 1 },
+    background: {
+        borderTopLeftRadius: radii.sheet,
+        borderTopRightRadius: radii.sheet,
+        backgroundColor: colors.surface,
+        boxShadow: shadows.floating,
+        pointerEvents: 'none',
+    },
+    handle: {
+        alignSelf: 'center',
+        width: 36,
+        height: 4,
+        marginVertical: spacing.sm,
+        borderRadius: radii.pill,
+        backgroundColor: colors.border,
+    },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingLeft: spacing.page,
+        paddingRight: spacing.sm,
+        paddingBottom: spacing.md,
+    },
+    content: { gap: spacing.md, paddingHorizontal: spacing.page },
+    footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.lg },
+}));

@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
+import { FieldError } from './FieldError';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<BaseTextInputProps, 'style' | 'secureTextEntry'> {
+    readonly label: string;
+    readonly error?: string;
+    readonly hint?: string;
+    /** Masks the text and adds a button that reveals it. */
+    readonly isPassword?: boolean;
+}
+
+export function TextField({
+    label,
+    error,
+    hint,
+    isPassword = false,
+    onFocus,
+    onBlur,
+    ...inputProps
+}: TextFieldProps): ReactElement {
+    const styles = useStyles();
+    const [isFocused, setIsFocused] = useState(false);
+    const [isRevealed, setIsRevealed] = useState(false);
+    return (
+        <View style={styles.field}>
+            <Text variant="label" color="textSecondary" aria-hidden>
+                {label}
+            </Text>
+            <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+                <BaseTextInput
+                    aria-label={label}
+                    secureTextEntry={isPassword && !isRevealed}
+                    {...(isPassword && { autoCapitalize: 'none', autoCorrect: false })}
+                    {...inputProps}
+                    onFocus={(event) => {
+                        setIsFocused(true);
+                        onFocus?.(event);
+                    }}
+                    onBlur={(event) => {
+                        setIsFocused(false);
+                        onBlur?.(event);
+                    }}
+                    style={[styles.input, inputProps.multiline && styles.multiline]}
+                />
+                {isPassword && (
+                    <IconButton
+                        icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+                        label={isRevealed ? 'Hide characters' : 'Show characters'}
+                        color="textSecondary"
+                        iconSize={20}
+                        onPress={() => setIsRevealed(!isRevealed)}
+                    />
+                )}
+            </View>
+            {!error && hint !== undefined && <Text variant="caption">{hint}</Text>}
+            <FieldError message={error} />
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+    field: { gap: 6 },
+    box: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: sizes.control,
+        borderRadius: radii.control,
+        borderWidth: sizes.border,
+        borderColor: colors.border,
+        backgroundColor: colors.inputBackground,
+    },
+    focused: { borderColor: colors.primary },
+    invalid: { borderColor: colors.danger },
+    input: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    multiline: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
+}));

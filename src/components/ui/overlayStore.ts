@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { create } from 'zustand';
+
+interface Overlay {
+    readonly id: number;
+    readonly element: ReactElement;
+}
+
+export interface ToastMessage {
+    readonly message: string;
+    readonly isError?: boolean;
+    readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
+interface OverlayState {
+    /** A queue: only the first is visible. */
+    readonly dialogs: readonly Overlay[];
+    readonly actionSheets: readonly Overlay[];
+    readonly openSheetCount: number;
+    readonly toast: ToastMessage | null;
+}
+
+export const useOverlayStore = create<OverlayState>(() => ({
+    dialogs: [],
+    actionSheets: [],
+    openSheetCount: 0,
+    toast: null,
+}));
+
+let nextOverlayId = 1;
+
+/** Adds the element from `renderOverlay` to `layer`, and resolves with the value that it passes to `close`. */
+export function presentOverlay<Result>(
+    layer: 'dialogs' | 'actionSheets',
+    renderOverlay: (close: (result: Result) => void) => ReactElement,
+): Promise<Result> {
+    return new Promise((resolve) => {
+        const id = nextOverlayId++;
+        const element = renderOverlay((result) => {
+            useOverlayStore.setState((state) => ({ [layer]: state[layer].filter((overlay) => overlay.id !== id) }));
+            resolve(result);
+        });
+        useOverlayStore.setState((state) => ({ [layer]: [...state[layer], { id, element }] }));
+    });
+}
+
+/** Counts a sheet as open until the returned function is called. */
+export function registerOpenSheet(): () => void {
+    useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount + 1 }));
+    return () => useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount - 1 }));
+}
