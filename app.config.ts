@@ -1,0 +1,122 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BUNDLE_IDENTIFIER = 'app.rastrum.mobile';
+const BRAND_COLOR = '#5B21E0';
+const COMPRESSED_MUSICXML = {
+    typeIdentifier: 'com.recordare.musicxml',
+    mimeType: 'application/vnd.recordare.musicxml',
+};
+const PLAIN_MUSICXML = {
+    typeIdentifier: 'com.recordare.musicxml.uncompressed',
+    mimeType: 'application/vnd.recordare.musicxml+xml',
+};
+
+// Android file managers rarely know the MusicXML types and send one of the generic ones.
+const ANDROID_MIME_TYPES = [
+    COMPRESSED_MUSICXML.mimeType,
+    PLAIN_MUSICXML.mimeType,
+    'application/octet-stream',
+    'application/xml',
+    'text/xml',
+];
+
+const config: ExpoConfig = {
+    name: 'Rastrum',
+    slug: 'rastrum',
+    scheme: 'rastrum',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'default',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    ios: {
+        bundleIdentifier: BUNDLE_IDENTIFIER,
+        buildNumber: '1',
+        supportsTablet: true,
+        config: { usesNonExemptEncryption: false },
+        infoPlist: {
+            LSSupportsOpeningDocumentsInPlace: false,
+            CFBundleDocumentTypes: [
+                {
+                    CFBundleTypeName: 'MusicXML',
+                    CFBundleTypeRole: 'Viewer',
+                    LSHandlerRank: 'Alternate',
+                    LSItemContentTypes: [
+                        COMPRESSED_MUSICXML.typeIdentifier,
+                        PLAIN_MUSICXML.typeIdentifier,
+                        'public.xml',
+                    ],
+                },
+            ],
+            UTImportedTypeDeclarations: [
+                {
+                    UTTypeIdentifier: COMPRESSED_MUSICXML.typeIdentifier,
+                    UTTypeConformsTo: ['public.zip-archive'],
+                    UTTypeTagSpecification: {
+                        'public.filename-extension': ['mxl'],
+                        'public.mime-type': [COMPRESSED_MUSICXML.mimeType],
+                    },
+                },
+                {
+                    UTTypeIdentifier: PLAIN_MUSICXML.typeIdentifier,
+                    UTTypeConformsTo: ['public.xml'],
+                    UTTypeTagSpecification: {
+                        'public.filename-extension': ['musicxml'],
+                        'public.mime-type': [PLAIN_MUSICXML.mimeType],
+                    },
+                },
+            ],
+        },
+    },
+    android: {
+        package: BUNDLE_IDENTIFIER,
+        versionCode: 1,
+        adaptiveIcon: {
+            foregroundImage: './assets/adaptive-icon.png',
+            monochromeImage: './assets/adaptive-icon.png',
+            backgroundColor: BRAND_COLOR,
+        },
+        // A restored database would resend another phone's unsent edits. The server holds the library.
+        allowBackup: false,
+        blockedPermissions: [
+            'android.permission.READ_EXTERNAL_STORAGE',
+            'android.permission.WRITE_EXTERNAL_STORAGE',
+            'android.permission.SYSTEM_ALERT_WINDOW',
+            'android.permission.RECORD_AUDIO',
+        ],
+        intentFilters: [
+            {
+                action: 'VIEW',
+                category: ['DEFAULT'],
+                data: ANDROID_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+            },
+        ],
+    },
+    plugins: [
+        ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+        ['expo-secure-store', { faceIDPermission: false }],
+        [
+            'expo-splash-screen',
+            {
+                image: './assets/logo.png',
+                imageWidth: 112,
+                backgroundColor: '#FAF9FD',
+                dark: { backgroundColor: '#0E0C14' },
+            },
+        ],
+        [
+            'react-native-audio-api',
+            {
+                iosBackgroundMode: false,
+                androidForegroundService: false,
+                androidPermissions: [],
+                disableFFmpeg: true,
+                disableStaticExternalLibs: true,
+            },
+        ],
+        'expo-sqlite',
+        '@react-native-community/datetimepicker',
+    ],
+};
+
+export default config;

@@ -1,0 +1,44 @@
+import type { Mailbox, ReceivedMail } from './mailServer';
+import { waitUntil } from './waitUntil';
+
+const CODE_PATTERN = /\b\d{6}\b/;
+
+/** A client of the mock SMTP server. It uses HTTP, so it works from Playwright's worker processes too. */
+export interface Inbox {
+    getMailbox(address: string): Promise<Mailbox>;
+    /** Resolves with the newest mail whose subject matches. */
+    waitForMail(address: string, subjectPattern: RegExp): Promise<ReceivedMail>;
+    /** Resolves with the six-digit code in the newest mail whose subject matches. */
+    waitForCode(address: string, subjectPattern?: RegExp): Promise<string>;
+    setOutage(address: string, isUnavailable: boolean): Promise<void>;
+}
+
+export function createInbox(inboxUrl: string): Inbox {
+    const getMailboxUrl = (address: string): string => `${inboxUrl}/${encodeURIComponent(address)}`;
+
+    async function getMailbox(address: string): Promise<Mailbox> {
+        return (await fetch(getMailboxUrl(address))).json();
+    }
+
+    function waitForMail(address: string, subjectPattern: RegExp): Promise<ReceivedMail> {
+        return waitUntil(`mail to address=${address} with subject=${subjectPattern}`, async () =>
+            (await getMailbox(address)).messages.findLast((mail) => subjectPattern.test(mail.subject)),
+        );
+    }
+
+    return {
+        getMailbox,
+        waitForMail,
+        async waitForCode(address, subjectPattern = /verif|confirm/i) {
+            const { text, subject } = await waitForMail(address, subjectPattern);
+            const match = CODE_PATTERN.exec(text);
+            if (!match) {
+                throw new Error(`Mail has no six-digit code: subject=${subject}`);
+            }
+            return match[0];
+        },
+        async setOutage(address, isUnavailable) {
+            await fetch(`${getMailboxUrl(address)}/outage`, { method: isUnavailable ? 'PUT' : 'DELETE' });
+        },
+    };
+}

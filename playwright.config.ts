@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './dev/launcher/chromium';
+
+export default defineConfig({
+    globalSetup: './e2e/support/globalSetup.ts',
+    fullyParallel: true,
+    forbidOnly: Boolean(process.env.CI),
+    timeout: 180_000,
+    expect: { timeout: 30_000 },
+    reporter: 'list',
+    use: {
+        actionTimeout: 30_000,
+        viewport: { width: 390, height: 844 },
+        locale: 'en-US',
+        screenshot: 'only-on-failure',
+        launchOptions: getChromiumLaunchOptions(),
+    },
+    projects: [
+        { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+        { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 900_000, use: { deviceScaleFactor: 2 } },
+    ],
+});
