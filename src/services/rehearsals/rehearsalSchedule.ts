@@ -1,0 +1,78 @@
+import { addMinutes, differenceInCalendarWeeks, format, isSameMonth, isSameYear } from 'date-fns';
+
+export type RehearsalPeriod = 'upcoming' | 'past';
+
+export interface TimeSlot {
+    /** ISO 8601. */
+    readonly startsAt: string;
+    readonly durationMin: number;
+}
+
+export interface ScheduleSection<Slot> {
+    readonly title: string;
+    readonly slots: Slot[];
+}
+
+const WEEK_OPTIONS = { weekStartsOn: 1 } as const;
+
+export function getEndTime(slot: TimeSlot): Date {
+    return addMinutes(slot.startsAt, slot.durationMin);
+}
+
+/** A rehearsal stays upcoming until it ends, so that members find it while it runs. */
+export function getPeriod(slot: TimeSlot, now: Date): RehearsalPeriod {
+    return getEndTime(slot) > now ? 'upcoming' : 'past';
+}
+
+function getSectionTitle(start: Date, now: Date): string {
+    const weekOffset = differenceInCalendarWeeks(start, now, WEEK_OPTIONS);
+    if (weekOffset === 0) {
+        return 'This week';
+    }
+    if (Math.abs(weekOffset) === 1) {
+        return weekOffset > 0 ? 'Next week' : 'Last week';
+    }
+    if (isSameMonth(start, now)) {
+        return `${weekOffset > 0 ? 'Later' : 'Earlier'} in ${format(start, 'MMMM')}`;
+    }
+    return format(start, isSameYear(start, now) ? 'MMMM' : 'MMMM yyyy');
+}
+
+/** Groups the slots of one period under headings, nearest to `now` first. */
+export function groupSchedule<Slot extends TimeSlot>(
+    slots: readonly Slot[],
+    period: RehearsalPeriod,
+    now: Date,
+): ScheduleSection<Slot>[] {
+    const direction = period === 'upcoming' ? 1 : -1;
+    const sortedSlots = slots
+        .filter((slot) => getPeriod(slot, now) === period)
+        .sort((left, right) => direction * (Date.parse(left.startsAt) - Date.parse(right.startsAt)));
+    const sections: ScheduleSection<Slot>[] = [];
+    for (const slot of sortedSlots) {
+        const title = getSectionTitle(new Date(slot.startsAt), now);
+        const lastSection = sections.at(-1);
+        if (lastSection?.title === title) {
+            lastSection.slots.push(slot);
+        } else {
+            sections.push({ title, slots: [slot] });
+        }
+    }
+    return sections;
+}
+
+const TRAILING_DAY_PERIOD = /\s[^\d\s]+$/;
+
+/** Follows the device's 12- or 24-hour convention and names a shared day period once: "7:00 – 9:00 PM". */
+export function formatTimeRange(slot: TimeSlot): string {
+    const [startText, endText] = [new Date(slot.startsAt), getEndTime(slot)].map((time) =>
+        time.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' }),
+    );
+    const dayPeriod = TRAILING_DAY_PERIOD.exec(startText)?.[0];
+    const isDayPeriodShared = dayPeriod !== undefined && endText.endsWith(dayPeriod);
+    return `${isDayPeriodShared ? startText.slice(0, -dayPeriod.length) : startText} – ${endText}`;
+}
+
+export function formatLongDate(date: Date, now: Date): string {
+    return format(date, isSameYear(date, now) ? 'EEEE, d MMMM' : 'EEEE, d MMMM yyyy');
+}
