@@ -21,10 +21,18 @@ export const outboxOps = sqliteTable(
             .default('pending'),
         /** True while the server is not known to hold the record. */
         isCreate: integer('is_create', { mode: 'boolean' }).notNull(),
+        /** True when the op failed because the server refused it, not because it ran out of tries. */
+        isRejected: integer('is_rejected', { mode: 'boolean' }).notNull().default(false),
+        /** Ops are sent by ascending `sendRank`, then by `sequence`. */
+        sendRank: integer('send_rank').notNull(),
         ...retryColumns,
         body: text('body', { mode: 'json' }).$type<SyncedRecord>().notNull(),
     },
-    (table) => [uniqueIndex('outbox_ops_entity_id_entity').on(table.entityId, table.entity)],
+    (table) => [
+        uniqueIndex('outbox_ops_entity_id_entity').on(table.entityId, table.entity),
+        index('outbox_ops_send_rank').on(table.sendRank),
+        index('outbox_ops_state').on(table.state),
+    ],
 );
 
 /** Score and audio files that are on this device or being fetched. */
@@ -34,8 +42,6 @@ export const localFiles = sqliteTable(
         blobKey: text('blob_key').primaryKey(),
         scoreId: text('score_id').notNull(),
         kind: text('kind', { enum: ['xml', 'audio'] }).notNull(),
-        /** Relative to the FileStore root. */
-        path: text('path').notNull(),
         state: text('state', { enum: ['none', 'downloading', 'ready', 'error'] }).notNull(),
         /**
          * For a file added on this device: `pending` or `failed` until the server has the bytes, then `uploaded`.
@@ -43,11 +49,16 @@ export const localFiles = sqliteTable(
          */
         uploadState: text('upload_state', { enum: ['pending', 'failed', 'uploaded'] }),
         fileName: text('file_name').notNull(),
+        /** When the user added the file on this device. Null for downloads. */
+        addedAt: text('added_at'),
+        /** True once the model cache and the engraved opening of a score file have been built. */
+        isPrepared: integer('is_prepared', { mode: 'boolean' }).notNull().default(false),
         ...retryColumns,
     },
     (table) => [
         index('local_files_score_id').on(table.scoreId),
-        index('local_files_upload_state').on(table.uploadState),
+        index('local_files_upload_state').on(table.uploadState, table.kind),
+        index('local_files_state').on(table.state, table.kind, table.isPrepared),
     ],
 );
 
@@ -67,12 +78,16 @@ export const preferences = sqliteTable('preferences', {
     value: text('value').notNull(),
 });
 
-/** Edits that sync changed or undid. A notice stays until the user dismisses it. */
-export const syncNotices = sqliteTable('sync_notices', {
-    id: integer('id').primaryKey({ autoIncrement: true }),
-    kind: text('kind', { enum: ['annotationKeptPrivate', 'editReverted', 'fileSuperseded'] }).notNull(),
-    entity: text('entity').$type<EntityName>().notNull(),
-    /** The name under which the user knows the record. */
-    label: text('label').notNull(),
-    errorCode: text('error_code'),
-});
+/** Edits that sync changed or undid. A notice stays until the user dismisses it, and equal ones are stored once. */
+export const syncNotices = sqliteTable(
+    'sync_notices',
+    {
+        id: integer('id').primaryKey({ autoIncrement: true }),
+        kind: text('kind', { enum: ['annotationKeptPrivate', 'editReverted', 'fileSuperseded'] }).notNull(),
+        entity: text('entity').$type<EntityName>().notNull(),
+        /** The name under which the user knows the record. */
+        label: text('label').notNull(),
+        errorCode: text('error_code'),
+    },
+    (table) => [uniqueIndex('sync_notices_kind_entity_label').on(table.kind, table.entity, table.label)],
+);

@@ -1,38 +1,10 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { ApiSchemas } from '../../api/schemas';
 
-export interface MeasureMapping {
-    fromVersion: number;
-    measures: (number | null)[];
-    parts?: Record<string, string>;
-}
-
-export interface AnnotationAnchor {
-    part: string;
-    measure: number;
-    noteIndex: number | null;
-    staffOffsetY: number;
-    staffIndex?: number;
-    scoreVersion?: number;
-}
-
-export interface SetlistItem {
-    id?: string;
-    scoreId: string;
-    order: number;
-    startMeasure: number;
-    note: string;
-    transposeSemitones?: number | null;
-    scoreVersion?: number;
-}
-
-export interface RehearsalItem {
-    id: string;
-    scoreId: string;
-    startMeasure: number | null;
-    endMeasure: number | null;
-    note: string;
-    scoreVersion?: number;
-}
+export type MeasureMapping = ApiSchemas['MeasureMapping'];
+export type AnnotationAnchor = ApiSchemas['AnnotationAnchor'];
+export type SetlistItem = ApiSchemas['SetlistItem'];
+export type RehearsalItem = ApiSchemas['RehearsalItem'];
 
 // Records arrive in any order, so these tables have no foreign keys. Timestamps are ISO 8601 strings in UTC.
 const recordColumns = {
@@ -69,6 +41,7 @@ export const scores = sqliteTable(
         measureCount: integer('measure_count').notNull(),
         writtenTempoBpm: integer('written_tempo_bpm').notNull(),
         durationMs: integer('duration_ms').notNull().default(0),
+        audioVersion: integer('audio_version').notNull().default(0),
         audioBlobKey: text('audio_blob_key'),
         audioFileName: text('audio_file_name'),
         audioOffsetMs: integer('audio_offset_ms').notNull().default(0),
@@ -80,21 +53,18 @@ export const scores = sqliteTable(
     (table) => [index('scores_folder_id').on(table.folderId), index('scores_xml_hash').on(table.xmlHash)],
 );
 
-export const annotations = sqliteTable(
-    'annotations',
-    {
-        ...recordColumns,
-        scoreId: text('score_id').notNull(),
-        authorId: text('author_id').notNull(),
-        visibility: text('visibility', { enum: ['private', 'shared'] }).notNull(),
-        workspaceId: text('workspace_id'),
-        type: text('type', { enum: ['text', 'symbol', 'fingering', 'highlight', 'ink'] }).notNull(),
-        color: text('color').notNull(),
-        anchor: text('anchor', { mode: 'json' }).$type<AnnotationAnchor>().notNull(),
-        payload: text('payload', { mode: 'json' }).$type<Record<string, unknown>>().notNull(),
-    },
-    (table) => [index('annotations_score_id').on(table.scoreId)],
-);
+// Its index is on JSON expressions, which drizzle-kit cannot generate, so a custom migration creates it.
+export const annotations = sqliteTable('annotations', {
+    ...recordColumns,
+    scoreId: text('score_id').notNull(),
+    authorId: text('author_id').notNull(),
+    visibility: text('visibility', { enum: ['private', 'shared'] }).notNull(),
+    workspaceId: text('workspace_id'),
+    type: text('type', { enum: ['text', 'symbol', 'fingering', 'highlight', 'ink'] }).notNull(),
+    color: text('color').notNull(),
+    anchor: text('anchor', { mode: 'json' }).$type<AnnotationAnchor>().notNull(),
+    payload: text('payload', { mode: 'json' }).$type<Record<string, unknown>>().notNull(),
+});
 
 export const workspaces = sqliteTable('workspaces', {
     ...recordColumns,
@@ -113,6 +83,7 @@ export const memberships = sqliteTable(
         displayName: text('display_name').notNull().default(''),
         role: text('role', { enum: ['owner', 'editor', 'viewer'] }).notNull(),
         state: text('state', { enum: ['invited', 'active', 'left'] }).notNull(),
+        invitedAt: text('invited_at'),
     },
     (table) => [index('memberships_workspace_id_user_id').on(table.workspaceId, table.userId)],
 );

@@ -1,0 +1,14 @@
+import journal from './meta/_journal.json';
+import m0000 from './0000_create_tables_and_indexes.sql';
+import m0001 from './0001_create_search_index.sql';
+import m0002 from './0002_create_annotation_index.sql';
+
+  export default {
+    journal,
+    migrations: {
+      m0000,
+m0001,
+m0002
+    }
+  }
+  

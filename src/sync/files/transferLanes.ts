@@ -1,0 +1,107 @@
+import { and, eq, lt, not, or, sql } from 'drizzle-orm';
+import { inList, type Database } from '../../storage/database';
+import { localFiles } from '../../storage/schema';
+import { countFailure, INITIAL_RETRY_STATE, isAttemptDue, MAX_TRIES } from '../retryPolicy';
+import type { SyncContext } from '../SyncContext';
+import { getErrorCode, type SyncErrorCode } from '../syncErrors';
+import { downloadFile, uploadFile, type TransferControl } from './blobTransfers';
+import { updateLocalFile, updateLocalFiles, type LocalFile } from './localFiles';
+
+export type TransferDirection = 'upload' | 'download';
+
+/** Each lane has its own concurrency limit, so that a long recording never delays a score file. */
+export interface TransferLane {
+    readonly direction: TransferDirection;
+    readonly kind: LocalFile['kind'];
+    readonly concurrency: number;
+}
+
+export const TRANSFER_LANES: readonly TransferLane[] = [
+    { direction: 'upload', kind: 'xml', concurrency: 2 },
+    { direction: 'download', kind: 'xml', concurrency: 3 },
+    { direction: 'upload', kind: 'audio', concurrency: 1 },
+    { direction: 'download', kind: 'audio', concurrency: 1 },
+];
+
+// Sending the same bytes again cannot fix these.
+const FINAL_UPLOAD_ERROR_CODES: readonly SyncErrorCode[] = [
+    'blob_conflict',
+    'payload_too_large',
+    'quota_exceeded',
+    'unsupported_media_type',
+    'invalid_request',
+];
+
+export function findNextTransfer(
+    db: Database,
+    lane: TransferLane,
+    activeKeys: readonly string[],
+): LocalFile | undefined {
+    const conditions =
+        lane.direction === 'upload'
+            ? [eq(localFiles.uploadState, 'pending')]
+            : [eq(localFiles.state, 'none'), and(eq(localFiles.state, 'error'), lt(localFiles.tries, MAX_TRIES))];
+    const isAvailable = and(isAttemptDue(localFiles.nextAttemptAtMs), not(inList(localFiles.blobKey, activeKeys)));
+    for (const isWaiting of conditions) {
+        const file = db
+            .select()
+            .from(localFiles)
+            .where(and(isWaiting, eq(localFiles.kind, lane.kind), isAvailable))
+            .orderBy(sql`rowid`)
+            .limit(1)
+            .get();
+        if (file) {
+            return file;
+        }
+    }
+    return undefined;
+}
+
+/** The earliest retry time after `afterMs`, or null when no transfer is backing off. */
+export function findNextTransferAttemptMs(db: Database, afterMs: number): number | null {
+    const row = db
+        .select({ timeMs: sql<number | null>`min(${localFiles.nextAttemptAtMs})` })
+        .from(localFiles)
+        .where(
+            and(
+                or(eq(localFiles.uploadState, 'pending'), eq(localFiles.state, 'error')),
+                sql`${localFiles.nextAttemptAtMs} > ${afterMs}`,
+            ),
+        )
+        .get();
+    return row?.timeMs ?? null;
+}
+
+async function runUpload(context: SyncContext, file: LocalFile, control: TransferControl): Promise<void> {
+    // The user may replace or remove the file during the upload.
+    const isStillPending = and(eq(localFiles.blobKey, file.blobKey), eq(localFiles.uploadState, 'pending'));
+    try {
+        await uploadFile(context, file, control);
+        updateLocalFiles(context, isStillPending, { ...INITIAL_RETRY_STATE, uploadState: 'uploaded' });
+    } catch (error) {
+        if (!control.signal?.aborted) {
+            const errorCode = getErrorCode(error);
+            const retryState = countFailure(file.tries, errorCode);
+            const hasFailed = retryState.tries >= MAX_TRIES || FINAL_UPLOAD_ERROR_CODES.includes(errorCode);
+            updateLocalFiles(context, isStillPending, { ...retryState, uploadState: hasFailed ? 'failed' : 'pending' });
+        }
+        throw error;
+    }
+}
+
+async function runDownload(context: SyncContext, file: LocalFile, control: TransferControl): Promise<void> {
+    updateLocalFile(context, file.blobKey, { state: 'downloading' });
+    try {
+        await downloadFile(context, file, control);
+        updateLocalFile(context, file.blobKey, { ...INITIAL_RETRY_STATE, state: 'ready' });
+    } catch (error) {
+        const patch: Partial<LocalFile> = control.signal?.aborted
+            ? { state: 'none' }
+            : { ...countFailure(file.tries, getErrorCode(error)), state: 'error' };
+        updateLocalFile(context, file.blobKey, patch);
+        throw error;
+    }
+}
+
+/** Each transfers one file and records the outcome in its row. An aborted transfer does not count as a try. */
+export const TRANSFER_RUNNERS = { upload: runUpload, download: runDownload };

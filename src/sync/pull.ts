@@ -1,0 +1,42 @@
+import type { Database } from '../storage/database';
+import { definePreference, getPreference, setPreference } from '../storage/preferences';
+import { applyRemoteChanges } from './remoteChanges';
+import type { SyncContext } from './SyncContext';
+
+const PULL_CURSOR = definePreference('sync.pullCursor', '');
+
+const MIN_PAGE_SIZE = 25;
+const MAX_PAGE_SIZE = 1000;
+const INITIAL_PAGE_SIZE = 100;
+// A page commits in one synchronous transaction, so its size decides how long the interface waits.
+const TARGET_PAGE_DURATION_MS = 25;
+const MAX_PAGE_GROWTH_FACTOR = 2;
+
+export function getPullCursor(db: Database): string {
+    return getPreference(db, PULL_CURSOR);
+}
+
+export function computeNextPageSize(pageSize: number, durationMs: number): number {
+    const factor = Math.min(TARGET_PAGE_DURATION_MS / durationMs, MAX_PAGE_GROWTH_FACTOR);
+    return Math.min(Math.max(Math.round(pageSize * factor), MIN_PAGE_SIZE), MAX_PAGE_SIZE);
+}
+
+/** Returns a function that pulls and stores one page, and resolves with whether more pages follow. */
+export function createPagePuller(context: SyncContext): (signal: AbortSignal) => Promise<boolean> {
+    let pageSize = INITIAL_PAGE_SIZE;
+
+    return async (signal) => {
+        const cursor = getPullCursor(context.db);
+        const page = await context.api.pullChanges(cursor, pageSize, signal);
+        context.clock.observeServerTime(page.serverTime);
+        const startMs = performance.now();
+        if (page.nextCursor !== cursor) {
+            context.runTransaction(() => {
+                applyRemoteChanges(context, page.changes);
+                setPreference(context, PULL_CURSOR, page.nextCursor);
+            });
+        }
+        pageSize = page.hasMore ? computeNextPageSize(pageSize, performance.now() - startMs) : INITIAL_PAGE_SIZE;
+        return page.hasMore;
+    };
+}

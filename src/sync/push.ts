@@ -1,0 +1,104 @@
+import type { ApiSchemas } from '../api/schemas';
+import { isRejectedForLostAccess, keepAnnotationPrivate } from './annotationRescue';
+import { requeueUploads } from './files/localFiles';
+import { addNotice } from './notices';
+import {
+    findCurrentOpIds,
+    getOpRecord,
+    markKnownToServer,
+    recordOpFailures,
+    removeOps,
+    updateOps,
+    type OutboxOp,
+} from './outbox';
+import { applyRemoteChanges, type RemoteChange } from './remoteChanges';
+import type { SyncContext } from './SyncContext';
+import { getErrorCode } from './syncErrors';
+
+type OpResult = ApiSchemas['OpResult'];
+
+const RETRYABLE_ERROR_CODES: readonly string[] = ['missing_dependency', 'blob_missing', 'rate_limited'];
+
+function toWireOp(op: OutboxOp): ApiSchemas['Op'] {
+    const { entity, record } = getOpRecord(op);
+    const body = entity === 'membership' ? { ...record, invitedAt: record.invitedAt ?? undefined } : record;
+    return { id: op.id, entity, entityId: op.entityId, op: op.op, body };
+}
+
+/** A folded membership or share link comes back under the stored record's id, which replaces the local one. */
+function toRemoteChanges({ entity, entityId }: OutboxOp, record: OpResult['record']): RemoteChange[] {
+    if (record === undefined) {
+        return [];
+    }
+    const withdrawal = { entity, entityId, record: null };
+    if (record === null) {
+        return [withdrawal];
+    }
+    const adoption = { entity, entityId: record.id, record };
+    return record.id === entityId ? [adoption] : [withdrawal, adoption];
+}
+
+function revertOp(context: SyncContext, op: OutboxOp, result: OpResult): void {
+    removeOps(context, [op]);
+    applyRemoteChanges(context, toRemoteChanges(op, result.record ?? null));
+}
+
+function applyRejection(context: SyncContext, op: OutboxOp, result: OpResult): void {
+    const edit = getOpRecord(op);
+    const errorCode = result.errorCode ?? 'unexpected_error';
+    if (edit.entity === 'annotation' && isRejectedForLostAccess(context, edit.record, result)) {
+        revertOp(context, op, result);
+        keepAnnotationPrivate(context, edit.record);
+    } else if (RETRYABLE_ERROR_CODES.includes(errorCode)) {
+        if (edit.entity === 'score' && errorCode === 'blob_missing') {
+            requeueUploads(context, edit.record);
+        }
+        recordOpFailures(context, [op], errorCode);
+    } else if (result.record !== undefined) {
+        revertOp(context, op, result);
+        addNotice(context, 'editReverted', edit, errorCode);
+    } else if (edit.record.deleted) {
+        // The server holds nothing and the user deleted the record, so there is nothing to keep.
+        revertOp(context, op, result);
+    } else {
+        updateOps(context, [op], { state: 'failed', isRejected: true, isCreate: true, errorCode });
+    }
+}
+
+function applyResults(context: SyncContext, ops: readonly OutboxOp[], results: readonly OpResult[]): void {
+    const currentOpIds = findCurrentOpIds(context.db, ops);
+    const outcomes = ops.map((op, index) => ({ op, result: results[index] }));
+    const accepted = outcomes.filter(({ result }) => result.status !== 'rejected');
+    const rejected = outcomes.filter(({ op, result }) => result.status === 'rejected' && currentOpIds.has(op.id));
+
+    // An op that an edit replaced during the push leaves its successor queued, and the record stays as edited.
+    for (const { op } of accepted.filter((outcome) => !currentOpIds.has(outcome.op.id))) {
+        markKnownToServer(context.db, op.entity, [op.entityId]);
+    }
+    removeOps(
+        context,
+        accepted.map(({ op }) => op),
+    );
+    applyRemoteChanges(
+        context,
+        accepted.flatMap(({ op, result }) => toRemoteChanges(op, result.record)),
+    );
+    rejected.forEach(({ op, result }) => applyRejection(context, op, result));
+}
+
+/** Sends one batch and stores its results. A request that `signal` aborted does not count as a try. */
+export async function pushOps(context: SyncContext, ops: readonly OutboxOp[], signal: AbortSignal): Promise<void> {
+    updateOps(context, ops, { state: 'sent' });
+    try {
+        const response = await context.api.pushOps(ops.map(toWireOp), signal);
+        context.clock.observeServerTime(response.serverTime);
+        context.runTransaction(() => applyResults(context, ops, response.results));
+    } catch (error) {
+        if (signal.aborted) {
+            updateOps(context, ops, { state: 'pending' });
+        } else {
+            recordOpFailures(context, ops, getErrorCode(error));
+        }
+        throw error;
+    }
+}
