@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { TONE_COLORS, type Tone } from './tones';
 import { Touchable } from './Touchable';
+import { TONE_COLORS, type Tone } from './tones';
 
 interface BannerProps {
     readonly message: string;

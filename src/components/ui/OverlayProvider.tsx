@@ -1,8 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOverlayStore } from './overlayStore';
 import { Toast } from './Toast';
+import { useOverlayStore } from './overlayStore';
 
 /** Draws sheets, then dialogs, then the toast over `children`, and hides what they cover from screen readers. */
 export function OverlayProvider({ children }: { readonly children: ReactNode }): ReactElement {

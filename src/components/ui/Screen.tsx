@@ -25,7 +25,7 @@ export function ScreenTitle({ title, subtitle }: ScreenTitleProps): ReactElement
     );
 }
 
-interface ScreenProps {
+export interface ScreenProps {
     /** The large title: beside `actions` on a tab's first screen, under the bar when `onBack` is set. */
     readonly title?: string;
     readonly subtitle?: ReactNode;

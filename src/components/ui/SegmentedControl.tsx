@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
-import { playHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { playHaptic } from './haptics';
 
 const TRACK_PADDING = 3;
 

@@ -9,11 +9,11 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
 import { IsInsideSheetContext } from './BaseTextInput';
-import { confirmDiscardChanges } from './dialogs';
 import { IconButton } from './IconButton';
-import { registerOpenSheet } from './overlayStore';
 import { SheetBackdrop } from './SheetBackdrop';
 import { Text } from './Text';
+import { confirmDiscardChanges } from './dialogs';
+import { registerOpenSheet } from './overlayStore';
 import { useHardwareBack } from './useHardwareBack';
 import { useStableCallback } from './useStableCallback';
 

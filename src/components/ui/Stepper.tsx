@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, sizes } from '../../theme';
-import { playHaptic } from './haptics';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { playHaptic } from './haptics';
 
 interface StepperProps {
     /** Names the quantity: the buttons are labelled "Decrease <label>" and "Increase <label>". */

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { createThemedStyles, radii } from '../../theme';
-import { playHaptic } from './haptics';
 import { Row, type RowContentProps } from './Row';
+import { playHaptic } from './haptics';
 
 const TRACK_WIDTH = 48;
 const THUMB_SIZE = 22;

@@ -2,11 +2,11 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
-import { playHaptic } from './haptics';
 import { Icon } from './Icon';
-import { useOverlayStore, type ToastMessage } from './overlayStore';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { playHaptic } from './haptics';
+import { useOverlayStore, type ToastMessage } from './overlayStore';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
-import { presentOverlay } from './overlayStore';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
+import { presentOverlay } from './overlayStore';
 
 export interface SheetAction {
     readonly label: string;

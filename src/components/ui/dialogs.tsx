@@ -3,9 +3,9 @@ import { spacing } from '../../theme';
 import { Button, type ButtonVariant } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
+import { PromptDialog, type PromptOptions } from './PromptDialog';
 import { playHaptic } from './haptics';
 import { presentOverlay } from './overlayStore';
-import { PromptDialog, type PromptOptions } from './PromptDialog';
 
 interface DialogText {
     readonly title: string;

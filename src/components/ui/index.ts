@@ -22,7 +22,7 @@ export { OverlayProvider } from './OverlayProvider';
 export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';
 export { RowGroup } from './RowGroup';
-export { Screen, ScreenTitle } from './Screen';
+export { Screen, ScreenTitle, type ScreenProps } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';

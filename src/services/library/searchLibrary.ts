@@ -1,7 +1,9 @@
+import { findLyricMeasure } from '../../notation/model/lyrics';
 import { getFolderPath, readFolderTree } from '../../storage/library/folderTree';
 import { findSearchableScores, type SearchableScore } from '../../storage/library/scoreLists';
 import { findMatchingScoreIds, refreshSearchIndex } from '../../storage/search/searchIndex';
 import type { Account } from '../account/Account';
+import { openScoreModel } from '../account/scoreModel';
 import { findLyricMatch, hasMatch, highlightMatches, type LyricMatch, type TextSegment } from './searchMatches';
 
 export interface SearchResult extends SearchableScore {
@@ -46,4 +48,12 @@ export function describeMatches(result: SearchResult, query: string): ResultMatc
         folders: hasMatch(folders) ? folders : null,
         lyric: findLyricMatch(result.lyricsText, query),
     };
+}
+
+/** The position of the measure where `text` is first sung, or null. Downloads the score when it is not here. */
+export async function locateLyric(
+    account: Account,
+    { scoreId, text }: { scoreId: string; text: string },
+): Promise<number | null> {
+    return findLyricMeasure(await openScoreModel(account, scoreId), text);
 }

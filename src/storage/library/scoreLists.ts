@@ -38,7 +38,7 @@ export function filterSharedWithUser(userId: string): SQL {
 }
 
 /** Matches a score of another owner that this device has not opened since it last changed. Needs `scoreStates` joined. */
-function filterNewForUser(userId: string): SQL | undefined {
+export function filterNewForUser(userId: string): SQL | undefined {
     const isUnseen = sql`coalesce(
         ${scoreStates.seenVersion} < ${scores.version} or ${scoreStates.lastOpenedAt} < ${scores.updatedAt}, true
     )`;

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
+import type { LocalStore } from '../LocalStore';
 import type { Database } from '../database';
 import { getFolderPath, readFolderTree } from '../library/folderTree';
-import type { LocalStore } from '../LocalStore';
 import { scores } from '../schema';
 import { searchDocuments } from './searchTables';
 import { listTerms, parseQuery } from './searchText';

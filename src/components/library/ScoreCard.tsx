@@ -1,0 +1,114 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useScoreCardState } from '../../hooks/library/useScoreCardState';
+import { useScoreBadges } from '../../hooks/useSyncStatus';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { ChoiceIndicator, IconButton, Text, Touchable } from '../ui';
+import { NewContentDot } from './NewContentDot';
+import { ScoreOpening } from './ScoreOpening';
+import { SyncBadge } from './SyncBadge';
+
+interface ScoreCardProps {
+    readonly score: { readonly id: string; readonly title: string; readonly composer: string };
+    /** Follows the composer, such as "Yesterday" or "6 shared marks". */
+    readonly detail?: string;
+    readonly onPress: () => void;
+    readonly onLongPress?: () => void;
+    readonly onMenuPress?: () => void;
+    /** Makes the card a checkbox, without its badge and menu. */
+    readonly isSelected?: boolean;
+}
+
+export function ScoreCard({
+    score,
+    detail,
+    onPress,
+    onLongPress,
+    onMenuPress,
+    isSelected,
+}: ScoreCardProps): ReactElement {
+    const styles = useStyles();
+    const badge = useScoreBadges().data?.[score.id];
+    const { opening = null, isNew = false } = useScoreCardState(score.id).data ?? {};
+    const isSelectable = isSelected !== undefined;
+
+    return (
+        <View role="group" aria-label={score.title} style={[styles.card, isSelected && styles.selected]}>
+            <Touchable
+                role={isSelectable ? 'checkbox' : 'button'}
+                aria-checked={isSelected}
+                aria-label={[score.title, score.composer, detail, isNew && 'New'].filter(Boolean).join(', ')}
+                onPress={() => onPress()}
+                onLongPress={onLongPress}
+                style={styles.body}
+            >
+                <View style={[styles.header, badge === 'error' && !isSelectable && styles.headerBesideRetry]}>
+                    <View style={styles.titleRow}>
+                        {isNew && <NewContentDot />}
+                        <Text variant="scoreTitle" numberOfLines={2} style={styles.title}>
+                            {score.title}
+                        </Text>
+                    </View>
+                    <Text variant="secondary" numberOfLines={2}>
+                        <Text variant="composer">{score.composer}</Text>
+                        {score.composer && detail ? ' · ' : ''}
+                        {detail}
+                    </Text>
+                </View>
+                <ScoreOpening opening={opening} />
+            </Touchable>
+            {isSelectable ? (
+                <View style={styles.checkbox}>
+                    <ChoiceIndicator kind="checkbox" isSelected={isSelected} />
+                </View>
+            ) : (
+                <View style={[styles.accessories, !onMenuPress && styles.accessoriesWithoutMenu]}>
+                    {badge && <SyncBadge badge={badge} />}
+                    {onMenuPress && (
+                        <IconButton
+                            icon="ellipsis-horizontal"
+                            label={`Options for ${score.title}`}
+                            color="textSecondary"
+                            iconSize={20}
+                            onPress={onMenuPress}
+                        />
+                    )}
+                </View>
+            )}
+        </View>
+    );
+}
+
+// The badge and the menu overlay the body instead of being its children, since buttons cannot nest.
+const useStyles = createThemedStyles(({ colors }) => ({
+    card: {
+        flexGrow: 1,
+        borderRadius: radii.card,
+        borderWidth: sizes.border,
+        borderColor: colors.border,
+        backgroundColor: colors.surface,
+    },
+    selected: { borderColor: colors.primary },
+    body: {
+        flexGrow: 1,
+        justifyContent: 'space-between',
+        paddingHorizontal: spacing.card,
+        paddingTop: spacing.md,
+        paddingBottom: spacing.xs,
+    },
+    header: { paddingRight: 60 },
+    headerBesideRetry: { paddingRight: 116 },
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    title: { flexShrink: 1 },
+    accessories: {
+        position: 'absolute',
+        top: spacing.md,
+        right: 2,
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: sizes.touchTarget,
+        pointerEvents: 'box-none',
+    },
+    accessoriesWithoutMenu: { right: spacing.card },
+    checkbox: { position: 'absolute', top: spacing.page, right: spacing.card, pointerEvents: 'none' },
+}));

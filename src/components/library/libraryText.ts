@@ -1,0 +1,28 @@
+import { format, isSameDay, isSameYear, subDays } from 'date-fns';
+
+/** "1 score", "1,200 scores". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+    return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "2 folders · 9 scores", without the kinds whose count is 0. */
+export function formatContents(folderCount: number, scoreCount: number, separator = ' · '): string {
+    const counts = [
+        folderCount > 0 && formatCount(folderCount, 'folder'),
+        scoreCount > 0 && formatCount(scoreCount, 'score'),
+    ];
+    return counts.filter(Boolean).join(separator) || 'Empty';
+}
+
+export function formatLastOpened(lastOpenedAt: string | null, now: Date): string {
+    if (lastOpenedAt === null) {
+        return 'Not opened yet';
+    }
+    if (isSameDay(lastOpenedAt, now)) {
+        return 'Today';
+    }
+    if (isSameDay(lastOpenedAt, subDays(now, 1))) {
+        return 'Yesterday';
+    }
+    return format(lastOpenedAt, isSameYear(lastOpenedAt, now) ? 'd MMM' : 'd MMM yyyy');
+}

@@ -1,0 +1,102 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, ButtonRow, ChoiceRow, Icon, RowGroup, Sheet } from '../../components/ui';
+import { useFolderTree } from '../../hooks/library/useLibraryQueries';
+import { useAccount } from '../../hooks/useAccount';
+import { groupFoldersByParent, type Folder, type FolderTree } from '../../storage/library/folderTree';
+import { spacing } from '../../theme';
+import { promptNewFolder } from './libraryDialogs';
+
+const MAX_INDENTED_DEPTH = 6;
+
+interface FolderPickerSheetProps {
+    readonly title: string;
+    readonly subtitle?: string;
+    readonly confirmLabel: string;
+    readonly initialFolderId: string | null;
+    /** These folders and everything below them are left out. */
+    readonly excludedFolderIds?: readonly string[];
+    readonly onConfirm: (folderId: string | null, folderName: string) => void;
+    readonly onClose: () => void;
+}
+
+export const ROOT_FOLDER_NAME = 'Library';
+
+export function FolderPickerSheet({
+    title,
+    subtitle,
+    confirmLabel,
+    initialFolderId,
+    excludedFolderIds = [],
+    onConfirm,
+    onClose,
+}: FolderPickerSheetProps): ReactElement {
+    const account = useAccount();
+    const tree: FolderTree = useFolderTree().data ?? new Map();
+    const [chosenId, setChosenId] = useState(initialFolderId);
+    const chosenFolder = tree.get(chosenId ?? '');
+    const selectedId = chosenFolder?.id ?? null;
+
+    async function addFolder(): Promise<void> {
+        setChosenId((await promptNewFolder(account, selectedId)) ?? selectedId);
+    }
+
+    return (
+        <Sheet
+            title={title}
+            subtitle={subtitle}
+            layout="list"
+            onClose={onClose}
+            footer={
+                <ButtonRow>
+                    <Button label="New folder" variant="secondary" onPress={addFolder} />
+                    <Button
+                        label={confirmLabel}
+                        onPress={() => onConfirm(selectedId, chosenFolder?.name ?? ROOT_FOLDER_NAME)}
+                    />
+                </ButtonRow>
+            }
+        >
+            <BottomSheetScrollView contentContainerStyle={{ paddingHorizontal: spacing.page }}>
+                <RowGroup>
+                    <ChoiceRow
+                        kind="radio"
+                        icon="library-outline"
+                        title={ROOT_FOLDER_NAME}
+                        isSelected={selectedId === null}
+                        onPress={() => setChosenId(null)}
+                    />
+                    {flattenTree(tree, excludedFolderIds).map(({ folder, depth }) => (
+                        <ChoiceRow
+                            key={folder.id}
+                            kind="radio"
+                            leading={
+                                <View style={{ paddingLeft: Math.min(depth, MAX_INDENTED_DEPTH) * spacing.lg }}>
+                                    <Icon name="folder" color="primary" />
+                                </View>
+                            }
+                            title={folder.name}
+                            isSelected={folder.id === selectedId}
+                            onPress={() => setChosenId(folder.id)}
+                        />
+                    ))}
+                </RowGroup>
+            </BottomSheetScrollView>
+        </Sheet>
+    );
+}
+
+interface IndentedFolder {
+    readonly folder: Folder;
+    readonly depth: number;
+}
+
+function flattenTree(tree: FolderTree, excludedIds: readonly string[]): IndentedFolder[] {
+    const childrenByParentId = groupFoldersByParent(tree.values());
+    const listDescendants = (parentId: string | null, depth: number): IndentedFolder[] =>
+        (childrenByParentId.get(parentId) ?? [])
+            .filter((folder) => !excludedIds.includes(folder.id))
+            .flatMap((folder) => [{ folder, depth }, ...listDescendants(folder.id, depth + 1)]);
+    return listDescendants(null, 1);
+}

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../components/library/OfflineBanner';
+import { formatContents, formatCount } from '../../components/library/libraryText';
+import {
+    Button,
+    Card,
+    EmptyState,
+    ErrorState,
+    Icon,
+    LoadingState,
+    Screen,
+    ScreenTitle,
+    showToast,
+    Text,
+} from '../../components/ui';
+import { useRecentlyDeleted } from '../../hooks/library/useLibraryQueries';
+import { useAccount } from '../../hooks/useAccount';
+import { restoreItems } from '../../services/library/libraryEdits';
+import { RETENTION_DAYS, type DeletedEntry } from '../../services/library/recentlyDeleted';
+import { spacing } from '../../theme';
+import { runReportingErrors } from './libraryDialogs';
+
+const TITLE = 'Recently deleted';
+
+export function RecentlyDeletedScreen(): ReactElement {
+    const navigation = useNavigation();
+    const { data: entries, isError, refetch } = useRecentlyDeleted();
+
+    if (!entries?.length) {
+        return (
+            <Screen title={TITLE} onBack={navigation.goBack}>
+                <OfflineBanner />
+                {isError && <ErrorState onRetry={refetch} />}
+                {!isError && !entries && <LoadingState />}
+                {!isError && entries && (
+                    <EmptyState
+                        icon="trash-outline"
+                        title="Nothing deleted"
+                        message={`Scores and folders that you delete wait here for ${RETENTION_DAYS} days, marks included.`}
+                        secondaryAction={{ label: 'Go back', onPress: navigation.goBack }}
+                    />
+                )}
+            </Screen>
+        );
+    }
+    return (
+        <Screen onBack={navigation.goBack} isScrollable={false}>
+            <FlashList
+                data={entries}
+                keyExtractor={(entry) => entry.id}
+                renderItem={({ item }) => <DeletedEntryCard entry={item} />}
+                ListHeaderComponent={
+                    <View style={styles.header}>
+                        <ScreenTitle
+                            title={TITLE}
+                            subtitle={`Kept for ${RETENTION_DAYS} days, then removed for good.`}
+                        />
+                        <OfflineBanner />
+                    </View>
+                }
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={styles.content}
+            />
+        </Screen>
+    );
+}
+
+function DeletedEntryCard({ entry }: { readonly entry: DeletedEntry }): ReactElement {
+    const account = useAccount();
+    const { kind, name, composer, items, remainingDays } = entry;
+
+    function restoreEntry(): void {
+        void runReportingErrors(() => {
+            restoreItems(account, items);
+            showToast(`Restored “${name}”`);
+        });
+    }
+
+    return (
+        <Card style={styles.card}>
+            {kind === 'folder' && <Icon name="folder" size={24} color="primary" />}
+            <View style={styles.labels}>
+                <Text variant={kind === 'folder' ? 'bodyStrong' : 'scoreTitle'} numberOfLines={2}>
+                    {name}
+                </Text>
+                {kind === 'folder' && (
+                    <Text variant="secondary">{formatContents(items.folderIds.length - 1, items.scoreIds.length)}</Text>
+                )}
+                {composer !== '' && (
+                    <Text variant="composer" numberOfLines={1}>
+                        {composer}
+                    </Text>
+                )}
+                <Text variant="caption">{formatCount(remainingDays, 'day')} left</Text>
+            </View>
+            <Button
+                label="Restore"
+                accessibilityLabel={`Restore ${name}`}
+                variant="secondary"
+                isPill
+                onPress={restoreEntry}
+            />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: spacing.page, paddingBottom: spacing.lg },
+    header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.cardGap },
+    labels: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,68 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScoreOpening } from '../../../components/library/ScoreOpening';
+import { Card, Chip, FieldError, IconButton, ProgressBar, Text } from '../../../components/ui';
+import type { ImportItem } from '../../../services/library/ImportBatch';
+import { spacing } from '../../../theme';
+
+interface ImportItemCardProps {
+    readonly item: ImportItem;
+    readonly index: number;
+    readonly onEdit: (index: number) => void;
+}
+
+export const ImportItemCard = memo(function ImportItemCard({ item, index, onEdit }: ImportItemCardProps): ReactElement {
+    const { fileName, status, progress, failure } = item;
+    const preview = status === 'refused' ? null : item.preview;
+    const title = preview?.metadata.title ?? fileName;
+    return (
+        <View role="group" aria-label={title} style={styles.item}>
+            <Card style={styles.card}>
+                <View style={styles.header}>
+                    <View style={styles.labels}>
+                        <Text variant={preview ? 'scoreTitle' : 'bodyStrong'} numberOfLines={2}>
+                            {title}
+                        </Text>
+                        {Boolean(preview?.metadata.composer) && (
+                            <Text variant="composer" numberOfLines={1}>
+                                {preview?.metadata.composer}
+                            </Text>
+                        )}
+                        {(status === 'waiting' || status === 'reading') && (
+                            <Text variant="secondary">{status === 'waiting' ? 'Waiting…' : 'Reading…'}</Text>
+                        )}
+                    </View>
+                    {status === 'imported' && <Chip label="Imported" tone="success" icon="checkmark-circle" />}
+                    {status === 'skipped' && <Chip label="Skipped" tone="neutral" />}
+                    {status === 'ready' && (
+                        <IconButton
+                            icon="pencil-outline"
+                            label={`Edit ${title}`}
+                            color="primary"
+                            iconSize={20}
+                            onPress={() => onEdit(index)}
+                            style={styles.editButton}
+                        />
+                    )}
+                </View>
+                {preview && <ScoreOpening opening={preview.opening} />}
+                {preview && preview.duplicateTitle !== null && status !== 'imported' && (
+                    <Text variant="secondary" color="warning">
+                        Duplicate of “{preview.duplicateTitle}”
+                    </Text>
+                )}
+                {status === 'importing' && <ProgressBar label={`Importing ${title}`} fraction={progress} />}
+                <FieldError message={failure?.title} />
+                {failure && <Text variant="secondary">{failure.explanation}</Text>}
+            </Card>
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    item: { paddingBottom: spacing.cardGap },
+    card: { gap: spacing.xs, paddingVertical: spacing.md },
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    labels: { flex: 1 },
+    editButton: { marginRight: -spacing.cardGap },
+});
