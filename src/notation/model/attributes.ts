@@ -55,6 +55,8 @@ export interface StaffState {
     readonly time?: TimeSignature;
     /** Defaults to 5. On a TAB staff, the number of strings. */
     readonly lineCount?: number;
+    /** On a TAB staff, the MIDI note number of each open string, top line first. */
+    readonly tuning?: readonly number[];
     /** Added to a written pitch to get the sounding pitch, octaves included. */
     readonly transposition?: Interval;
 }

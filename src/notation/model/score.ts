@@ -38,3 +38,12 @@ export interface Score {
     /** `partIndex` indexes `header.parts`; `position` is 1-based. Throws a RangeError outside the score. */
     getPartMeasure(partIndex: number, position: number): PartMeasure;
 }
+
+export function assertMeasureExists(header: ScoreHeader, partIndex: number, position: number): void {
+    if (!header.parts[partIndex] || !header.measures[position - 1]) {
+        throw new RangeError(
+            `No measure at partIndex=${partIndex}, position=${position} ` +
+                `(partCount=${header.parts.length}, measureCount=${header.measures.length})`,
+        );
+    }
+}

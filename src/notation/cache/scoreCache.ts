@@ -1,0 +1,107 @@
+import type { PartMeasure, Score, ScoreHeader } from '../model';
+import { assertMeasureExists } from '../model/score';
+import { runInSlices } from '../slicedTask';
+import type { SlicedTask, SliceOptions } from '../slicedTask';
+
+/** The part of a file system that the cache needs. `write` creates missing directories. */
+export interface TextStore {
+    exists(path: string): boolean;
+    readText(path: string): string;
+    write(path: string, text: string): void;
+}
+
+/** One part's consecutive measures: a line of JSON each, parsed when first read. */
+interface Chunk {
+    readonly lines: readonly string[];
+    readonly measures: PartMeasure[];
+}
+
+/** Increase it whenever the model or the importer's output changes, so that older caches read as missing. */
+const MODEL_VERSION = 1;
+const MEASURES_PER_CHUNK = 32;
+// Bounds memory while a long score is scrolled: the chunks around the screen stay loaded, the others are dropped.
+const LOADED_CHUNKS_PER_PART = 4;
+
+function getHeaderPath(directory: string): string {
+    return `${directory}/v${MODEL_VERSION}/header.json`;
+}
+
+function getChunkPath(directory: string, partIndex: number, chunkIndex: number): string {
+    return `${directory}/v${MODEL_VERSION}/${partIndex}-${chunkIndex}.jsonl`;
+}
+
+function* writeChunks(store: TextStore, directory: string, score: Score): SlicedTask<void> {
+    const { header } = score;
+    const chunkCount = Math.ceil(header.measures.length / MEASURES_PER_CHUNK);
+    for (let partIndex = 0; partIndex < header.parts.length; partIndex++) {
+        for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
+            const lastPosition = Math.min((chunkIndex + 1) * MEASURES_PER_CHUNK, header.measures.length);
+            const lines: string[] = [];
+            for (let position = chunkIndex * MEASURES_PER_CHUNK + 1; position <= lastPosition; position++) {
+                lines.push(JSON.stringify(score.getPartMeasure(partIndex, position)));
+            }
+            store.write(getChunkPath(directory, partIndex, chunkIndex), lines.join('\n'));
+            yield (partIndex + chunkIndex / chunkCount) / header.parts.length;
+        }
+    }
+    store.write(getHeaderPath(directory), JSON.stringify(header));
+}
+
+/** Writes the header last, so that an interrupted write reads as a missing cache. */
+export function writeScoreCache(
+    store: TextStore,
+    directory: string,
+    score: Score,
+    options?: SliceOptions,
+): Promise<void> {
+    return runInSlices(writeChunks(store, directory, score), options);
+}
+
+function readHeader(store: TextStore, directory: string): ScoreHeader | null {
+    const path = getHeaderPath(directory);
+    if (!store.exists(path)) {
+        return null;
+    }
+    const text = store.readText(path);
+    try {
+        return JSON.parse(text);
+    } catch {
+        // The app was stopped while it wrote the header.
+        return null;
+    }
+}
+
+/** Reads only the header. Null when there is no complete cache of the current model version in `directory`. */
+export function openScoreCache(store: TextStore, directory: string): Score | null {
+    const header = readHeader(store, directory);
+    if (!header) {
+        return null;
+    }
+    const chunksByPart = header.parts.map(() => new Map<number, Chunk>());
+
+    function loadChunk(partIndex: number, chunkIndex: number): Chunk {
+        const chunks = chunksByPart[partIndex];
+        if (chunks.size >= LOADED_CHUNKS_PER_PART) {
+            const [farthestIndex] = [...chunks.keys()].sort(
+                (first, second) => Math.abs(second - chunkIndex) - Math.abs(first - chunkIndex),
+            );
+            chunks.delete(farthestIndex);
+        }
+        const lines = store.readText(getChunkPath(directory, partIndex, chunkIndex)).split('\n');
+        const chunk = { lines, measures: [] };
+        chunks.set(chunkIndex, chunk);
+        return chunk;
+    }
+
+    return {
+        header,
+        getPartMeasure(partIndex, position) {
+            assertMeasureExists(header, partIndex, position);
+            const chunkIndex = Math.floor((position - 1) / MEASURES_PER_CHUNK);
+            const lineIndex = (position - 1) % MEASURES_PER_CHUNK;
+            const chunk = chunksByPart[partIndex].get(chunkIndex) ?? loadChunk(partIndex, chunkIndex);
+            chunk.measures[lineIndex] ??= JSON.parse(chunk.lines[lineIndex]);
+            return chunk.measures[lineIndex];
+        },
+    };
+}

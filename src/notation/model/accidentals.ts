@@ -1,0 +1,85 @@
+import type { KeySignature } from './attributes';
+import type { Draft } from './draft';
+import type { Chord, Note } from './notes';
+import { getDiatonicNumber, STEPS_PER_OCTAVE } from './pitch';
+import type { Pitch, Step } from './pitch';
+import type { PartMeasure } from './score';
+import { compareChords, getKeyAt, listChordsByOnset } from './traversal';
+
+/** The order in which a signature gains sharps; flats come in the reverse order. */
+const SHARP_INDICES: Readonly<Record<Step, number>> = { F: 0, C: 1, G: 2, D: 3, A: 4, E: 5, B: 6 };
+
+const ACCIDENTAL_NAMES = new Map([
+    [-3, 'triple-flat'],
+    [-2, 'flat-flat'],
+    [-1.5, 'three-quarters-flat'],
+    [-1, 'flat'],
+    [-0.5, 'quarter-flat'],
+    [0, 'natural'],
+    [0.5, 'quarter-sharp'],
+    [1, 'sharp'],
+    [1.5, 'three-quarters-sharp'],
+    [2, 'double-sharp'],
+    [3, 'triple-sharp'],
+]);
+
+interface StaffAccidentals {
+    readonly key: KeySignature;
+    /** The alteration last written on each diatonic number in this measure. */
+    readonly alters: Map<number, number>;
+}
+
+/** The MusicXML accidental value for `alter`, rounded to the nearest sign. */
+export function getAccidentalName(alter: number): string {
+    return ACCIDENTAL_NAMES.get(Math.round(alter * 2) / 2) ?? (alter > 0 ? 'triple-sharp' : 'triple-flat');
+}
+
+function getKeyAlter(key: KeySignature, step: Step): number {
+    if (key.alterations) {
+        return key.alterations.find((alteration) => alteration.step === step)?.alter ?? 0;
+    }
+    return Math.ceil((key.fifths - SHARP_INDICES[step]) / STEPS_PER_OCTAVE);
+}
+
+function applyAccidental(note: Draft<Note>, pitch: Pitch, staff: StaffAccidentals): void {
+    const diatonicNumber = getDiatonicNumber(pitch);
+    const impliedAlter = staff.alters.get(diatonicNumber) ?? getKeyAlter(staff.key, pitch.step);
+    if (!note.accidental && !note.isTiedFromPrevious && impliedAlter !== pitch.alter) {
+        note.accidental = { name: getAccidentalName(pitch.alter) };
+    }
+    if (note.accidental) {
+        staff.alters.set(diatonicNumber, pitch.alter);
+    }
+}
+
+/** Adds every sign that the key and the earlier notes of `measure` make necessary. Existing signs stay. */
+export function addRequiredAccidentals(measure: Draft<PartMeasure>): void {
+    const staves: StaffAccidentals[] = [];
+
+    function applyChord(chord: Draft<Chord>, hasSign: boolean): void {
+        for (const note of chord.notes) {
+            if (note.pitch && !note.isHidden && note.fret === undefined && Boolean(note.accidental) === hasSign) {
+                const staffIndex = note.staffIndex ?? chord.staffIndex;
+                const key = getKeyAt(measure, staffIndex, chord.onset);
+                if (staves[staffIndex]?.key !== key) {
+                    staves[staffIndex] = { key, alters: new Map() };
+                }
+                applyAccidental(note, note.pitch, staves[staffIndex]);
+            }
+        }
+    }
+
+    const chords = listChordsByOnset(measure.voices);
+    for (let start = 0, end = 1; start < chords.length; start = end++) {
+        while (end < chords.length && !chords[start].grace && compareChords(chords[start], chords[end]) === 0) {
+            end++;
+        }
+        // Among simultaneous notes, those with a sign go first, so that a unison does not get a second one.
+        for (let index = start; index < end; index++) {
+            applyChord(chords[index], true);
+        }
+        for (let index = start; index < end; index++) {
+            applyChord(chords[index], false);
+        }
+    }
+}

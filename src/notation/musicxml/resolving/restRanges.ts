@@ -1,0 +1,37 @@
+import type { MeasureRange, MeasureSummary, PartMeasure } from '../../model';
+import { getMeterDuration } from '../../model/time';
+
+function isSilent(measure: PartMeasure, summary: MeasureSummary): boolean {
+    return (
+        !(measure.directions ?? measure.chordSymbols ?? measure.spanners ?? measure.innerBarlines ?? measure.styles) &&
+        measure.voices.every((voice) => voice.chords.every((chord) => chord.rest && !chord.marks && !chord.lyrics)) &&
+        !measure.changes?.some((change) => change.onset > 0) &&
+        !summary.systemDirections?.some((direction) => direction.onset > 0 || direction.role === 'jump') &&
+        !summary.isImplicit &&
+        summary.duration === (getMeterDuration(measure.staves[0].time) ?? summary.duration)
+    );
+}
+
+function continuesRest(measure: PartMeasure, summary: MeasureSummary, previous: MeasureSummary): boolean {
+    return (
+        !(measure.changes ?? summary.systemDirections ?? summary.leftBarline ?? summary.startsRepeat) &&
+        !(previous.rightBarline ?? previous.repeatCount ?? previous.hasBarlineFermata) &&
+        summary.ending === previous.ending &&
+        summary.duration === previous.duration
+    );
+}
+
+export function findRestRanges(measures: readonly PartMeasure[], summaries: readonly MeasureSummary[]): MeasureRange[] {
+    const ranges: { first: number; last: number }[] = [];
+    measures.forEach((measure, index) => {
+        if (isSilent(measure, summaries[index])) {
+            const range = ranges.at(-1);
+            if (range?.last === index && continuesRest(measure, summaries[index], summaries[index - 1])) {
+                range.last++;
+            } else {
+                ranges.push({ first: index + 1, last: index + 1 });
+            }
+        }
+    });
+    return ranges.filter((range) => range.last > range.first);
+}

@@ -1,0 +1,131 @@
+import type { MeasureSummary, SpannerPoint, SpannerShape } from '../../model';
+import type { SpannerMark } from '../reading/drafts';
+import { addSpanner, compareTimes } from './spannerList';
+import type { SpannerList } from './spannerList';
+
+interface LocatedMark {
+    readonly mark: SpannerMark;
+    readonly point: SpannerPoint;
+}
+
+export interface SpannerTracker {
+    readonly list: SpannerList;
+    readonly summaries: readonly MeasureSummary[];
+    /** The starts that await a stop, oldest first, by `SpannerMark.key`. */
+    readonly openStarts: Map<string, LocatedMark[]>;
+}
+
+const MAX_OPEN_STARTS_PER_KEY = 16;
+
+function canPair(start: LocatedMark, stop: LocatedMark): boolean {
+    const order = compareTimes(start.point, stop.point);
+    if (order !== 0 || start.mark.key !== stop.mark.key) {
+        return order < 0 && start.mark.key === stop.mark.key;
+    }
+    // A grace note shares the onset of its main note.
+    return (start.point.noteIndex ?? 0) < (stop.point.noteIndex ?? 0) && start.mark.voiceId === stop.mark.voiceId;
+}
+
+function isSameLine(first: SpannerMark, second: SpannerMark): boolean {
+    return first.voiceId === undefined ? first.staffIndex === second.staffIndex : first.voiceId === second.voiceId;
+}
+
+function mergeShapes(start: SpannerShape, stop: SpannerShape): SpannerShape {
+    if (start.kind === 'pedal' && stop.kind === 'pedal') {
+        return { ...start, endsWithChange: stop.endsWithChange };
+    }
+    return start.kind === 'line' && stop.kind === 'line' ? { ...start, endHook: stop.endHook } : start;
+}
+
+function addPair(tracker: SpannerTracker, start: LocatedMark, stop: LocatedMark): void {
+    const shape = mergeShapes(start.mark.shape, stop.mark.shape);
+    let [startPoint, endPoint] = [start.point, stop.point];
+    if (endPoint.noteIndex === undefined) {
+        const getDuration = (position: number): number => tracker.summaries[position - 1].duration;
+        endPoint = { ...endPoint, staffIndex: startPoint.staffIndex };
+        // A line that starts or stops on a barline has no part in the measure on the other side of it.
+        if (startPoint.onset >= getDuration(startPoint.position) && startPoint.position < endPoint.position) {
+            startPoint = { ...startPoint, position: startPoint.position + 1, onset: 0 };
+        }
+        if (endPoint.onset === 0 && endPoint.position > startPoint.position && shape.kind !== 'pedal') {
+            endPoint = { ...endPoint, position: endPoint.position - 1, onset: getDuration(endPoint.position - 1) };
+        }
+    }
+    const isEmpty = endPoint.noteIndex === undefined && compareTimes(startPoint, endPoint) >= 0;
+    if (!start.mark.isHidden && !isEmpty) {
+        addSpanner(tracker.list, shape, startPoint, endPoint, start.mark.placement);
+    }
+}
+
+/** A pedal sign and a trill line mean something without a partner. Other unpaired marks are dropped. */
+function addUnpaired(tracker: SpannerTracker, { mark, point }: LocatedMark): void {
+    const { shape } = mark;
+    if (mark.isHidden) {
+        return;
+    }
+    if (shape.kind === 'trillLine' && mark.type === 'start') {
+        addSpanner(tracker.list, shape, point, point, mark.placement);
+    } else if (shape.kind === 'pedal' && (mark.type === 'start' || !shape.hasLine)) {
+        (tracker.list.measures[point.position - 1].directions ??= []).push({
+            onset: point.onset,
+            staffIndex: point.staffIndex,
+            placement: 'below',
+            items: [{ kind: 'pedal', type: mark.type === 'start' ? 'down' : 'up' }],
+        });
+    }
+}
+
+/** Returns whether `stop` found a start. Exporters reuse numbers across voices, so its own voice is tried first. */
+function closeSpanner(tracker: SpannerTracker, stop: LocatedMark): boolean {
+    const starts = tracker.openStarts.get(stop.mark.key) ?? [];
+    const candidates = starts.filter((start) => canPair(start, stop));
+    const start = candidates.findLast((candidate) => isSameLine(candidate.mark, stop.mark)) ?? candidates.at(-1);
+    if (!start) {
+        return false;
+    }
+    addPair(tracker, start, stop);
+    const supersededStarts = candidates.filter(
+        (other) => isSameLine(other.mark, start.mark) && compareTimes(other.point, start.point) < 0,
+    );
+    supersededStarts.forEach((other) => addUnpaired(tracker, other));
+    tracker.openStarts.set(
+        stop.mark.key,
+        starts.filter((other) => other !== start && !supersededStarts.includes(other)),
+    );
+    return true;
+}
+
+function openSpanner(tracker: SpannerTracker, start: LocatedMark): void {
+    const starts = [...(tracker.openStarts.get(start.mark.key) ?? []), start];
+    starts.splice(0, starts.length - MAX_OPEN_STARTS_PER_KEY).forEach((oldest) => addUnpaired(tracker, oldest));
+    tracker.openStarts.set(start.mark.key, starts);
+}
+
+/** Pairs the marks of one measure. A stop may precede its start in the file when they are in different voices. */
+export function pairSpannerMarks(tracker: SpannerTracker, marks: readonly SpannerMark[], position: number): void {
+    const { duration } = tracker.summaries[position - 1];
+    const earlyStops: LocatedMark[] = [];
+    for (const mark of marks) {
+        const { staffIndex, noteIndex } = mark;
+        const located = { mark, point: { position, onset: Math.min(mark.onset, duration), staffIndex, noteIndex } };
+        if (mark.type === 'stop') {
+            if (!closeSpanner(tracker, located)) {
+                earlyStops.push(located);
+            }
+            continue;
+        }
+        const stopIndex = earlyStops.findIndex((stop) => canPair(located, stop));
+        if (stopIndex >= 0) {
+            addPair(tracker, located, earlyStops.splice(stopIndex, 1)[0]);
+        } else {
+            openSpanner(tracker, located);
+        }
+    }
+    earlyStops.forEach((stop) => addUnpaired(tracker, stop));
+}
+
+export function finishSpanners(tracker: SpannerTracker): void {
+    for (const starts of tracker.openStarts.values()) {
+        starts.forEach((start) => addUnpaired(tracker, start));
+    }
+}

@@ -1,0 +1,149 @@
+import { scaleProgress } from '../slicedTask';
+import type { SlicedTask } from '../slicedTask';
+import { extractScore } from './archive';
+import { decodeText } from './decodeText';
+import {
+    assertScoreFileSize,
+    MAX_MEASURE_COUNT,
+    MAX_MEASURE_LENGTH,
+    MAX_PART_COUNT,
+    MAX_PART_MEASURE_COUNT,
+} from './limits';
+import { UnreadableScoreError } from './UnreadableScoreError';
+import { createXmlParser, listChildren, parseXml } from './xml';
+import type { XmlElement } from './xml';
+
+export interface UnparsedMeasure {
+    /** Those of the `measure` element. */
+    readonly attributes: XmlElement['attributes'];
+    readonly xml: string;
+}
+
+export interface UnparsedPart {
+    readonly id: string | undefined;
+    readonly measures: readonly UnparsedMeasure[];
+}
+
+/** A partwise or timewise file with its header parsed and its measures still as text. */
+export interface ScoreDocument {
+    readonly root: XmlElement;
+    readonly parts: readonly UnparsedPart[];
+}
+
+const ZIP_SIGNATURE = 'PK';
+const PDF_SIGNATURE = '%PDF';
+const MIDI_SIGNATURE = 'MThd';
+const ROOT_NAMES = ['score-partwise', 'score-timewise'];
+const UNZIP_PROGRESS = 0.7;
+// Indentation is half of a typical file, and the parser builds a node for each run of it.
+const INDENTATION = />\n\s*</g;
+const END_MARKER = '<end/>';
+
+const documentParser = createXmlParser(['score-partwise.part.measure', 'score-timewise.measure.part']);
+const measureParser = createXmlParser();
+
+function hasSignature(bytes: Uint8Array, signature: string): boolean {
+    return String.fromCharCode(...bytes.subarray(0, signature.length)) === signature;
+}
+
+function* readText(bytes: Uint8Array): SlicedTask<string> {
+    assertScoreFileSize(bytes.length);
+    if (bytes.length === 0) {
+        throw new UnreadableScoreError('empty');
+    }
+    if (hasSignature(bytes, PDF_SIGNATURE)) {
+        throw new UnreadableScoreError('pdf');
+    }
+    if (hasSignature(bytes, MIDI_SIGNATURE)) {
+        throw new UnreadableScoreError('midi');
+    }
+    const chunks = hasSignature(bytes, ZIP_SIGNATURE)
+        ? yield* scaleProgress(extractScore(bytes), 0, UNZIP_PROGRESS)
+        : [bytes];
+    return yield* scaleProgress(decodeText(chunks), UNZIP_PROGRESS, 1);
+}
+
+/** The parser accepts plain text and unclosed elements, so those are refused before it runs. */
+function parseRoot(text: string): XmlElement {
+    const rootName = ROOT_NAMES.find((name) => text.includes(`<${name}`));
+    if (!rootName) {
+        throw new UnreadableScoreError(text.includes('<museScore') ? 'museScore' : 'notMusicXml');
+    }
+    if (text.lastIndexOf('<!ENTITY', text.indexOf(`<${rootName}`)) >= 0) {
+        throw new UnreadableScoreError('entityDeclaration');
+    }
+    if (text.lastIndexOf(`</${rootName}`) < 0) {
+        throw new UnreadableScoreError('cutOff');
+    }
+    const elements = parseXml(documentParser, text + END_MARKER);
+    if (!ROOT_NAMES.includes(elements[0]?.name)) {
+        throw new UnreadableScoreError('notMusicXml');
+    }
+    // An unbalanced tag moves the marker into the root, or the root's last children out of it.
+    if (elements.length !== 2) {
+        throw new UnreadableScoreError('malformed');
+    }
+    return elements[0];
+}
+
+function listPartwiseParts(root: XmlElement): UnparsedPart[] {
+    return listChildren(root, 'part').map((part) => ({
+        id: part.attributes.id,
+        measures: listChildren(part, 'measure').map((measure) => ({
+            attributes: measure.attributes,
+            xml: measure.text,
+        })),
+    }));
+}
+
+function listTimewiseParts(root: XmlElement): UnparsedPart[] {
+    const measures = listChildren(root, 'measure');
+    const contentByPartId = new Map<string | undefined, Map<XmlElement, string>>();
+    for (const measure of measures) {
+        for (const part of listChildren(measure, 'part')) {
+            const content = contentByPartId.get(part.attributes.id) ?? new Map<XmlElement, string>();
+            contentByPartId.set(part.attributes.id, content.set(measure, part.text));
+        }
+    }
+    assertScoreSize(contentByPartId.size, measures.length);
+    return [...contentByPartId].map(([id, content]) => ({
+        id,
+        measures: measures.map((measure) => ({ attributes: measure.attributes, xml: content.get(measure) ?? '' })),
+    }));
+}
+
+function assertScoreSize(partCount: number, measureCount: number): void {
+    if (partCount === 0 || measureCount === 0) {
+        throw new UnreadableScoreError('noMeasures');
+    }
+    if (
+        partCount > MAX_PART_COUNT ||
+        measureCount > MAX_MEASURE_COUNT ||
+        partCount * measureCount > MAX_PART_MEASURE_COUNT
+    ) {
+        throw new UnreadableScoreError('tooComplex');
+    }
+}
+
+export function* readScoreDocument(bytes: Uint8Array): SlicedTask<ScoreDocument> {
+    const root = parseRoot(yield* readText(bytes));
+    const allParts = root.name === 'score-partwise' ? listPartwiseParts(root) : listTimewiseParts(root);
+    const parts = allParts.filter((part) => part.measures.length > 0);
+    const measureCount = parts.reduce((count, part) => Math.max(count, part.measures.length), 0);
+    assertScoreSize(parts.length, measureCount);
+    if (parts.some((part) => part.measures.some((measure) => measure.xml.length > MAX_MEASURE_LENGTH))) {
+        throw new UnreadableScoreError('tooComplex');
+    }
+    return { root, parts };
+}
+
+/** Parses several measures in one call, since the parser has a fixed cost per call. */
+export function parseMeasures(measures: readonly UnparsedMeasure[]): XmlElement[] {
+    const xml = measures.map((measure) => `<measure>${measure.xml}</measure>`).join('');
+    const elements = parseXml(measureParser, xml.replace(INDENTATION, '><') + END_MARKER);
+    // An unbalanced tag would silently hide the notes after it.
+    if (elements.length !== measures.length + 1) {
+        throw new UnreadableScoreError('malformed');
+    }
+    return measures.map((measure, index) => ({ ...elements[index], attributes: measure.attributes }));
+}

@@ -1,0 +1,109 @@
+import { XMLParser } from 'fast-xml-parser';
+import { MAX_ELEMENT_DEPTH } from './limits';
+import { UnreadableScoreError } from './UnreadableScoreError';
+
+export interface XmlElement {
+    readonly name: string;
+    readonly attributes: Readonly<Record<string, string | undefined>>;
+    readonly children: readonly XmlElement[];
+    /** Untrimmed. For a stop node, its unparsed content. */
+    readonly text: string;
+}
+
+/** fast-xml-parser's `preserveOrder` form: the first key is the element name, or `#text`. */
+type OrderedNode = Readonly<Record<string, unknown>>;
+
+const TEXT_KEY = '#text';
+const ATTRIBUTES_KEY = ':@';
+const NO_ATTRIBUTES: XmlElement['attributes'] = {};
+const WHITESPACE = /\s+/g;
+const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\ufffe\uffff]/g;
+
+/** `stopNodes` are paths of elements whose content is left as text. */
+export function createXmlParser(stopNodes: string[] = []): XMLParser {
+    return new XMLParser({
+        preserveOrder: true,
+        ignoreAttributes: false,
+        attributeNamePrefix: '',
+        ignoreDeclaration: true,
+        ignorePiTags: true,
+        parseTagValue: false,
+        trimValues: false,
+        htmlEntities: true,
+        jPath: false,
+        maxNestedTags: MAX_ELEMENT_DEPTH,
+        stopNodes,
+    });
+}
+
+function convertElement(name: string, content: readonly OrderedNode[], attributes: unknown): XmlElement {
+    const children: XmlElement[] = [];
+    let text = '';
+    for (const node of content) {
+        const nodeText = node[TEXT_KEY];
+        if (typeof nodeText === 'string') {
+            text += nodeText;
+        } else {
+            const childName = Object.keys(node)[0];
+            children.push(convertElement(childName, node[childName] as OrderedNode[], node[ATTRIBUTES_KEY]));
+        }
+    }
+    return { name, attributes: (attributes as XmlElement['attributes'] | undefined) ?? NO_ATTRIBUTES, children, text };
+}
+
+/** Returns the top-level elements of `xml`. */
+export function parseXml(parser: XMLParser, xml: string): readonly XmlElement[] {
+    try {
+        return convertElement('', parser.parse(xml), undefined).children;
+    } catch (error) {
+        const isTooDeep = error instanceof Error && error.message.includes('nested tags');
+        throw new UnreadableScoreError(isTooDeep ? 'nestedTooDeeply' : 'malformed', { cause: error });
+    }
+}
+
+export function findChild(element: XmlElement | undefined, name: string): XmlElement | undefined {
+    return element?.children.find((child) => child.name === name);
+}
+
+export function listChildren(element: XmlElement | undefined, name: string): XmlElement[] {
+    return element?.children.filter((child) => child.name === name) ?? [];
+}
+
+/** The trimmed text of a child that holds a keyword or a number; empty when there is no such child. */
+export function getChildText(element: XmlElement | undefined, name: string): string {
+    return findChild(element, name)?.text.trim() ?? '';
+}
+
+/** Undefined unless `text` is a finite number. */
+export function parseNumber(text: string | undefined): number | undefined {
+    const value = Number.parseFloat(text ?? '');
+    return Number.isFinite(value) ? value : undefined;
+}
+
+/** Undefined unless `text` is a number from `minimum` to `maximum`, which is then rounded. */
+export function parseInteger(text: string | undefined, minimum: number, maximum: number): number | undefined {
+    const value = parseNumber(text);
+    return value !== undefined && value >= minimum && value <= maximum ? Math.round(value) : undefined;
+}
+
+/** `text` when it is one of `keywords`. */
+export function parseKeyword<Keyword extends string>(
+    text: string | undefined,
+    keywords: readonly Keyword[],
+): Keyword | undefined {
+    return text === undefined ? undefined : keywords.find((keyword) => keyword === text.trim());
+}
+
+export function isHidden(element: XmlElement): true | undefined {
+    return element.attributes['print-object'] === 'no' || undefined;
+}
+
+/** Text for display on one line. */
+export function normalizeLine(text: string): string {
+    return text.replace(WHITESPACE, ' ').replace(CONTROL_CHARACTERS, '').trim().normalize();
+}
+
+/** Text for display that keeps its line breaks. */
+export function normalizeLines(text: string): string {
+    return text.split('\n').map(normalizeLine).filter(Boolean).join('\n');
+}
