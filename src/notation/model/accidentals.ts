@@ -34,6 +34,11 @@ export function getAccidentalName(alter: number): string {
     return ACCIDENTAL_NAMES.get(Math.round(alter * 2) / 2) ?? (alter > 0 ? 'triple-sharp' : 'triple-flat');
 }
 
+/** The inverse of `getAccidentalName`; undefined for any other sign. */
+export function getAccidentalAlter(name: string | undefined): number | undefined {
+    return [...ACCIDENTAL_NAMES].find(([, candidate]) => candidate === name)?.[0];
+}
+
 function getKeyAlter(key: KeySignature, step: Step): number {
     if (key.alterations) {
         return key.alterations.find((alteration) => alteration.step === step)?.alter ?? 0;

@@ -1,0 +1,43 @@
+/** How one edition of a score corresponds to the next, version `fromVersion + 1`. */
+export interface MeasureMapping {
+    readonly fromVersion: number;
+    /** The new position of each old measure; null when it was removed. */
+    readonly measures: readonly (number | null)[];
+    /** New part ids by old id. A part that is absent kept its id. */
+    readonly parts?: Readonly<Record<string, string>> | null;
+}
+
+type MeasureMappings = readonly MeasureMapping[] | null | undefined;
+
+function listMappingsFrom(mappings: MeasureMappings, fromVersion: number): MeasureMapping[] {
+    return (mappings ?? [])
+        .filter((mapping) => mapping.fromVersion >= fromVersion)
+        .sort((first, second) => first.fromVersion - second.fromVersion);
+}
+
+/** The current position of the measure that was at `position` in `fromVersion`; null when it is gone. */
+export function mapMeasure(mappings: MeasureMappings, fromVersion: number, position: number): number | null {
+    return listMappingsFrom(mappings, fromVersion).reduce<number | null>(
+        (current, { measures }) => (current === null ? null : (measures[current - 1] ?? null)),
+        position,
+    );
+}
+
+/** Like `mapMeasure`, but a removed measure becomes the next one that remains or, at the end, the last. */
+export function mapMeasureOrNearest(mappings: MeasureMappings, fromVersion: number, position: number): number {
+    return listMappingsFrom(mappings, fromVersion).reduce(
+        (current, { measures }) =>
+            measures.find((target, index) => index >= current - 1 && target !== null) ??
+            measures.findLast((target) => target !== null) ??
+            1,
+        position,
+    );
+}
+
+/** The current id of the part that had `partId` in `fromVersion`. */
+export function mapPartId(mappings: MeasureMappings, fromVersion: number, partId: string): string {
+    return listMappingsFrom(mappings, fromVersion).reduce(
+        (current, { parts }) => (parts && Object.hasOwn(parts, current) ? parts[current] : current),
+        partId,
+    );
+}
