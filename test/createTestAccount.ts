@@ -17,7 +17,7 @@ export async function createTestAccount({
     user: userFields,
     ...config
 }: TestAccountOptions = {}): Promise<TestAccount> {
-    const services = createNodeServices();
+    const services = await createNodeServices();
     const user: User = {
         id: randomUUID(),
         email: 'director@example.test',

@@ -84,18 +84,16 @@ export class RecordSync {
     }
 
     private async pushNextBatch(signal: AbortSignal): Promise<void> {
-        const startMs = Date.now();
-        const ops = selectPushBatch(this.context.db);
-        if (ops.length === 0) {
-            this.isPushRequested = false;
-            const nextAttemptMs = findNextOpAttemptMs(this.context.db, startMs);
-            if (nextAttemptMs !== null) {
-                this.schedulePush(nextAttemptMs - startMs);
-            }
-            return;
-        }
-        this.status.setState({ isSyncing: true });
         try {
+            const startMs = Date.now();
+            const ops = selectPushBatch(this.context.db);
+            if (ops.length === 0) {
+                this.isPushRequested = false;
+                const nextAttemptMs = findNextOpAttemptMs(this.context.db, startMs);
+                this.schedulePush(nextAttemptMs === null ? null : nextAttemptMs - startMs);
+                return;
+            }
+            this.status.setState({ isSyncing: true });
             await pushOps(this.context, ops, signal);
             this.isPullRequested = true;
         } catch (error) {
@@ -137,9 +135,11 @@ export class RecordSync {
         this.status.setState({ lastSyncedAt, hasSyncedOnce: true, isServerReachable: true, errorCode: null });
     }
 
-    private schedulePush(delayMs: number): void {
+    private schedulePush(delayMs: number | null): void {
         clearTimeout(this.pushTimer);
-        this.pushTimer = setTimeout(() => this.requestPush(), delayMs);
+        if (delayMs !== null) {
+            this.pushTimer = setTimeout(() => this.requestPush(), delayMs);
+        }
     }
 
     private reportError(error: unknown): void {

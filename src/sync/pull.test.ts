@@ -1,0 +1,77 @@
+import { sql } from 'drizzle-orm';
+import { waitUntil } from '../../dev/launcher/waitUntil';
+import { draftFolder } from '../../test/recordDrafts';
+import { readDeviceView } from '../../test/sync/serverView';
+import { holdRequests, setUpSyncScenario } from '../../test/sync/syncScenario';
+import { findRecord } from '../storage/records';
+import { folders } from '../storage/schema';
+import { saveRecord, saveRecords } from './edits';
+import { computeNextPageSize, getPullCursor } from './pull';
+
+const scenario = setUpSyncScenario();
+
+async function pushFolders(device, folderCount) {
+    const drafts = Array.from({ length: folderCount }, () => draftFolder(device.account.userId));
+    saveRecords(device.account, 'folder', drafts);
+    await device.sync();
+}
+
+test('shrinks a page that held the thread too long, and grows a quick one gradually', () => {
+    expect(computeNextPageSize(400, 100)).toBe(100);
+    expect(computeNextPageSize(100, 0)).toBe(200);
+    expect(computeNextPageSize(1000, 1)).toBe(1000);
+});
+
+test('pulls when the socket announces a change', async () => {
+    const phone = await scenario.openDevice();
+    const tablet = await scenario.openDevice(scenario.user, { hasSocket: true });
+    const folder = saveRecord(phone.account, 'folder', draftFolder(phone.account.userId));
+    const pulledFolder = await waitUntil(
+        'the folder',
+        () => findRecord(tablet.account.db, 'folder', folder.id),
+        20_000,
+    );
+    expect(pulledFolder).toEqual(folder);
+});
+
+test('pulls every 30 seconds while the socket is down', async () => {
+    const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+    const phone = await scenario.openDevice();
+    const [poll] = setIntervalSpy.mock.calls.find(([, intervalMs]) => intervalMs === 30_000);
+    const { arrival } = holdRequests(phone, '/sync/pull');
+    poll();
+    await expect(arrival).resolves.toMatchObject({ method: 'GET' });
+});
+
+test('pulls on reconnecting', async () => {
+    const phone = await scenario.openDevice();
+    phone.setOnline(false);
+    const { arrival } = holdRequests(phone, '/sync/pull');
+    phone.setOnline(true);
+    await expect(arrival).resolves.toMatchObject({ method: 'GET' });
+});
+
+test('resumes a pull from its last page after a restart', async () => {
+    const [phone, tablet] = [await scenario.openDevice(), await scenario.openDevice()];
+    await pushFolders(phone, 150);
+    tablet.proxy.setFaultRule(({ path }) => (path.includes('since=&') ? undefined : 'dropRequest'));
+    await tablet.sync();
+    expect(tablet.account.db.select().from(folders).all()).toHaveLength(100);
+    tablet.proxy.setFaultRule(({ path }) => (path.includes('since=&') ? 'dropRequest' : undefined));
+    await tablet.killAndRestart();
+    await tablet.sync();
+    expect(readDeviceView(tablet.account.db)).toEqual(readDeviceView(phone.account.db));
+});
+
+test('keeps the cursor and reports a full disk when a page cannot be stored', async () => {
+    const [phone, tablet] = [await scenario.openDevice(), await scenario.openDevice()];
+    await pushFolders(phone, 100);
+    tablet.account.db.run(sql`pragma max_page_count = 1`);
+    await tablet.sync();
+    expect(getPullCursor(tablet.account.db)).toBe('');
+    expect(tablet.account.sync.status.getState().errorCode).toBe('disk_full');
+    tablet.account.db.run(sql`pragma max_page_count = 100000`);
+    await tablet.sync();
+    expect(readDeviceView(tablet.account.db)).toEqual(readDeviceView(phone.account.db));
+    expect(tablet.account.sync.status.getState().errorCode).toBeNull();
+});

@@ -1,0 +1,4 @@
+import { startBackend } from '../../dev/launcher/backend';
+import { describeServerContract } from './serverContract';
+
+describeServerContract(startBackend);

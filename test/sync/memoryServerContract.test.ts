@@ -1,0 +1,4 @@
+import { startMemoryServer } from '../memoryServer/startMemoryServer';
+import { describeServerContract } from './serverContract';
+
+describeServerContract(startMemoryServer);
