@@ -5,7 +5,9 @@ import { formatCount } from './libraryText';
 
 /** Renders nothing while the server is reachable. */
 export function OfflineBanner(): ReactElement | null {
-    const { isOnline, isServerReachable, waitingCount } = useSyncStatus();
+    const isOnline = useSyncStatus((status) => status.isOnline);
+    const isServerReachable = useSyncStatus((status) => status.isServerReachable);
+    const waitingCount = useSyncStatus((status) => status.waitingCount);
     if (isOnline && isServerReachable) {
         return null;
     }
