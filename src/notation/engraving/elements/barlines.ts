@@ -1,0 +1,131 @@
+import { getGlyph } from '../../fonts/glyphs';
+import { BARLINE_SIGN_GAP } from '../../layout/measureSlots';
+import { ABOVE } from '../../layout/staffGeometry';
+import {
+    type BarlineShape,
+    type BarlineStroke,
+    getClosingBarline,
+    getInnerBarline,
+    getOpeningBarline,
+    measureBarline,
+    STROKE_GAP,
+    STROKE_WIDTHS,
+} from '../../layout/symbols/barlines';
+import { setText } from '../../layout/symbols/inlineText';
+import type { ScoreHeader } from '../../model';
+import { type Canvas, getTextExtent } from '../canvas';
+import type { StaffCanvas } from '../staffCanvas';
+import type { SystemContext } from '../systemContext';
+import { stackGlyph } from './outerMarks';
+import { STAFF_LINE_THICKNESS } from './staffLines';
+
+const DASH_PATTERNS = { dashed: { dash: 0.55, period: 0.86 }, dotted: { dash: 0.2, period: 0.54 } };
+const REPEAT_COUNT_FONT_SIZE = 1.6;
+
+/** Adjacent staves that one barline runs through. */
+type StaffRun = readonly StaffCanvas[];
+
+/** Barlines join the staves of a part or a group, except where they would cut through lyrics. */
+function listStaffRuns({ staves, frame }: SystemContext): StaffRun[] {
+    const runs: StaffCanvas[][] = [];
+    staves.forEach((staff, index) => {
+        const upper = staves[index - 1];
+        const isJoined =
+            upper !== undefined &&
+            frame.groups.some(
+                (group) =>
+                    group.hasJoinedBarlines &&
+                    group.firstStaff <= upper.selectedIndex &&
+                    group.lastStaff >= staff.selectedIndex,
+            ) &&
+            !upper.elements.some(({ kind }) => kind === 'lyric');
+        if (isJoined) {
+            runs[runs.length - 1].push(staff);
+        } else {
+            runs.push([staff]);
+        }
+    });
+    return runs;
+}
+
+function drawStaffStroke(canvas: Canvas, stroke: 'repeatDots' | 'tick' | 'short', x: number, staff: StaffCanvas): void {
+    const { middle, lineSpacing, lineCount } = staff.geometry;
+    if (stroke === 'repeatDots') {
+        const offset = lineCount % 2 === 1 ? lineSpacing / 2 : lineSpacing;
+        canvas.drawGlyph(getGlyph('repeatDot'), x, staff.y + middle - offset);
+        canvas.drawGlyph(getGlyph('repeatDot'), x, staff.y + middle + offset);
+    } else {
+        const [top, height] = stroke === 'tick' ? [-0.5, 1] : [middle - 1, 2];
+        canvas.drawRectangle(x, staff.y + top, STROKE_WIDTHS[stroke], height);
+    }
+}
+
+function drawStroke(canvas: Canvas, stroke: BarlineStroke, x: number, run: StaffRun): void {
+    if (stroke === 'repeatDots' || stroke === 'tick' || stroke === 'short') {
+        run.forEach((staff) => drawStaffStroke(canvas, stroke, x, staff));
+        return;
+    }
+    const last = run[run.length - 1];
+    const top = run[0].y + run[0].barlineTop - STAFF_LINE_THICKNESS / 2;
+    const bottom = last.y + last.barlineBottom + STAFF_LINE_THICKNESS / 2;
+    const { dash, period } =
+        stroke === 'dashed' || stroke === 'dotted' ? DASH_PATTERNS[stroke] : { dash: Infinity, period: Infinity };
+    for (let y = top; y < bottom; y += period) {
+        canvas.drawVerticalLine(x, y, Math.min(bottom, y + dash), STROKE_WIDTHS[stroke]);
+    }
+}
+
+function drawShape(canvas: Canvas, shape: BarlineShape, left: number, runs: readonly StaffRun[]): void {
+    let x = left;
+    for (const stroke of shape) {
+        for (const run of runs) {
+            drawStroke(canvas, stroke, x, run);
+        }
+        x += STROKE_WIDTHS[stroke] + STROKE_GAP;
+    }
+}
+
+export function drawBarlines(context: SystemContext, header: ScoreHeader, canvas: Canvas): void {
+    const runs = listStaffRuns(context);
+    if (context.staves.length > 1) {
+        drawStroke(canvas, 'thin', context.frame.staffLeft, context.staves);
+    }
+    let previousClosing: BarlineShape = [];
+    for (const { summary, lastMeasure, left, signsRight, right } of context.measures) {
+        // Straight after a barline, an opening repeat takes over that barline's last stroke.
+        const overlap = measureBarline(previousClosing.slice(-1));
+        drawShape(
+            canvas,
+            getOpeningBarline(summary),
+            signsRight > left ? signsRight + BARLINE_SIGN_GAP : left - overlap,
+            runs,
+        );
+        previousClosing = getClosingBarline(header.measures[lastMeasure - 1]);
+        drawShape(canvas, previousClosing, right - measureBarline(previousClosing), runs);
+    }
+    for (const { measures, staves } of context.parts) {
+        for (const { measure, layout } of measures) {
+            for (const { barline, column, offsetX } of measure.firstMeasure === measure.lastMeasure
+                ? layout.innerBarlines
+                : []) {
+                drawShape(canvas, getInnerBarline(barline), measure.columnXs[column] + offsetX, [staves]);
+            }
+        }
+    }
+}
+
+/** Fermatas on barlines, and the count of a section that is played more than twice. */
+export function drawBarlineMarks(context: SystemContext, header: ScoreHeader): void {
+    const [staff] = context.staves;
+    for (const { lastMeasure, right } of context.measures) {
+        const { hasBarlineFermata, repeatCount = 0, ending } = header.measures[lastMeasure - 1];
+        if (hasBarlineFermata) {
+            stackGlyph(context, staff, getGlyph('fermataAbove'), right, ABOVE);
+        }
+        if (repeatCount > 2 && !ending) {
+            const text = setText(`${repeatCount}×`, 'serifBold', REPEAT_COUNT_FONT_SIZE);
+            const left = right - text.width;
+            staff.drawText(text, left, staff.findFreeBaseline(ABOVE, getTextExtent(text, left), BARLINE_SIGN_GAP));
+        }
+    }
+}

@@ -1,0 +1,144 @@
+import { NOTEHEAD_WIDTH } from '../../layout/passes/chords';
+import { ABOVE, BELOW, type Side } from '../../layout/staffGeometry';
+import { isDynamic, setDirectionText } from '../../layout/symbols/directionText';
+import type { Direction, DirectionItem, Placement, Spanner } from '../../model';
+import { drawRows, type RowItem, type RowStyle } from '../rows';
+import type { StaffCanvas } from '../staffCanvas';
+import { clampLeft, findOnsetX, type PlacedMeasure, type PlacedPart, type SystemContext } from '../systemContext';
+import { createLineItem, isDirectionLine } from './directionLines';
+import { LINE_THICKNESS } from './lines';
+
+const DIRECTION_ROW: RowStyle = { maxGap: 2.5, padding: 0.4, staffPadding: 0.8 };
+const SYSTEM_DIRECTION_ROW: RowStyle = { maxGap: 1.5, padding: 0.5, staffPadding: 1 };
+const ENCLOSURE_PADDING = 0.35;
+const WORD_GAP = 0.5;
+// Words move right by up to this much to follow the sign before them on its line, as in "p dolce".
+const MAX_WORD_SHIFT = 4.5;
+const TEXT_MARGIN = 3;
+
+interface PlacedDirection {
+    readonly direction: Direction;
+    readonly measure: PlacedMeasure;
+}
+
+function hasItem({ items }: Direction, test: (item: DirectionItem) => boolean | undefined): boolean {
+    return items.some(test);
+}
+
+function isSectionSign(direction: Direction): boolean {
+    return (
+        direction.onset === 0 &&
+        hasItem(direction, ({ kind }) => kind === 'rehearsal' || kind === 'segno' || kind === 'coda')
+    );
+}
+
+function findPreferredLeft(context: SystemContext, { direction, measure }: PlacedDirection, width: number): number {
+    const x = findOnsetX(measure, direction.onset);
+    if (direction.role === 'jump' || direction.onset >= measure.summary.duration) {
+        return measure.right - width;
+    }
+    if (isSectionSign(direction)) {
+        return measure === context.measures[0] ? measure.signsRight - width / 2 : measure.left - width / 2;
+    }
+    if (direction.role === 'tempo' && direction.onset === 0) {
+        return Math.max(measure.left, measure.signsRight - (measure.summary.time ? 2 : 0)) + WORD_GAP / 2;
+    }
+    return isDynamic(direction) ? x + (NOTEHEAD_WIDTH - width) / 2 : x - WORD_GAP / 2;
+}
+
+function drawEnclosure(staff: StaffCanvas, x: number, y: number, width: number, height: number): void {
+    staff.drawRectangle(x, y, width, LINE_THICKNESS);
+    staff.drawRectangle(x, y + height - LINE_THICKNESS, width, LINE_THICKNESS);
+    staff.drawRectangle(x, y, LINE_THICKNESS, height);
+    staff.drawRectangle(x + width - LINE_THICKNESS, y, LINE_THICKNESS, height);
+}
+
+function createTextItem(
+    context: SystemContext,
+    staff: StaffCanvas,
+    placed: PlacedDirection,
+    previous?: RowItem,
+): RowItem | undefined {
+    const { direction, measure } = placed;
+    const text = setDirectionText(direction, context.width - TEXT_MARGIN);
+    if (text.width === 0) {
+        return undefined;
+    }
+    const isEnclosed = hasItem(
+        direction,
+        (item) => item.kind === 'rehearsal' || (item.kind === 'words' && item.isEnclosed),
+    );
+    const padding = isEnclosed ? ENCLOSURE_PADDING : 0;
+    const width = text.width + 2 * padding;
+    const preferredLeft = findPreferredLeft(context, placed, width);
+    const followingLeft = previous ? previous.right + WORD_GAP : -Infinity;
+    const canFollow = !isDynamic(direction) && followingLeft - preferredLeft <= MAX_WORD_SHIFT;
+    const left = clampLeft(context, canFollow ? Math.max(preferredLeft, followingLeft) : preferredLeft, width);
+    const [ascent, descent] = [text.ascent + padding, text.descent + padding / 3];
+    const draw = (baseline: number): void => {
+        const [y, height] = [baseline - ascent, ascent + descent];
+        const kind = isDynamic(direction) ? 'dynamic' : 'direction';
+        staff.drawText(text, left + padding, baseline);
+        staff.elements.push({ kind, measure: measure.firstMeasure, x: left, y, width, height });
+        if (isEnclosed) {
+            drawEnclosure(staff, left, y, width, height);
+        }
+    };
+    return { left, right: left + width, ascent, descent, draw };
+}
+
+/** At one time, signs come before words. */
+function createTextItems(context: SystemContext, staff: StaffCanvas, directions: PlacedDirection[]): RowItem[] {
+    const getRank = ({ direction }: PlacedDirection): number =>
+        isDynamic(direction) || isSectionSign(direction) ? 0 : 1;
+    directions.sort(
+        (first, second) =>
+            first.measure.firstMeasure - second.measure.firstMeasure ||
+            first.direction.onset - second.direction.onset ||
+            getRank(first) - getRank(second),
+    );
+    const items: RowItem[] = [];
+    for (const placed of directions) {
+        const item = createTextItem(context, staff, placed, items[items.length - 1]);
+        if (item) {
+            items.push(item);
+        }
+    }
+    return items;
+}
+
+/** Words, dynamics, hairpins and dashes. On a staff with lyrics below, they all go above. */
+export function drawDirections(context: SystemContext, part: PlacedPart): void {
+    const directions = part.measures.flatMap(
+        ({ measure, layout }) => layout.source.directions?.map((direction) => ({ direction, measure })) ?? [],
+    );
+    const lines = part.spanners.filter(isDirectionLine);
+    if (directions.length === 0 && lines.length === 0) {
+        return;
+    }
+    const isVocal = part.staves.length === 1 && part.measures.some(({ layout }) => layout.syllables.length > 0);
+    const getSide = (placement: Placement): Side => (placement === 'above' || isVocal ? ABOVE : BELOW);
+    const getLineSide = ({ placement, kind }: Spanner): Side =>
+        getSide(placement ?? (kind === 'hairpin' ? 'below' : 'above'));
+    for (const staff of part.staves) {
+        for (const side of [ABOVE, BELOW]) {
+            const ownDirections = directions.filter(
+                ({ direction }) => direction.staffIndex === staff.staffIndex && getSide(direction.placement) === side,
+            );
+            const textItems = createTextItems(context, staff, ownDirections);
+            const lineItems = lines
+                .filter((line) => line.start.staffIndex === staff.staffIndex && getLineSide(line) === side)
+                .flatMap((line) => createLineItem(context, staff, line, textItems) ?? []);
+            drawRows(staff, [...textItems, ...lineItems], side, DIRECTION_ROW);
+        }
+    }
+}
+
+/** Tempo marks, rehearsal marks and jumps, above the top staff. */
+export function drawSystemDirections(context: SystemContext): void {
+    const directions = context.measures.flatMap(
+        (measure) => measure.summary.systemDirections?.map((direction) => ({ direction, measure })) ?? [],
+    );
+    const [staff] = context.staves;
+    drawRows(staff, createTextItems(context, staff, directions), ABOVE, SYSTEM_DIRECTION_ROW);
+}

@@ -1,0 +1,78 @@
+import { toDisplayUnits } from '../../fonts/glyphs';
+import { measureText } from '../../fonts/textMetrics';
+import { ABOVE, BELOW, type Side, toSide } from '../../layout/staffGeometry';
+import type { Fingering } from '../../model';
+import type { Canvas } from '../canvas';
+import { clampLeft, getChordCenterX, type PlacedChord, type PlacedPart, type SystemContext } from '../systemContext';
+
+const FONT_SIZE = 1.4;
+const DIGIT_HEIGHT = FONT_SIZE * 0.68;
+const PADDING = 0.3;
+const CIRCLE_RADIUS = 0.85;
+const CIRCLE_THICKNESS = 0.1;
+const MAX_TEXT_LENGTH = 12;
+
+function drawRing(canvas: Canvas, centerX: number, centerY: number): void {
+    const formatCircle = (radius: number, sweep: number): string =>
+        `a${radius} ${radius} 0 1 ${sweep} ${2 * radius} 0a${radius} ${radius} 0 1 ${sweep} ${-2 * radius} 0z`;
+    const innerRadius = CIRCLE_RADIUS - CIRCLE_THICKNESS;
+    canvas.drawOutline(formatCircle(toDisplayUnits(CIRCLE_RADIUS), 0), centerX - CIRCLE_RADIUS, centerY);
+    canvas.drawOutline(formatCircle(toDisplayUnits(innerRadius), 1), centerX - innerRadius, centerY);
+}
+
+function drawFingering(
+    context: SystemContext,
+    chord: PlacedChord,
+    fingering: Fingering,
+    noteIndex: number,
+    side: Side,
+): void {
+    const { staff } = chord;
+    const text = fingering.text.slice(0, MAX_TEXT_LENGTH);
+    const font = fingering.kind === 'pluck' ? 'serifItalic' : 'serifBold';
+    const textWidth = measureText(text, font, FONT_SIZE);
+    const isCircled = fingering.kind === 'string';
+    const width = isCircled ? Math.max(textWidth, 2 * CIRCLE_RADIUS) : textWidth;
+    const height = isCircled ? 2 * CIRCLE_RADIUS : DIGIT_HEIGHT;
+    const x = clampLeft(context, getChordCenterX(chord) - width / 2, width);
+    const extent = { left: x, right: x + width, ascent: height / 2, descent: height / 2 };
+    const centerY = staff.findFreeBaseline(side, extent, PADDING);
+    const y = centerY - height / 2;
+    staff.spans.push({
+        text,
+        font,
+        fontSize: FONT_SIZE,
+        x: x + (width - textWidth) / 2,
+        y: centerY + DIGIT_HEIGHT / 2,
+    });
+    staff.skyline.add(x, x + width, y, y + height);
+    staff.elements.push({ kind: 'fingering', measure: chord.measure.firstMeasure, noteIndex, x, y, width, height });
+    if (isCircled) {
+        drawRing(staff, x + width / 2, centerY);
+    }
+}
+
+/** The numbers of a chord are stacked in the order of its notes. */
+function drawChordFingerings(context: SystemContext, chord: PlacedChord): void {
+    const { heads, voiceSide, staffIndex } = chord.layout;
+    const defaultSide = voiceSide ?? (staffIndex > 0 ? BELOW : ABOVE);
+    for (const side of [ABOVE, BELOW]) {
+        for (const { note } of side === ABOVE ? [...heads].reverse() : heads) {
+            for (const fingering of note.fingerings ?? []) {
+                if ((toSide(fingering.placement) ?? defaultSide) === side) {
+                    drawFingering(context, chord, fingering, note.noteIndex, side);
+                }
+            }
+        }
+    }
+}
+
+export function drawFingerings(context: SystemContext, part: PlacedPart): void {
+    for (const { chords } of part.measures) {
+        for (const chord of chords) {
+            if (chord.layout.heads.some((head) => head.note.fingerings)) {
+                drawChordFingerings(context, chord);
+            }
+        }
+    }
+}

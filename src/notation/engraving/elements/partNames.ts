@@ -1,0 +1,39 @@
+import { measureText } from '../../fonts/textMetrics';
+import { ABOVE } from '../../layout/staffGeometry';
+import { setText } from '../../layout/symbols/inlineText';
+import { PART_NAME_FONT_SIZE, PART_NAME_GAP } from '../../layout/systemFrame';
+import { type Canvas, getTextExtent } from '../canvas';
+import type { PlacedPart, SystemContext } from '../systemContext';
+
+const LINE_HEIGHT = PART_NAME_FONT_SIZE * 1.1;
+const CAP_HALF_HEIGHT = PART_NAME_FONT_SIZE * 0.33;
+const ABOVE_STAFF_FONT_SIZE = 1.35;
+// Clears the top of a G clef.
+const ABOVE_STAFF_INDENT = 3.3;
+const ABOVE_STAFF_PADDING = 0.1;
+
+/** On a narrow screen a name stands over the start of its staff, where it takes no width from the music. */
+export function drawPartNameAboveStaff(
+    { frame, width }: SystemContext,
+    { nameLines, staves: [staff] }: PlacedPart,
+): void {
+    if (frame.areNamesInMargin || nameLines.length === 0) {
+        return;
+    }
+    const left = frame.staffLeft + ABOVE_STAFF_INDENT;
+    const text = setText(nameLines[0], 'serif', ABOVE_STAFF_FONT_SIZE, width - left - 1);
+    staff.drawText(text, left, staff.findFreeBaseline(ABOVE, getTextExtent(text, left), ABOVE_STAFF_PADDING));
+}
+
+export function drawPartNamesInMargin({ frame, parts }: SystemContext, canvas: Canvas): void {
+    const right = frame.staffLeft - frame.groupsWidth - PART_NAME_GAP;
+    for (const { nameLines, staves } of frame.areNamesInMargin ? parts : []) {
+        const lastStaff = staves[staves.length - 1];
+        const centerY = (staves[0].y + lastStaff.y + lastStaff.geometry.height) / 2;
+        nameLines.forEach((line, index) => {
+            const baseline = centerY + CAP_HALF_HEIGHT + (index - (nameLines.length - 1) / 2) * LINE_HEIGHT;
+            const left = right - measureText(line, 'serif', PART_NAME_FONT_SIZE);
+            canvas.drawText(setText(line, 'serif', PART_NAME_FONT_SIZE), left, baseline);
+        });
+    }
+}

@@ -1,0 +1,209 @@
+import { isVisible } from '../../layout/passes/chords';
+import { ABOVE, BELOW, getOppositeSide, getOutermost, type Side, toSide } from '../../layout/staffGeometry';
+import type { Canvas } from '../canvas';
+import type { StaffCanvas } from '../staffCanvas';
+import {
+    containsMeasure,
+    findChord,
+    getBreakX,
+    getChordCenterX,
+    getResumeX,
+    listSpanners,
+    type PlacedChord,
+    type PlacedPart,
+    type SpannerOfKind,
+    type SystemContext,
+} from '../systemContext';
+import { drawCurve } from './curves';
+import type { Point } from './lines';
+import { fitSlur, getSlurY } from './slurCurve';
+import { getStemBaseY } from './stems';
+
+const END_GAP = 0.4;
+const CLEARANCE = 0.5;
+const END_INSET = 0.12;
+// At an unbeamed stem, a slur may start this far down from the tip.
+const STEM_SIDE_DROP = 1;
+const STEM_SIDE_GAP = 0.35;
+const MIN_BROKEN_LENGTH = 1.8;
+
+/** The part of a slur that is in this system. An end on another system is undefined. */
+interface SlurSegment {
+    readonly slur: SpannerOfKind<'slur'>;
+    readonly start: PlacedChord | undefined;
+    readonly end: PlacedChord | undefined;
+    readonly staff: StaffCanvas;
+    readonly left: number;
+    readonly right: number;
+}
+
+function listSegments(context: SystemContext, part: PlacedPart): SlurSegment[] {
+    const segments: SlurSegment[] = [];
+    for (const slur of listSpanners(part, 'slur')) {
+        const start = findChord(part, slur.start);
+        const end = findChord(part, slur.end);
+        const isEndMissing =
+            (!start && containsMeasure(context, slur.start.position)) ||
+            (!end && containsMeasure(context, slur.end.position));
+        const right = end ? getChordCenterX(end) : getBreakX(context);
+        const left = start ? getChordCenterX(start) : Math.min(getResumeX(context), right - MIN_BROKEN_LENGTH);
+        if (!isEndMissing && right > left) {
+            segments.push({
+                slur,
+                start,
+                end,
+                staff: (start ?? end)?.staff ?? part.staves[slur.start.staffIndex],
+                left,
+                right,
+            });
+        }
+    }
+    // An outer slur has to clear the inner ones.
+    return segments.sort((first, second) => first.right - first.left - (second.right - second.left));
+}
+
+function isCrossStaff({ start, end }: SlurSegment): boolean {
+    return start !== undefined && end !== undefined && start.staff !== end.staff;
+}
+
+/** The chords between the ends: those of the slur's own voices, or all of its staff when both ends are elsewhere. */
+function listSpannedChords(part: PlacedPart, { start, end, staff, left, right }: SlurSegment): PlacedChord[] {
+    const spanned: PlacedChord[] = [];
+    for (const { measure, chords } of part.measures) {
+        if (measure.right < left || measure.left > right) {
+            continue;
+        }
+        for (const chord of chords) {
+            if (chord.x <= left || chord.x + chord.layout.width >= right || !isVisible(chord.layout)) {
+                continue;
+            }
+            const { id } = chord.layout.voice;
+            const isOwnVoice = (!start && !end) || id === start?.layout.voice.id || id === end?.layout.voice.id;
+            if ((chord.staff === staff || chord.staff === end?.staff) && (isOwnVoice || !chord.layout.voiceSide)) {
+                spanned.push(chord);
+            }
+        }
+    }
+    return spanned;
+}
+
+function findSlurSide({ slur, start, end }: SlurSegment, spanned: readonly PlacedChord[]): Side {
+    const anchor = (start ?? end)?.layout;
+    const chosenSide = toSide(slur.placement) ?? anchor?.voiceSide;
+    if (chosenSide || !anchor) {
+        return chosenSide ?? ABOVE;
+    }
+    if (anchor.chord.grace) {
+        return getOppositeSide(anchor.stemSide);
+    }
+    const hasDownStem = [start, end, ...spanned].some(
+        (chord) => chord && chord.layout.heads.length > 0 && chord.layout.stemSide === BELOW,
+    );
+    return hasDownStem ? ABOVE : BELOW;
+}
+
+function getEdgeY(chord: PlacedChord, side: Side): number {
+    return side === ABOVE ? chord.top : chord.bottom;
+}
+
+/** `direction` is 1 at the start of the slur and -1 at its end. */
+function findEndPoint(chord: PlacedChord, side: Side, direction: number, otherEnd: PlacedChord | undefined): Point {
+    const { layout } = chord;
+    const edgeY = getEdgeY(chord, side);
+    if (!layout.hasStem || layout.stemSide !== side) {
+        return { x: getChordCenterX(chord) + direction * END_INSET, y: edgeY + side * END_GAP };
+    }
+    const hasFlagInTheWay = layout.chord.value >= 8 && direction > 0;
+    const isStemClear = !layout.chord.beams && !hasFlagInTheWay && edgeY === chord.stemTipY;
+    if (!isStemClear || !otherEnd || otherEnd.staff !== chord.staff) {
+        return { x: chord.stemX + direction * END_INSET, y: edgeY + side * END_GAP };
+    }
+    // Beside the stem, as near to the level of the other end as the stem allows.
+    const isOtherAtHead = !otherEnd.layout.hasStem || otherEnd.layout.stemSide !== side;
+    const innermostY = isOtherAtHead
+        ? getStemBaseY(layout) + side * STEM_SIDE_DROP
+        : edgeY - (side * STEM_SIDE_DROP) / 2;
+    const levelY = getOutermost(side, innermostY, getEdgeY(otherEnd, side));
+    const y = getOutermost(getOppositeSide(side), levelY, edgeY);
+    const isStemInside = (side === ABOVE) === direction > 0;
+    return { x: (isStemInside ? chord.stemX : getChordCenterX(chord)) + direction * STEM_SIDE_GAP, y };
+}
+
+/** `getStaffY` gives the offset of a staff's coordinates within `canvas`. */
+function listObstacles(chords: readonly PlacedChord[], side: Side, getStaffY: (staff: StaffCanvas) => number): Point[] {
+    const obstacles: Point[] = [];
+    for (const chord of chords) {
+        const { hasStem, stemSide, heads } = chord.layout;
+        const offsetY = getStaffY(chord.staff) + side * CLEARANCE;
+        const x = hasStem && stemSide === side ? chord.stemX : getChordCenterX(chord);
+        obstacles.push({ x, y: getEdgeY(chord, side) + offsetY });
+        const head = heads[side === ABOVE ? 0 : heads.length - 1];
+        if (head?.accidental) {
+            const edgeY = side === ABOVE ? head.accidental.top : head.accidental.bottom;
+            obstacles.push({
+                x: chord.x + head.accidentalX + head.accidental.width / 2,
+                y: head.y + edgeY + offsetY - side * END_INSET,
+            });
+        }
+    }
+    return obstacles;
+}
+
+/** The y of an end that is on another system: outside the staff or the nearest note, whichever is nearer the notes. */
+function findBrokenEndY(
+    staff: StaffCanvas,
+    side: Side,
+    nearest: PlacedChord | undefined,
+    otherY: number | undefined,
+): number {
+    const noteY = nearest
+        ? getEdgeY(nearest, side) + side * (END_GAP + CLEARANCE)
+        : staff.skyline.getStaffEdge(side) + side;
+    return otherY === undefined ? noteY : getOutermost(side, nearest ? noteY : otherY, otherY + side * END_GAP);
+}
+
+function drawSegment(
+    part: PlacedPart,
+    segment: SlurSegment,
+    canvas: Canvas,
+    getStaffY: (staff: StaffCanvas) => number,
+): void {
+    const { start, end, staff } = segment;
+    const spanned = listSpannedChords(part, segment);
+    const side = findSlurSide(segment, spanned);
+    const locate = (chord: PlacedChord, direction: number, other: PlacedChord | undefined): Point => {
+        const { x, y } = findEndPoint(chord, side, direction, other);
+        return { x, y: y + getStaffY(chord.staff) };
+    };
+    const startPoint = start && locate(start, 1, end);
+    const endPoint = end && locate(end, -1, start);
+    const from = startPoint ?? { x: segment.left, y: findBrokenEndY(staff, side, spanned[0], endPoint?.y) };
+    const to = endPoint ?? {
+        x: segment.right,
+        y: findBrokenEndY(staff, side, spanned[spanned.length - 1], startPoint?.y),
+    };
+    if (to.x <= from.x) {
+        return;
+    }
+    const curve = fitSlur(from, to, side, listObstacles(spanned, side, getStaffY));
+    drawCurve(canvas, curve, segment.slur.lineStyle);
+    for (const chord of spanned) {
+        const y = getSlurY(curve, getChordCenterX(chord)) - getStaffY(chord.staff);
+        chord.top = Math.min(chord.top, y);
+        chord.bottom = Math.max(chord.bottom, y);
+    }
+}
+
+export function drawSlurs(context: SystemContext, part: PlacedPart): void {
+    for (const segment of listSegments(context, part)) {
+        if (!isCrossStaff(segment)) {
+            drawSegment(part, segment, segment.staff, () => 0);
+        }
+    }
+}
+
+export function drawCrossStaffSlurs(context: SystemContext, part: PlacedPart, canvas: Canvas): void {
+    for (const segment of listSegments(context, part).filter(isCrossStaff)) {
+        drawSegment(part, segment, canvas, (staff) => staff.y);
+    }
+}

@@ -1,0 +1,138 @@
+import { getGlyph } from '../../fonts/glyphs';
+import type { ChordLayout } from '../../layout/measureLayout';
+import { DOT_SPACING } from '../../layout/passes/dots';
+import { STEM_THICKNESS } from '../../layout/passes/noteCollisions';
+import { ABOVE, getOutermost } from '../../layout/staffGeometry';
+import { getFlagName } from '../../layout/symbols/durations';
+import type { Canvas } from '../canvas';
+import type { StaffCanvas } from '../staffCanvas';
+import type { PlacedChord, PlacedPartMeasure } from '../systemContext';
+
+export const STEM_LENGTH = 3.5;
+export const TREMOLO_STROKE_SPACING = 0.7;
+// A stem that points away from the staff is shortened, down to this length.
+const MIN_STEM_LENGTH = 2.75;
+const SHORTENING_PER_SPACE = 0.35;
+const TABLATURE_STEM_GAP = 0.9;
+const FLAG_OVERLAP = 0.1;
+const GRACE_SLASH_THICKNESS = 0.11;
+
+/** A stem whose ends are on different staves, so that its length is known only when the staves are stacked. */
+export interface CrossStaffStem {
+    readonly x: number;
+    readonly fromStaff: StaffCanvas;
+    readonly fromY: number;
+    readonly toStaff: StaffCanvas;
+    readonly toY: number;
+}
+
+/** Where the stem leaves the notehead furthest from its tip. In tablature, stems stand clear of the strings. */
+export function getStemRootY({ heads, stemSide, geometry }: ChordLayout): number {
+    if (geometry.isTablature) {
+        return stemSide === ABOVE ? -TABLATURE_STEM_GAP : geometry.height + TABLATURE_STEM_GAP;
+    }
+    const { y, glyph } = heads[stemSide === ABOVE ? heads.length - 1 : 0];
+    return y + ((stemSide === ABOVE ? glyph?.stemUpY : glyph?.stemDownY) ?? 0);
+}
+
+/** The y from which a stem's length counts: the notehead nearest its tip. */
+export function getStemBaseY({ heads, stemSide, geometry }: ChordLayout): number {
+    if (geometry.isTablature) {
+        return stemSide === ABOVE ? 0 : geometry.height;
+    }
+    return heads[stemSide === ABOVE ? 0 : heads.length - 1].y;
+}
+
+/** The further length that tremolo strokes need. */
+export function getTremoloExtension({ chord: { tremolo, value } }: ChordLayout): number {
+    if (tremolo?.type !== 'single' && tremolo?.type !== 'unmeasured') {
+        return 0;
+    }
+    return Math.max(0, tremolo.strokeCount - (value >= 8 ? 0.7 : 2)) * TREMOLO_STROKE_SPACING;
+}
+
+export function setStemTip(chord: PlacedChord, tipY: number): void {
+    chord.stemTipY = tipY;
+    chord.top = Math.min(chord.top, tipY);
+    chord.bottom = Math.max(chord.bottom, tipY);
+}
+
+/** Draws a stem up to `tipY`, with the dots of a tablature rhythm. */
+export function drawStem(chord: PlacedChord, tipY: number): void {
+    const { staff, stemX, layout } = chord;
+    const rootY = getStemRootY(layout);
+    const isTablatureHalf = layout.geometry.isTablature && layout.chord.value === 2;
+    staff.drawVerticalLine(stemX, isTablatureHalf ? (rootY + tipY) / 2 : rootY, tipY, STEM_THICKNESS);
+    setStemTip(chord, tipY);
+    for (let dot = 1; layout.geometry.isTablature && dot <= (layout.chord.dotCount ?? 0); dot++) {
+        staff.drawGlyph(getGlyph('augmentationDot'), stemX + (dot - 0.3) * DOT_SPACING, rootY + layout.stemSide * 0.3);
+    }
+}
+
+export function drawGraceSlash({ staff, stemX, stemTipY, layout: { stemSide } }: PlacedChord): void {
+    staff.drawLine(
+        stemX - 0.45,
+        stemTipY - stemSide * 1.55,
+        stemX + 0.85,
+        stemTipY - stemSide * 0.5,
+        GRACE_SLASH_THICKNESS,
+    );
+}
+
+function findUnbeamedTipY(layout: ChordLayout): number {
+    const { stemSide, scale, geometry, chord } = layout;
+    const baseY = getStemBaseY(layout);
+    const shortening = chord.value >= 8 ? 0 : Math.max(0, stemSide * (baseY - geometry.middle)) * SHORTENING_PER_SPACE;
+    const length = Math.max(MIN_STEM_LENGTH, STEM_LENGTH - shortening) + getTremoloExtension(layout);
+    const tipY = baseY + stemSide * length * scale;
+    return chord.grace ? tipY : getOutermost(stemSide, tipY, geometry.middle);
+}
+
+export function drawUnbeamedStem(chord: PlacedChord): void {
+    const { layout } = chord;
+    const tipY = findUnbeamedTipY(layout);
+    if (!layout.hasStem) {
+        chord.stemTipY = tipY;
+    } else if (layout.chord.value < 8) {
+        drawStem(chord, tipY);
+    } else {
+        // A flag's origin is at the normal stem length, and its further hooks extend beyond it.
+        const flag = getGlyph(getFlagName(layout.chord.value, layout.stemSide), layout.scale);
+        const flagEnd = layout.stemSide === ABOVE ? flag.top + FLAG_OVERLAP : flag.bottom - FLAG_OVERLAP;
+        chord.staff.drawGlyph(flag, chord.stemX, tipY);
+        drawStem(chord, getOutermost(layout.stemSide, tipY, tipY + flagEnd));
+    }
+    if (layout.hasStem && layout.chord.grace === 'slashed') {
+        drawGraceSlash(chord);
+    }
+}
+
+/** Joins notes on another staff to their chord's stem. Where the stem points their way, it passes beyond them. */
+function joinToOwner(chord: PlacedChord, owner: PlacedChord, crossStaffStems: CrossStaffStem[]): void {
+    const pointsTowardsChord = Math.sign(chord.layout.staffIndex - owner.layout.staffIndex) === owner.layout.stemSide;
+    const toY = pointsTowardsChord ? findUnbeamedTipY(chord.layout) : getStemRootY(chord.layout);
+    const fromY = getStemRootY(owner.layout);
+    chord.staff.skyline.add(owner.stemX, owner.stemX + STEM_THICKNESS, toY, toY);
+    crossStaffStems.push({ x: owner.stemX, fromStaff: owner.staff, fromY, toStaff: chord.staff, toY });
+}
+
+/** Stems and flags of the chords that have no beam. */
+export function drawStems({ chords }: PlacedPartMeasure, crossStaffStems: CrossStaffStem[]): void {
+    for (const chord of chords) {
+        const { heads, stemOwner } = chord.layout;
+        if (heads.length === 0) {
+            continue;
+        }
+        if (stemOwner?.hasStem) {
+            joinToOwner(chord, chords[stemOwner.index], crossStaffStems);
+        } else if (!chord.layout.chord.beams) {
+            drawUnbeamedStem(chord);
+        }
+    }
+}
+
+export function drawCrossStaffStems(stems: readonly CrossStaffStem[], canvas: Canvas): void {
+    for (const { x, fromStaff, fromY, toStaff, toY } of stems) {
+        canvas.drawVerticalLine(x, fromStaff.y + fromY, toStaff.y + toY, STEM_THICKNESS);
+    }
+}

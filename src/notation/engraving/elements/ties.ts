@@ -1,0 +1,135 @@
+import type { HeadLayout } from '../../layout/measureLayout';
+import { DOT_SPACING } from '../../layout/passes/dots';
+import { ABOVE, BELOW, getOppositeSide, type Side, toSide } from '../../layout/staffGeometry';
+import type { LineStyle } from '../../model';
+import {
+    findChord,
+    findHead,
+    getBreakX,
+    getResumeX,
+    listSpanners,
+    type PlacedChord,
+    type PlacedPart,
+    type SpannerOfKind,
+    type SystemContext,
+} from '../systemContext';
+import { drawCurve } from './curves';
+
+const HEAD_GAP = 0.15;
+// A tie leaves an outer notehead from above or below it, and an inner one from its side.
+const OUTER_OFFSET_Y = 0.62;
+const INNER_OFFSET_Y = 0.28;
+const OUTER_INSET = 0.25;
+const MIN_HEIGHT = 0.3;
+const MAX_HEIGHT = 0.95;
+const HEIGHT_PER_LENGTH = 0.075;
+const STAFF_LINE_CLEARANCE = 0.2;
+const OPEN_TIE_LENGTH = 1.5;
+
+interface TieEnd {
+    readonly chord: PlacedChord;
+    readonly head: HeadLayout;
+}
+
+function findTieSide({ chord, head }: TieEnd): Side {
+    const { heads, voiceSide, stemSide } = chord.layout;
+    const offsetFromMiddle = heads.indexOf(head) - (heads.length - 1) / 2;
+    if (voiceSide || offsetFromMiddle === 0) {
+        return voiceSide ?? getOppositeSide(stemSide);
+    }
+    return offsetFromMiddle < 0 ? ABOVE : BELOW;
+}
+
+function isOuterHead({ chord, head }: TieEnd, side: Side): boolean {
+    const { heads } = chord.layout;
+    return head === heads[side === ABOVE ? 0 : heads.length - 1];
+}
+
+function findStartX(end: TieEnd, side: Side, isOuter: boolean): number {
+    const { chord, head } = end;
+    const { hasStem, stemSide, dotX } = chord.layout;
+    const { dotCount } = chord.layout.chord;
+    if (dotCount && head.dotY !== undefined && !isOuter && side * (head.dotY - head.y) >= 0) {
+        return chord.x + dotX + dotCount * DOT_SPACING;
+    }
+    const isBlockedByStem = hasStem && stemSide === ABOVE && side === ABOVE;
+    const right = chord.x + Math.max(head.x + head.width, isOuter ? 0 : chord.layout.width);
+    return isOuter && !isBlockedByStem ? right - OUTER_INSET : right + HEAD_GAP;
+}
+
+function findEndX({ chord, head }: TieEnd, side: Side, isOuter: boolean): number {
+    const isBlockedByStem = chord.layout.hasStem && chord.layout.stemSide === BELOW && side === BELOW;
+    const left = chord.x + (head.accidental ? head.accidentalX : Math.min(head.x, isOuter ? Infinity : 0));
+    return isOuter && !isBlockedByStem && !head.accidental ? left + OUTER_INSET : left - HEAD_GAP;
+}
+
+/** Keeps the crest of the curve off the staff lines. */
+function findHeight(length: number, y: number, side: Side, staffHeight: number): number {
+    const height = Math.min(MAX_HEIGHT, MIN_HEIGHT + length * HEIGHT_PER_LENGTH);
+    const crestY = y + side * height;
+    const lineY = Math.round(crestY);
+    if (lineY < 0 || lineY > staffHeight || Math.abs(crestY - lineY) >= STAFF_LINE_CLEARANCE) {
+        return height;
+    }
+    const heightToLine = side * (lineY - y);
+    return heightToLine + (heightToLine - STAFF_LINE_CLEARANCE >= MIN_HEIGHT ? -1 : 1) * STAFF_LINE_CLEARANCE;
+}
+
+/** An end that is given as a number is the x at which the tie hangs in the air. */
+function drawTie(note: TieEnd, start: TieEnd | number, end: TieEnd | number, side: Side, lineStyle?: LineStyle): void {
+    const isOuter = [start, end].every((candidate) => typeof candidate === 'number' || isOuterHead(candidate, side));
+    const left = typeof start === 'number' ? start : findStartX(start, side, isOuter);
+    const right = typeof end === 'number' ? end : findEndX(end, side, isOuter);
+    const offsetY = side * (isOuter ? OUTER_OFFSET_Y : INNER_OFFSET_Y) * note.chord.layout.scale;
+    const from = { x: left, y: note.head.y + offsetY };
+    const to = { x: right, y: (typeof end === 'number' ? note : end).head.y + offsetY };
+    const height = findHeight(right - left, from.y, side, note.chord.layout.geometry.height);
+    drawCurve(note.chord.staff, { from, to, side, height }, lineStyle);
+}
+
+function drawOpenTie(note: TieEnd, direction: 'before' | 'after'): void {
+    const { chord, head } = note;
+    if (direction === 'after') {
+        drawTie(note, note, chord.x + head.x + head.width + OPEN_TIE_LENGTH, findTieSide(note));
+    } else {
+        drawTie(note, findEndX(note, ABOVE, false) - OPEN_TIE_LENGTH + HEAD_GAP, note, findTieSide(note));
+    }
+}
+
+function drawTieSpanner(context: SystemContext, part: PlacedPart, tie: SpannerOfKind<'tie'>): void {
+    const [start, end] = [tie.start, tie.end].map((point): TieEnd | undefined => {
+        const chord = findChord(part, point);
+        const head = findHead(chord, point);
+        return chord && head && { chord, head };
+    });
+    const note = start ?? end;
+    if (!note) {
+        return;
+    }
+    const side = toSide(tie.placement) ?? findTieSide(note);
+    if (start && end && start.chord.staff !== end.chord.staff) {
+        drawOpenTie(start, 'after');
+        drawOpenTie(end, 'before');
+    } else if (start && end) {
+        drawTie(start, start, end, side, tie.lineStyle);
+    } else if (start && tie.end.position > context.lastMeasure) {
+        drawTie(start, start, getBreakX(context), side, tie.lineStyle);
+    } else if (end && tie.start.position < context.firstMeasure) {
+        drawTie(end, Math.min(getResumeX(context), end.chord.x - OPEN_TIE_LENGTH), end, side, tie.lineStyle);
+    }
+}
+
+export function drawTies(context: SystemContext, part: PlacedPart): void {
+    for (const tie of listSpanners(part, 'tie')) {
+        drawTieSpanner(context, part, tie);
+    }
+    for (const { chords } of part.measures) {
+        for (const chord of chords) {
+            for (const head of chord.layout.heads) {
+                if (head.note.openTie) {
+                    drawOpenTie({ chord, head }, head.note.openTie);
+                }
+            }
+        }
+    }
+}

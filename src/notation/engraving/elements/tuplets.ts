@@ -1,0 +1,111 @@
+import { getGlyph, isGlyphName } from '../../fonts/glyphs';
+import { isVisible } from '../../layout/passes/chords';
+import { ABOVE, BELOW, getOutermost, type Side, toSide } from '../../layout/staffGeometry';
+import { type GlyphGroup, setGlyphRow } from '../../layout/symbols/glyphGroup';
+import type { Tuplet } from '../../model';
+import type { PlacedChord, PlacedPartMeasure } from '../systemContext';
+import { LINE_THICKNESS } from './lines';
+
+const NUMBER_SCALE = 0.75;
+const NUMBER_HALF_HEIGHT = 0.58;
+const NUMBER_GAP = 0.3;
+const PADDING = 0.35;
+const HOOK_LENGTH = 0.55;
+const MAX_SLOPE = 0.2;
+
+function setLabel(label: string): GlyphGroup {
+    const names = Array.from(label, (character) => (character === ':' ? 'tupletColon' : `tuplet${character}`));
+    return setGlyphRow(names.filter(isGlyphName).map((name) => getGlyph(name, NUMBER_SCALE)));
+}
+
+function findSide(tuplet: Tuplet, chords: readonly PlacedChord[]): Side {
+    const stemBalance = chords.reduce((sum, { layout }) => sum + (layout.hasStem ? layout.stemSide : 0), 0);
+    return toSide(tuplet.placement) ?? chords[0].layout.voiceSide ?? (stemBalance > 0 ? BELOW : ABOVE);
+}
+
+function isSpannedByOneBeam(chords: readonly PlacedChord[]): boolean {
+    return chords.every(({ layout }, index) => {
+        const segment = layout.chord.beams?.[0];
+        const isInner = index > 0 && index < chords.length - 1;
+        return isInner ? segment === 'continue' || layout.chord.rest : segment && segment !== (index ? 'begin' : 'end');
+    });
+}
+
+function getEdgeY(chord: PlacedChord, side: Side): number {
+    return getOutermost(side, side === ABOVE ? chord.top : chord.bottom, chord.staff.skyline.getStaffEdge(side));
+}
+
+/** Makes slurs pass outside what has been drawn at `y` between two x coordinates. */
+function extendChords(chords: readonly PlacedChord[], left: number, right: number, y: number): void {
+    for (const chord of chords.filter(({ x, layout }) => x + layout.width >= left && x <= right)) {
+        chord.top = Math.min(chord.top, y);
+        chord.bottom = Math.max(chord.bottom, y);
+    }
+}
+
+function drawLabel({ staff }: PlacedChord, label: GlyphGroup, centerX: number, centerY: number): void {
+    staff.drawGlyphGroup(label, centerX - label.width / 2, centerY + NUMBER_HALF_HEIGHT);
+}
+
+function drawNumberAlone(chords: readonly PlacedChord[], label: GlyphGroup, side: Side): void {
+    const [first, last] = [chords[0], chords[chords.length - 1]];
+    const isAtBeam = first.layout.hasStem && first.layout.stemSide === side;
+    const centerX = isAtBeam ? (first.stemX + last.stemX) / 2 : (first.x + last.x + last.layout.width) / 2;
+    const [left, right] = [centerX - label.width / 2, centerX + label.width / 2];
+    const centerY = first.staff.skyline.findEdge(side, left, right) + side * (PADDING + NUMBER_HALF_HEIGHT);
+    drawLabel(first, label, centerX, centerY);
+    extendChords(chords.slice(1, -1), left - 1, right + 1, centerY + side * NUMBER_HALF_HEIGHT);
+}
+
+function drawBracket(chords: readonly PlacedChord[], label: GlyphGroup, side: Side): void {
+    const [first, last] = [chords[0], chords[chords.length - 1]];
+    const { staff } = first;
+    const [left, right] = [first.x - LINE_THICKNESS, last.x + last.layout.width + LINE_THICKNESS];
+    const rise = getEdgeY(last, side) - getEdgeY(first, side);
+    const slope = Math.max(-MAX_SLOPE, Math.min(MAX_SLOPE, rise / (right - left)));
+    let leftY = -side * Infinity;
+    for (let x = left; x < right; x++) {
+        const edgeY = staff.skyline.findEdge(side, x, Math.min(right, x + 1));
+        leftY = getOutermost(side, leftY, edgeY + side * (PADDING + NUMBER_HALF_HEIGHT) - (x + 0.5 - left) * slope);
+    }
+    const getY = (x: number): number => leftY + (x - left) * slope;
+    const centerX = (left + right) / 2;
+    const halfGap = label.width > 0 ? label.width / 2 + NUMBER_GAP : 0;
+    staff.drawLine(left, leftY, centerX - halfGap, getY(centerX - halfGap), LINE_THICKNESS);
+    staff.drawLine(centerX + halfGap, getY(centerX + halfGap), right, getY(right), LINE_THICKNESS);
+    staff.drawVerticalLine(left, leftY, leftY - side * HOOK_LENGTH, LINE_THICKNESS);
+    staff.drawVerticalLine(right - LINE_THICKNESS, getY(right), getY(right) - side * HOOK_LENGTH, LINE_THICKNESS);
+    drawLabel(first, label, centerX, getY(centerX));
+}
+
+function drawTuplet(tuplet: Tuplet, members: readonly PlacedChord[]): void {
+    const visible = members.filter(({ layout }) => isVisible(layout) && !layout.chord.grace);
+    const label = setLabel(tuplet.label);
+    if (visible.length === 0) {
+        return;
+    }
+    const side = findSide(tuplet, visible);
+    const isOnOneStaff = visible.every(({ staff }) => staff === visible[0].staff);
+    const hasBracket = tuplet.hasBracket ?? (label.width > 0 && !isSpannedByOneBeam(visible));
+    if (hasBracket && visible.length > 1 && isOnOneStaff) {
+        drawBracket(visible, label, side);
+    } else if (label.width > 0) {
+        drawNumberAlone(visible, label, side);
+    }
+}
+
+export function drawTuplets({ layout, chords }: PlacedPartMeasure): void {
+    for (const { voice, chords: voiceChords } of layout.voices) {
+        if (!voice.tuplets || chords.length === 0) {
+            continue;
+        }
+        // Inner tuplets go nearest the notes.
+        for (const tuplet of [...voice.tuplets].sort((first, second) => second.depth - first.depth)) {
+            const members = voiceChords.slice(tuplet.firstChordIndex, tuplet.lastChordIndex + 1);
+            drawTuplet(
+                tuplet,
+                members.map(({ index }) => chords[index]),
+            );
+        }
+    }
+}

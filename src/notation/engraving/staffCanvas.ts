@@ -1,0 +1,50 @@
+import type { StaffGeometry } from '../layout/staffGeometry';
+import { Canvas } from './canvas';
+import type { Box, ElementKind } from './engravedSystem';
+import { Skyline } from './skyline';
+
+// A staff of few lines keeps the room of a taller one, for its clef, rests and barlines.
+const MIN_HALF_HEIGHT = 1;
+
+/** A box in the coordinates of its staff. */
+export interface DrawnElement extends Box {
+    readonly kind: ElementKind;
+    readonly measure: number;
+    readonly noteIndex?: number;
+    readonly onset?: number;
+    readonly verse?: number;
+    readonly text?: string;
+    readonly annotationId?: string;
+}
+
+/** An interruption of a tablature string for a fret number. */
+export interface LineGap {
+    readonly left: number;
+    readonly right: number;
+    readonly y: number;
+}
+
+/** One staff of a system, with y measured from its top line. */
+export class StaffCanvas extends Canvas {
+    readonly elements: DrawnElement[] = [];
+    readonly lineGaps: LineGap[] = [];
+    /** The ends of a barline. */
+    readonly barlineTop: number;
+    readonly barlineBottom: number;
+    /** The top line's distance from the first staff's, set when the staves are stacked. */
+    y = 0;
+
+    constructor(
+        readonly partId: string,
+        readonly staffIndex: number,
+        /** Index among all selected staves, hidden ones included. */
+        readonly selectedIndex: number,
+        readonly geometry: StaffGeometry,
+        width: number,
+    ) {
+        const top = Math.min(0, geometry.middle - MIN_HALF_HEIGHT);
+        super(new Skyline(width, top, geometry.height - top));
+        this.barlineTop = top;
+        this.barlineBottom = geometry.height - top;
+    }
+}

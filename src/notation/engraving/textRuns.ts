@@ -1,0 +1,54 @@
+import { toDisplayUnits } from '../fonts/glyphs';
+import { getBundledAdvance, measureText } from '../fonts/textMetrics';
+import type { TextSpan } from '../layout/symbols/inlineText';
+import type { TextRun } from './displayList';
+
+// Kana, CJK ideographs and Hangul syllables.
+const UNJOINED_SCRIPT = /[\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff\uac00-\ud7a3]/;
+
+/** Scripts that join or reorder their letters must be shaped as a whole by the platform. */
+function canPositionCharacters({ text, font }: TextSpan): boolean {
+    for (let index = 0; index < text.length; index++) {
+        if (getBundledAdvance(text.charCodeAt(index), font) === 0 && !UNJOINED_SCRIPT.test(text[index])) {
+            return false;
+        }
+    }
+    return true;
+}
+
+function createRun({ font, fontSize, y }: TextSpan, text: string, x: number[], offsetY: number): TextRun {
+    return { text, x, y: toDisplayUnits(y + offsetY), font, fontSize: toDisplayUnits(fontSize) };
+}
+
+function mergeSpans(spans: readonly TextSpan[], offsetY: number): TextRun {
+    let text = '';
+    const positions: number[] = [];
+    for (const span of spans) {
+        let x = span.x;
+        for (const character of span.text) {
+            // SVG collapses spaces, which would shift the positions.
+            if (character !== ' ') {
+                text += character;
+                positions.push(toDisplayUnits(x));
+            }
+            x += measureText(character, span.font, span.fontSize);
+        }
+    }
+    return createRun(spans[0], text, positions, offsetY);
+}
+
+/** Merges the spans of each baseline and font into one run, since every run costs the view native nodes. */
+export function createTextRuns(spans: readonly TextSpan[], offsetY: number): TextRun[] {
+    const lines = new Map<string | TextSpan, TextSpan[]>();
+    for (const span of spans) {
+        const key = canPositionCharacters(span) ? span.font + toDisplayUnits(span.y) + ' ' + span.fontSize : span;
+        const line = lines.get(key) ?? [];
+        line.push(span);
+        lines.set(key, line);
+    }
+    return Array.from(lines.values(), (line) =>
+        line.length > 1
+            ? mergeSpans(line, offsetY)
+            : createRun(line[0], line[0].text, [toDisplayUnits(line[0].x)], offsetY),
+    );
+}

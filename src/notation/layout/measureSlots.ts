@@ -1,0 +1,86 @@
+import type { MeasureRange } from '../engraving/engravedSystem';
+import type { Spring } from './measureLayout';
+import type { ContentWidths, PartSelection } from './partSelection';
+import { getClosingBarline, getOpeningBarline, measureBarline } from './symbols/barlines';
+
+// A slot is what stands between two barlines: one measure, or a multi-measure rest.
+
+export const MULTI_MEASURE_REST_SPRING: Readonly<Spring> = { ideal: 10, minimum: 7 };
+export const BARLINE_SIGN_GAP = 0.5;
+const COURTESY_END_GAP = 0.4;
+// After the opening signs: room for the end of a tie, a slur or a lyric hyphen from the previous system.
+const CONTINUATION_ROOM = 0.4;
+const LYRIC_CONTINUATION_ROOM = 2;
+
+/** The widths that make up a slot, from left to right. */
+export interface SlotWidths {
+    /** From the start of the staff to the first column, when the slot opens a system. */
+    readonly systemStart: number;
+    /** From the preceding barline to the first column otherwise. */
+    readonly inlineStart: number;
+    readonly minimum: number;
+    readonly ideal: number;
+    /** From the closing column to the far side of the barline, with any clef change between them. */
+    readonly end: number;
+    /** Follows when the slot closes a system. */
+    readonly courtesy: number;
+}
+
+/** For each measure, how many of the selected parts rest from it into the next one. */
+function countRestingParts({ parts, score }: PartSelection): Uint16Array {
+    const counts = new Uint16Array(score.header.measures.length + 1);
+    for (const { part } of parts) {
+        for (const { first, last } of part.restRanges) {
+            for (let position = first; position < last; position++) {
+                counts[position]++;
+            }
+        }
+    }
+    return counts;
+}
+
+/** Reads only the header. */
+export function listSlots(selection: PartSelection, unfoldedMeasures: ReadonlySet<number> | undefined): MeasureRange[] {
+    const measureCount = selection.score.header.measures.length;
+    const restingPartCounts = countRestingParts(selection);
+    const joinsNext = (position: number): boolean =>
+        restingPartCounts[position] === selection.parts.length &&
+        !unfoldedMeasures?.has(position) &&
+        !unfoldedMeasures?.has(position + 1);
+    const slots: MeasureRange[] = [];
+    for (let position = 1; position <= measureCount; position++) {
+        const firstMeasure = position;
+        while (joinsNext(position)) {
+            position++;
+        }
+        slots.push({ firstMeasure, lastMeasure: position });
+    }
+    return slots;
+}
+
+function measureLead(signsWidth: number, { noteLead, lyricLead }: ContentWidths, isSystemStart: boolean): number {
+    return Math.max(
+        signsWidth + noteLead + (isSystemStart ? CONTINUATION_ROOM : 0),
+        lyricLead + (isSystemStart ? LYRIC_CONTINUATION_ROOM : 0),
+    );
+}
+
+export function measureSlot(selection: PartSelection, { firstMeasure, lastMeasure }: MeasureRange): SlotWidths {
+    const { measures } = selection.score.header;
+    const content = selection.getContentWidths(firstMeasure);
+    const { minimum, ideal } = lastMeasure > firstMeasure ? MULTI_MEASURE_REST_SPRING : content;
+    const signs = selection.getSignatureWidths(firstMeasure);
+    const nextSigns = lastMeasure < measures.length ? selection.getSignatureWidths(lastMeasure + 1) : undefined;
+    const openingBarlineWidth = measureBarline(getOpeningBarline(measures[firstMeasure - 1]));
+    const addOpeningBarline = (signsWidth: number): number =>
+        signsWidth + openingBarlineWidth + (signsWidth > 0 && openingBarlineWidth > 0 ? BARLINE_SIGN_GAP : 0);
+    const clefWidth = nextSigns?.clefChanges ? nextSigns.clefChanges + BARLINE_SIGN_GAP : 0;
+    return {
+        systemStart: measureLead(addOpeningBarline(signs.opening), content, true),
+        inlineStart: measureLead(addOpeningBarline(signs.signatureChanges), content, false),
+        minimum,
+        ideal,
+        end: clefWidth + measureBarline(getClosingBarline(measures[lastMeasure - 1])),
+        courtesy: nextSigns?.signatureChanges ? nextSigns.signatureChanges + COURTESY_END_GAP : 0,
+    };
+}

@@ -1,0 +1,58 @@
+import type { PartMeasure } from '../model';
+import { collectColumns, type Columns, createLane, createSprings, type Lane, separateLanes } from './columns';
+import type { MeasureSpacing, PartLayout } from './measureLayout';
+import { createChords } from './passes/chords';
+import { layOutChordSymbols } from './passes/chordSymbols';
+import { reserveDynamics } from './passes/dynamics';
+import { layOutInnerBarlines, layOutInnerSigns } from './passes/innerSigns';
+import { layOutLyrics, measureLyricLead } from './passes/lyrics';
+import { arrangeNoteColumns } from './passes/noteColumns';
+import { positionRests } from './passes/restPositions';
+import { assignStemSides } from './passes/stemDirections';
+
+const NOTE_GAP = 0.36;
+const GAP_BEFORE_BARLINE = 0.7;
+const GAP_AFTER_BARLINE = 1;
+const ACCIDENTAL_GAP_AFTER_BARLINE = 0.55;
+// Keeps room for a whole-measure rest or a repeat sign.
+const MIN_CONTENT_WIDTH = 3.5;
+
+interface MeasureLanes {
+    readonly notes: Lane[];
+    readonly lyrics: Lane[];
+    readonly symbols: Lane[];
+}
+
+/** The passes over one part's measure, in order. */
+function layOutPart(source: PartMeasure, columns: Columns, lanes: MeasureLanes): PartLayout {
+    const staffLanes = source.staves.map(() => createLane(columns, NOTE_GAP, GAP_BEFORE_BARLINE));
+    lanes.notes.push(...staffLanes);
+
+    const { voices, chords } = createChords(source, columns);
+    assignStemSides(voices, chords, source.staves.length);
+    positionRests(chords);
+    arrangeNoteColumns(chords, staffLanes);
+    const innerSigns = layOutInnerSigns(source, columns, staffLanes);
+    const innerBarlines = layOutInnerBarlines(source, columns, staffLanes);
+    const syllables = layOutLyrics(voices, columns, lanes.lyrics);
+    const chordSymbols = layOutChordSymbols(source, columns, lanes.symbols);
+    reserveDynamics(source, columns, lanes.symbols);
+    return { source, voices, chords, syllables, innerSigns, innerBarlines, chordSymbols };
+}
+
+/** Lays out one measure of the given parts on shared columns. The result holds for any viewport. */
+export function computeMeasureSpacing(measures: readonly PartMeasure[], duration: number): MeasureSpacing {
+    const columns = collectColumns(measures, duration);
+    const lanes: MeasureLanes = { notes: [], lyrics: [], symbols: [] };
+    const parts = measures.map((measure) => layOutPart(measure, columns, lanes));
+    const noteLead = lanes.notes.reduce(
+        (lead, lane) => Math.max(lead, (lane.left[0] ?? 0) + ACCIDENTAL_GAP_AFTER_BARLINE),
+        GAP_AFTER_BARLINE,
+    );
+    const springs = createSprings(columns, measures);
+    if (springs.length === 1) {
+        springs[0].minimum = Math.max(springs[0].minimum, MIN_CONTENT_WIDTH);
+    }
+    separateLanes(springs, [...lanes.notes, ...lanes.lyrics, ...lanes.symbols], noteLead);
+    return { parts, onsets: columns.onsets, springs, noteLead, lyricLead: measureLyricLead(lanes.lyrics) };
+}

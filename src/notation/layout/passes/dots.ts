@@ -1,0 +1,41 @@
+import { getGlyph } from '../../fonts/glyphs';
+import type { ChordLayout, HeadLayout } from '../measureLayout';
+import { ABOVE, BELOW } from '../staffGeometry';
+
+export const DOT_SPACING = 0.6;
+const DOT_GAP = 0.35;
+const DOT_WIDTH = getGlyph('augmentationDot').right;
+const FLAG_CLEARANCE = 0.65;
+
+/** A dot goes in a space: its note's own, else the one above (below in a lower voice), else the other one. */
+function findDotY(chord: ChordLayout, head: HeadLayout, takenYs: readonly number[]): number | undefined {
+    const side = chord.voiceSide === BELOW ? BELOW : ABOVE;
+    const candidates = Number.isInteger(head.y) ? [head.y + side / 2, head.y - side / 2] : [head.y, head.y + 1];
+    return candidates.find((y) => !takenYs.includes(y));
+}
+
+/** The flag of an up stem hangs down to a dot that has been raised off a line. */
+function hasFlagBesideDot({ chord, heads, hasStem, stemSide }: ChordLayout): boolean {
+    return hasStem && stemSide === ABOVE && chord.value >= 8 && !chord.beams && Number.isInteger(heads[0].y);
+}
+
+/** Aligns the dots of simultaneous chords after `headsRight`. Returns their right edge, from the column. */
+export function positionDots(chords: readonly ChordLayout[], headsRight: number): number {
+    let right = headsRight;
+    for (const chord of chords) {
+        const { dotCount, rest } = chord.chord;
+        if (!dotCount || rest?.isWholeMeasure) {
+            continue;
+        }
+        const takenYs: number[] = [];
+        for (const head of chord.geometry.isTablature ? [] : chord.heads) {
+            head.dotY = findDotY(chord, head, takenYs);
+            takenYs.push(head.dotY ?? NaN);
+        }
+        const anchorX = chord.rest ? chord.offsetX + chord.width : headsRight;
+        const x = anchorX + (DOT_GAP + (hasFlagBesideDot(chord) ? FLAG_CLEARANCE : 0)) * chord.scale;
+        chord.dotX = x - chord.offsetX;
+        right = Math.max(right, x + ((dotCount - 1) * DOT_SPACING + DOT_WIDTH) * chord.scale);
+    }
+    return right;
+}

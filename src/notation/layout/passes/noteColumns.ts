@@ -1,0 +1,120 @@
+import type { NoteMark } from '../../model';
+import { type Lane, occupyLane } from '../columns';
+import type { ChordLayout } from '../measureLayout';
+import { ABOVE } from '../staffGeometry';
+import { PARENTHESIS_WIDTH, stackAccidentals } from './accidentalStacks';
+import { isVisible, NOTEHEAD_WIDTH } from './chords';
+import { positionDots } from './dots';
+import { measureWidestSyllable } from './lyrics';
+import { displaceSeconds, getHeadsRight, separateVoices } from './noteCollisions';
+
+export const ARPEGGIO_WIDTH = 1.1;
+const FLAG_WIDTH = 0.9;
+const LEDGER_LINE_OVERHANG = 0.15;
+const MIN_TIE_LENGTH = 0.9;
+const OPEN_TIE_LENGTH = 1.6;
+const TREMOLO_LENGTH = 1.6;
+const GRACE_GAP = 0.35;
+const SIDE_MARK_WIDTH = 1.5;
+const MARKS_BEFORE = new Set(['scoop', 'plop']);
+const MARKS_AFTER = new Set(['doit', 'falloff', 'breath-mark', 'caesura']);
+
+interface Extent {
+    readonly left: number;
+    readonly right: number;
+}
+
+function hasMarkAmong(marks: readonly NoteMark[] | undefined, names: ReadonlySet<string>): boolean {
+    return marks !== undefined && marks.some((mark) => names.has(mark.name));
+}
+
+/** The room that whatever trails a chord needs after its noteheads. */
+function measureTrailingRoom({ chord, heads, hasStem, stemSide, scale, geometry }: ChordLayout): number {
+    let room = hasStem && stemSide === ABOVE && chord.value >= 8 && !chord.beams ? FLAG_WIDTH * scale : 0;
+    for (const { note, y } of heads) {
+        if (y <= -1 || y >= geometry.height + 1) {
+            room = Math.max(room, LEDGER_LINE_OVERHANG);
+        }
+        if (note.isTiedToNext || note.openTie === 'after') {
+            room = Math.max(room, note.openTie === 'after' ? OPEN_TIE_LENGTH : MIN_TIE_LENGTH);
+        }
+    }
+    if (chord.tremolo?.type === 'start') {
+        room = Math.max(room, TREMOLO_LENGTH);
+    }
+    return hasMarkAmong(chord.marks, MARKS_AFTER) ? room + SIDE_MARK_WIDTH : room;
+}
+
+/** Arranges chords that sound together on one staff, and returns their extent from the column. */
+function arrangeChords(chords: readonly ChordLayout[]): Extent {
+    chords.forEach(displaceSeconds);
+    if (chords.length > 1) {
+        separateVoices(chords);
+    }
+    let left = stackAccidentals(chords);
+    let headsRight = 0;
+    let right = 0;
+    let leadingRoom = 0;
+    for (const layout of chords) {
+        let chordRight = getHeadsRight(layout);
+        for (const { note, glyph } of layout.heads) {
+            chordRight += glyph && note.notehead?.hasParentheses ? PARENTHESIS_WIDTH / layout.heads.length : 0;
+            leadingRoom = note.openTie === 'before' ? Math.max(leadingRoom, MIN_TIE_LENGTH) : leadingRoom;
+        }
+        headsRight = Math.max(headsRight, chordRight);
+        right = Math.max(right, chordRight + measureTrailingRoom(layout));
+        if (layout.chord.arpeggio || hasMarkAmong(layout.chord.marks, MARKS_BEFORE)) {
+            layout.arpeggioX = left - ARPEGGIO_WIDTH - layout.offsetX;
+            leadingRoom = layout.chord.arpeggio ? ARPEGGIO_WIDTH : SIDE_MARK_WIDTH;
+        }
+    }
+    left -= leadingRoom;
+    return { left, right: Math.max(right, positionDots(chords, headsRight)) };
+}
+
+/** Packs each voice's grace notes leftwards from `mainLeft`, and returns the left edge of them all. */
+function packGraceNotes(graceChords: readonly ChordLayout[], mainLeft: number): number {
+    let groupLeft = mainLeft;
+    let cursor = mainLeft;
+    for (let index = graceChords.length - 1; index >= 0; index--) {
+        const chord = graceChords[index];
+        if (chord.voice !== graceChords[index + 1]?.voice) {
+            cursor = mainLeft;
+        }
+        const { left, right } = arrangeChords([chord]);
+        const lyricOverhang = Math.max(0, measureWidestSyllable(chord.chord) - chord.width) / 2;
+        chord.offsetX = cursor - GRACE_GAP - right - (lyricOverhang > 0 ? lyricOverhang + NOTEHEAD_WIDTH : 0);
+        cursor = chord.offsetX + left - lyricOverhang;
+        groupLeft = Math.min(groupLeft, cursor);
+    }
+    return groupLeft;
+}
+
+function arrangeColumn(chords: readonly ChordLayout[], lane: Lane): void {
+    const hasGraceNotes = chords.some(({ chord }) => chord.grace);
+    const mainChords = hasGraceNotes ? chords.filter(({ chord }) => !chord.grace) : chords;
+    const { left, right } = mainChords.length > 0 ? arrangeChords(mainChords) : { left: 0, right: 0 };
+    const graceLeft = hasGraceNotes
+        ? packGraceNotes(
+              chords.filter(({ chord }) => chord.grace),
+              left,
+          )
+        : left;
+    occupyLane(lane, chords[0].column, -graceLeft, right);
+}
+
+/** Positions everything within each column of a part, and records the extents in the lane of each staff. */
+export function arrangeNoteColumns(chords: readonly ChordLayout[], staffLanes: readonly Lane[]): void {
+    const columnCount = staffLanes[0].left.length;
+    const groups = new Array<ChordLayout[] | undefined>(staffLanes.length * columnCount);
+    for (const chord of chords) {
+        if (isVisible(chord) && !chord.chord.rest?.isWholeMeasure) {
+            (groups[chord.staffIndex * columnCount + chord.column] ??= []).push(chord);
+        }
+    }
+    for (const group of groups) {
+        if (group) {
+            arrangeColumn(group, staffLanes[group[0].staffIndex]);
+        }
+    }
+}

@@ -1,0 +1,140 @@
+import type { Drawing } from '../engraving/displayList';
+import type { EngravedSystem, MeasureRange, SystemOverlays } from '../engraving/engravedSystem';
+import { engraveSystem } from '../engraving/engraveSystem';
+import { engraveTitleBlock, type ScoreTitles } from '../engraving/titleBlock';
+import type { Score } from '../model';
+import { breakSystems } from './breakSystems';
+import { LruCache } from './lruCache';
+import { listSlots, measureSlot } from './measureSlots';
+import { selectParts } from './partSelection';
+import { computeSystemFrame, SIDE_MARGIN } from './systemFrame';
+
+export const DEFAULT_STAFF_SPACE_PX = 7.2;
+
+// A window is sized to hold about this many staves, so that breaking it costs about the same in any score.
+const STAVES_PER_WINDOW = 24;
+const MIN_SYSTEMS_PER_WINDOW = 2;
+const MAX_SYSTEMS_PER_WINDOW = 8;
+const TYPICAL_MEASURE_WIDTH = 16;
+const TYPICAL_STAFF_HEIGHT = 11;
+const CACHED_STAVES = 64;
+// In staff spaces. A narrower viewport, such as one that is not measured yet, shows this width scaled down.
+const MIN_WIDTH = 20;
+
+export interface ScoreLayoutOptions {
+    readonly widthPx: number;
+    readonly staffSpacePx: number;
+    /** Defaults to all parts. */
+    readonly partIds?: readonly string[];
+    /** Measures that must not be folded into a multi-measure rest. */
+    readonly unfoldedMeasures?: ReadonlySet<number>;
+}
+
+/** A score at one width. Nothing is read, broken or engraved until it is asked for. */
+export interface ScoreLayout {
+    /** Fixed ranges that cover the score. Each starts a system, and its breaks depend on its own measures only. */
+    readonly windows: readonly MeasureRange[];
+    readonly estimatedSystemHeightPx: number;
+    listSystems(window: MeasureRange): readonly MeasureRange[];
+    /** A position outside the score gives the first or last system. */
+    findSystem(measure: number): MeasureRange;
+    engraveSystem(system: MeasureRange, overlays?: SystemOverlays): EngravedSystem;
+    /** `titles` replaces those of the score's header. */
+    engraveTitle(titles?: Partial<ScoreTitles>): Drawing;
+}
+
+/** `ranges` are ascending and contiguous. */
+function findRangeIndex(ranges: readonly MeasureRange[], measure: number): number {
+    let low = 0;
+    let high = ranges.length - 1;
+    while (low < high) {
+        const middle = (low + high) >> 1;
+        if (measure > ranges[middle].lastMeasure) {
+            low = middle + 1;
+        } else {
+            high = middle;
+        }
+    }
+    return low;
+}
+
+/** Joins `slots` into the ranges that start at the given slot indices. */
+function joinSlots(slots: readonly MeasureRange[], startIndices: readonly number[]): MeasureRange[] {
+    return startIndices.map((start, index) => ({
+        firstMeasure: slots[start].firstMeasure,
+        lastMeasure: slots[(startIndices[index + 1] ?? slots.length) - 1].lastMeasure,
+    }));
+}
+
+function divideIntoWindows(slots: readonly MeasureRange[], width: number, staffCount: number): MeasureRange[] {
+    const systemCount = Math.min(
+        MAX_SYSTEMS_PER_WINDOW,
+        Math.max(MIN_SYSTEMS_PER_WINDOW, STAVES_PER_WINDOW / staffCount),
+    );
+    const slotCount = (systemCount * width) / TYPICAL_MEASURE_WIDTH;
+    const windowCount = Math.max(1, Math.round(slots.length / slotCount));
+    return joinSlots(
+        slots,
+        Array.from({ length: windowCount }, (_, index) => Math.floor((index * slots.length) / windowCount)),
+    );
+}
+
+export function createScoreLayout(score: Score, options: ScoreLayoutOptions): ScoreLayout {
+    const { widthPx, staffSpacePx } = options;
+    const width = Math.max(MIN_WIDTH, widthPx / staffSpacePx);
+    const selection = selectParts(score, options.partIds);
+    const slots = listSlots(selection, options.unfoldedMeasures);
+    const windows = divideIntoWindows(slots, width, selection.staffCount);
+    const firstFrame = computeSystemFrame(selection, width, true);
+    const laterFrame = computeSystemFrame(selection, width, false);
+    const systemsByWindow = new Map<number, readonly MeasureRange[]>();
+    const engravedSystems = new LruCache<number, EngravedSystem>(Math.ceil(CACHED_STAVES / selection.staffCount));
+
+    function sliceSlots({ firstMeasure, lastMeasure }: MeasureRange): MeasureRange[] {
+        return slots.slice(findRangeIndex(slots, firstMeasure), findRangeIndex(slots, lastMeasure) + 1);
+    }
+
+    function breakWindow(window: MeasureRange): MeasureRange[] {
+        const windowSlots = sliceSlots(window);
+        const startIndices = breakSystems(
+            windowSlots.map((slot) => measureSlot(selection, slot)),
+            {
+                firstWidth: width - SIDE_MARGIN - (window.firstMeasure === 1 ? firstFrame : laterFrame).staffLeft,
+                width: width - SIDE_MARGIN - laterFrame.staffLeft,
+                endsScore: window.lastMeasure === score.header.measures.length,
+            },
+        );
+        return joinSlots(windowSlots, startIndices);
+    }
+
+    function listSystems(window: MeasureRange): readonly MeasureRange[] {
+        const systems = systemsByWindow.get(window.firstMeasure) ?? breakWindow(window);
+        systemsByWindow.set(window.firstMeasure, systems);
+        return systems;
+    }
+
+    function engrave(system: MeasureRange, overlays: SystemOverlays): EngravedSystem {
+        const frame = system.firstMeasure === 1 ? firstFrame : laterFrame;
+        return engraveSystem({ selection, slots: sliceSlots(system), frame, width, widthPx, staffSpacePx, overlays });
+    }
+
+    return {
+        windows,
+        estimatedSystemHeightPx: selection.staffCount * TYPICAL_STAFF_HEIGHT * staffSpacePx,
+        listSystems,
+        findSystem(measure) {
+            const systems = listSystems(windows[findRangeIndex(windows, measure)]);
+            return systems[findRangeIndex(systems, measure)];
+        },
+        engraveSystem: (system, overlays) =>
+            overlays?.attachments?.length || overlays?.requiredStaves?.length
+                ? engrave(system, overlays)
+                : engravedSystems.getOrCreate(system.firstMeasure, () => engrave(system, {})),
+        engraveTitle: (titles) => engraveTitleBlock({ ...score.header, ...titles }, widthPx),
+    };
+}
+
+/** Reads the whole score. */
+export function listAllSystems(layout: ScoreLayout): MeasureRange[] {
+    return layout.windows.flatMap((window) => layout.listSystems(window));
+}

@@ -1,0 +1,61 @@
+import type { GlyphName } from '../../fonts/glyphs';
+import type { Notehead, NoteValue } from '../../model';
+
+type NoteheadFamily = readonly [whole: GlyphName, half: GlyphName, black: GlyphName];
+
+const NORMAL: NoteheadFamily = ['noteheadWhole', 'noteheadHalf', 'noteheadBlack'];
+const TRIANGLE: NoteheadFamily = ['noteheadTriangleUpWhole', 'noteheadTriangleUpHalf', 'noteheadTriangleUpBlack'];
+const DIAMOND: NoteheadFamily = ['noteheadDiamondWhole', 'noteheadDiamondHalf', 'noteheadDiamondBlack'];
+const SQUARE: NoteheadFamily = ['noteheadSquareWhite', 'noteheadSquareWhite', 'noteheadSquareBlack'];
+
+function createFamily(white: GlyphName, black: GlyphName): NoteheadFamily {
+    return [white, white, black];
+}
+
+const FAMILIES = new Map<string, NoteheadFamily>([
+    ['x', ['noteheadXWhole', 'noteheadXHalf', 'noteheadXBlack']],
+    ['cross', ['noteheadPlusWhole', 'noteheadPlusHalf', 'noteheadPlusBlack']],
+    ['circle-x', ['noteheadCircleXWhole', 'noteheadCircleXHalf', 'noteheadCircleX']],
+    ['circled', ['noteheadCircledWhole', 'noteheadCircledHalf', 'noteheadCircledBlack']],
+    ['slash', ['noteheadSlashWhiteWhole', 'noteheadSlashWhiteHalf', 'noteheadSlashHorizontalEnds']],
+    ['slashed', ['noteheadSlashedWhole1', 'noteheadSlashedHalf1', 'noteheadSlashedBlack1']],
+    ['back slashed', ['noteheadSlashedWhole2', 'noteheadSlashedHalf2', 'noteheadSlashedBlack2']],
+    ['inverted triangle', ['noteheadTriangleDownWhole', 'noteheadTriangleDownHalf', 'noteheadTriangleDownBlack']],
+    ['triangle', TRIANGLE],
+    ['diamond', DIAMOND],
+    ['square', SQUARE],
+    ['rectangle', SQUARE],
+    ['cluster', SQUARE],
+    ['arrow up', createFamily('noteheadLargeArrowUpHalf', 'noteheadLargeArrowUpBlack')],
+    ['arrow down', createFamily('noteheadLargeArrowDownHalf', 'noteheadLargeArrowDownBlack')],
+    ['left triangle', createFamily('noteShapeTriangleRightWhite', 'noteShapeTriangleRightBlack')],
+    ['do', TRIANGLE],
+    ['re', createFamily('noteShapeMoonWhite', 'noteShapeMoonBlack')],
+    ['mi', DIAMOND],
+    ['fa', createFamily('noteShapeTriangleRightWhite', 'noteShapeTriangleRightBlack')],
+    ['fa up', createFamily('noteShapeTriangleLeftWhite', 'noteShapeTriangleLeftBlack')],
+    ['la', SQUARE],
+    ['ti', createFamily('noteShapeTriangleRoundWhite', 'noteShapeTriangleRoundBlack')],
+]);
+
+function getLongNoteheadName(value: NoteValue): GlyphName {
+    if (value >= 0.5) {
+        return 'noteheadDoubleWhole';
+    }
+    return value >= 0.25 ? 'mensuralWhiteLonga' : 'mensuralWhiteMaxima';
+}
+
+/** Undefined for the shape "none", which leaves only the stem. */
+export function findNoteheadName(value: NoteValue, notehead: Notehead | undefined): GlyphName | undefined {
+    if (notehead?.shape === 'none') {
+        return undefined;
+    }
+    const family = (notehead && FAMILIES.get(notehead.shape)) ?? NORMAL;
+    if (notehead?.isFilled ?? value > 2) {
+        return family[2];
+    }
+    if (value < 1 && family === NORMAL) {
+        return getLongNoteheadName(value);
+    }
+    return value <= 1 ? family[0] : family[1];
+}

@@ -1,0 +1,111 @@
+import { measureText, wrapText } from '../fonts/textMetrics';
+import type { GroupSymbol, Part } from '../model';
+import type { PartSelection } from './partSelection';
+
+export const SIDE_MARGIN = 1;
+export const PART_NAME_FONT_SIZE = 1.6;
+export const PART_NAME_GAP = 0.5;
+export const GROUP_SYMBOL_WIDTHS: Readonly<Record<GroupSymbol, number>> = {
+    brace: 1.2,
+    bracket: 0.8,
+    square: 0.7,
+    line: 0.5,
+    none: 0,
+};
+// Names go in the margin only while they take less than this fraction of the width, else above their staves.
+const MAX_NAME_WIDTH_FRACTION = 0.05;
+const MAX_FIRST_NAME_WIDTH_FRACTION = 0.12;
+const MAX_NAME_LINE_COUNT = 2;
+const MAX_UNABBREVIATED_LENGTH = 5;
+const ABBREVIATED_LENGTH = 3;
+
+/** A brace or bracket over selected staves. */
+export interface StaffGroup {
+    readonly symbol: GroupSymbol;
+    /** Inclusive indices among the selected staves. */
+    readonly firstStaff: number;
+    readonly lastStaff: number;
+    readonly hasJoinedBarlines: boolean;
+    /** The distance from the start of the staves to the symbol's right edge. */
+    readonly offset: number;
+}
+
+/** What stands to the left of the staves. */
+export interface SystemFrame {
+    readonly groups: readonly StaffGroup[];
+    readonly groupsWidth: number;
+    /** The lines of each selected part's name; none where it is not shown. */
+    readonly names: readonly (readonly string[])[];
+    readonly areNamesInMargin: boolean;
+    readonly staffLeft: number;
+}
+
+/** Inner groups are nearest the staves. A part's own brace shares its distance with the other parts' braces. */
+function listStaffGroups({ parts, score }: PartSelection): StaffGroup[] {
+    const groups: StaffGroup[] = [];
+    const addGroup = (symbol: GroupSymbol, firstStaff: number, lastStaff: number, hasJoinedBarlines: boolean): void => {
+        const overlapping = groups.filter((other) => other.firstStaff <= lastStaff && other.lastStaff >= firstStaff);
+        const isRepeated = overlapping.some(
+            (other) => other.symbol === symbol && other.firstStaff === firstStaff && other.lastStaff === lastStaff,
+        );
+        const offset = Math.max(0, ...overlapping.map((other) => other.offset + GROUP_SYMBOL_WIDTHS[other.symbol]));
+        groups.push({ symbol: isRepeated ? 'none' : symbol, firstStaff, lastStaff, hasJoinedBarlines, offset });
+    };
+    for (const { firstPartIndex, lastPartIndex, symbol, hasJoinedBarlines } of score.header.partGroups) {
+        const members = parts.filter(({ partIndex }) => partIndex >= firstPartIndex && partIndex <= lastPartIndex);
+        if (members.length > 1) {
+            const last = members[members.length - 1];
+            addGroup(symbol, members[0].firstStaff, last.firstStaff + last.part.staffCount - 1, hasJoinedBarlines);
+        }
+    }
+    for (const { part, firstStaff } of parts) {
+        if (part.staffCount > 1) {
+            addGroup(part.staffSymbol ?? 'brace', firstStaff, firstStaff + part.staffCount - 1, true);
+        }
+    }
+    return groups;
+}
+
+function abbreviateName({ name, abbreviation }: Part): string {
+    if (abbreviation !== '') {
+        return abbreviation;
+    }
+    if (/^(soprano|alto|tenor|bass)$/i.test(name)) {
+        return name[0];
+    }
+    const shortenWord = (word: string): string =>
+        word.length > MAX_UNABBREVIATED_LENGTH ? `${word.slice(0, ABBREVIATED_LENGTH)}.` : word;
+    return name.split(/\s+/).map(shortenWord).join(' ');
+}
+
+function listNames({ parts }: PartSelection, isFirstSystem: boolean): string[] {
+    // A soloist and a keyboard are told apart by the brace.
+    const isAccompaniedSolo = parts.length === 2 && parts[0].part.staffCount !== parts[1].part.staffCount;
+    const areNeeded = parts.length > 1 && (isFirstSystem || !isAccompaniedSolo);
+    return parts.map(({ part }) => {
+        if (!areNeeded || part.isNameHidden) {
+            return '';
+        }
+        return (isFirstSystem ? part.name : abbreviateName(part)).replace(/\s+/g, ' ').trim();
+    });
+}
+
+export function computeSystemFrame(selection: PartSelection, width: number, isFirstSystem: boolean): SystemFrame {
+    const groups = listStaffGroups(selection);
+    const groupsWidth = Math.max(0, ...groups.map(({ symbol, offset }) => offset + GROUP_SYMBOL_WIDTHS[symbol]));
+    const maxNameWidth = width * (isFirstSystem ? MAX_FIRST_NAME_WIDTH_FRACTION : MAX_NAME_WIDTH_FRACTION);
+    const measureName = (text: string): number => measureText(text, 'serif', PART_NAME_FONT_SIZE);
+    const names = listNames(selection, isFirstSystem);
+    const wrappedNames = names.map((name) => (name ? wrapText(name, 'serif', PART_NAME_FONT_SIZE, maxNameWidth) : []));
+    const areNamesInMargin = wrappedNames.every(
+        (lines, index) => lines.length <= MAX_NAME_LINE_COUNT && lines.join(' ') === names[index],
+    );
+    const namesWidth = areNamesInMargin ? Math.max(0, ...wrappedNames.flat().map(measureName)) : 0;
+    return {
+        groups,
+        groupsWidth,
+        names: areNamesInMargin ? wrappedNames : names.map((name) => (name ? [name] : [])),
+        areNamesInMargin,
+        staffLeft: Math.max(SIDE_MARGIN, SIDE_MARGIN / 2 + groupsWidth + (namesWidth && namesWidth + PART_NAME_GAP)),
+    };
+}
