@@ -1,5 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { getSharingState, type SharingState } from '../../services/workspaces/scoreSharing';
+import {
+    findUnsharedScores,
+    getSharingState,
+    type SharingState,
+    type UnsharedScores,
+} from '../../services/workspaces/scoreSharing';
 import {
     findWorkspace,
     listMembers,
@@ -10,7 +15,9 @@ import {
     type WorkspaceSummary,
 } from '../../services/workspaces/workspaceQueries';
 import {
+    hasNewScores,
     selectSharedScores,
+    selectUnsentMembershipIds,
     type JoinedWorkspace,
     type SharedScore,
 } from '../../storage/workspaces/workspaceRepository';
@@ -62,5 +69,30 @@ export function useSharingState(scoreIds: readonly string[]): UseQueryResult<Sha
         key: ['sharingState', scoreIds],
         topics: ['workspace', 'membership', 'shareLink', 'score'],
         read: (account) => getSharingState(account, scoreIds),
+    });
+}
+
+export function useHasNewScores(workspaceId: string): UseQueryResult<boolean> {
+    return useLocalQuery({
+        key: ['workspaceHasNewScores', workspaceId],
+        topics: ['shareLink', 'score', 'scoreState'],
+        read: ({ db, userId }) => hasNewScores(db, workspaceId, userId),
+    });
+}
+
+export function useUnsentMembershipIds(): UseQueryResult<string[]> {
+    return useLocalQuery({
+        key: ['unsentMembershipIds'],
+        topics: ['outbox'],
+        read: ({ db }) => selectUnsentMembershipIds(db),
+    });
+}
+
+export function useUnsharedScores(workspaceId: string, scoreIds: readonly string[]): UseQueryResult<UnsharedScores> {
+    return useLocalQuery({
+        key: ['unsharedScores', workspaceId, scoreIds],
+        topics: ['shareLink', 'score'],
+        read: (account) => findUnsharedScores(account, workspaceId, scoreIds),
+        keepsPreviousData: true,
     });
 }

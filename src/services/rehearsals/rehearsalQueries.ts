@@ -1,3 +1,4 @@
+import { addDays, setHours, startOfDay } from 'date-fns';
 import type { RehearsalRecord } from '../../storage/entities';
 import { findRecord, findRecords } from '../../storage/records';
 import { selectRehearsals } from '../../storage/rehearsals/rehearsalRepository';
@@ -8,6 +9,7 @@ import { canEditPlan } from '../permissions';
 import { resolveMeasure } from '../setlists/itemMeasures';
 import { indexScores } from '../setlists/setlistQueries';
 import { attachWorkspaces } from '../workspaces/workspaceQueries';
+import type { RehearsalValues } from './rehearsalSchema';
 
 export interface Rehearsal extends RehearsalRecord {
     readonly workspace: JoinedWorkspace | null;
@@ -32,6 +34,8 @@ export interface Passage {
 }
 
 const PERSONAL_TITLE = 'Personal practice';
+const SUGGESTED_START_HOUR = 19;
+const SUGGESTED_DURATION_MIN = 90;
 
 function resolveRehearsals(account: Account, records: readonly RehearsalRecord[]): Rehearsal[] {
     const setlistIds = [...new Set(records.flatMap((record) => record.setlistId ?? []))];
@@ -83,4 +87,22 @@ export function resolvePassages(account: Account, items: readonly RehearsalItem[
         const score = scoresById.get(item.scoreId) ?? null;
         return { item, score, span: score && resolveSpan(item, score) };
     });
+}
+
+/** Tomorrow evening, with the duration, location and workspace of the rehearsal that the user edited last. */
+export function suggestRehearsalValues(account: Account, now: Date): RehearsalValues {
+    const template = listRehearsals(account)
+        .filter((rehearsal) => rehearsal.canEdit && rehearsal.ownerId === account.userId)
+        .sort((left, right) => Date.parse(left.updatedAt) - Date.parse(right.updatedAt))
+        .at(-1);
+    return {
+        start: setHours(startOfDay(addDays(now, 1)), SUGGESTED_START_HOUR),
+        durationMin: template?.durationMin ?? SUGGESTED_DURATION_MIN,
+        location: template?.location ?? '',
+        workspaceId: template?.workspaceId ?? null,
+        setlistId: null,
+        items: [],
+        notes: '',
+        repeatUntil: null,
+    };
 }

@@ -30,7 +30,7 @@ export interface Setlist {
     readonly id: string;
     readonly name: string;
     readonly workspace: JoinedWorkspace | null;
-    readonly entries: readonly SetlistEntry[];
+    readonly entries: SetlistEntry[];
     readonly durationMs: number;
     readonly canEdit: boolean;
 }

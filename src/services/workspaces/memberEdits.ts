@@ -5,11 +5,13 @@ import { selectMemberships } from '../../storage/workspaces/workspaceRepository'
 import { saveRecords, updateRecord } from '../../sync/edits';
 import type { Account } from '../account/Account';
 import type { WorkspaceRole } from '../permissions';
-import { parseEmailList } from './emailList';
 import { RuleViolationError } from './RuleViolationError';
+import { parseEmailList } from './emailList';
 import { assertPermission } from './workspaceQueries';
 
-export type AssignableRole = Exclude<WorkspaceRole, 'owner'>;
+export const ASSIGNABLE_ROLES = ['viewer', 'editor'] as const satisfies WorkspaceRole[];
+
+type AssignableRole = (typeof ASSIGNABLE_ROLES)[number];
 
 export interface InvitePlan {
     readonly newAddresses: string[];
@@ -20,7 +22,7 @@ export interface InvitePlan {
 /** Counts the owner and open invites. */
 export const MAX_MEMBER_COUNT = 200;
 // Room for a full workspace pasted as spreadsheet rows.
-const MAX_ADDRESS_TEXT_LENGTH = 100_000;
+export const MAX_ADDRESS_TEXT_LENGTH = 100_000;
 const MAX_QUOTED_ENTRY_COUNT = 3;
 
 function describeInvalidEntries(entries: readonly string[]): string {
@@ -30,7 +32,7 @@ function describeInvalidEntries(entries: readonly string[]): string {
     return `${quotedEntries.join(', ')}${remainder} ${problem}.`;
 }
 
-export const addressListSchema = z
+const addressListSchema = z
     .string()
     .max(MAX_ADDRESS_TEXT_LENGTH, 'That is too much text. Paste only the addresses.')
     .transform((text, context) => {
@@ -43,7 +45,7 @@ export const addressListSchema = z
         return addresses;
     });
 
-export const inviteSchema = z.object({ addresses: addressListSchema, role: z.enum(['editor', 'viewer']) });
+export const inviteSchema = z.object({ addresses: addressListSchema, role: z.enum(ASSIGNABLE_ROLES) });
 
 /** `addresses` are lowercase, as `parseEmailList` returns them. */
 export function planInvites(memberAddresses: ReadonlySet<string>, addresses: readonly string[]): InvitePlan {
@@ -79,6 +81,12 @@ export function inviteMembers(
     const currentAddresses = memberships.filter(({ state }) => state !== 'left').map(({ inviteEmail }) => inviteEmail);
     const memberAddresses = new Set([account.getUser().email, ...currentAddresses]);
     const plan = planInvites(memberAddresses, addresses);
+    if (plan.newAddresses.length === 0) {
+        throw new RuleViolationError(
+            `invite members workspaceId=${workspaceId}: all ${addresses.length} addresses have a membership`,
+            'Everyone you entered is already a member or invited.',
+        );
+    }
     assertMemberLimit(memberAddresses.size, plan.newAddresses.length);
 
     // A workspace has one membership per address, so inviting a former member reopens theirs.

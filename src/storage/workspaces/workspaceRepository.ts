@@ -1,7 +1,8 @@
 import { and, count, eq, getTableColumns, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { inList, type Database } from '../database';
 import type { MembershipRecord, ScoreRecord, ShareLinkRecord, WorkspaceRecord } from '../entities';
-import { annotations, memberships, scores, shareLinks, workspaces } from '../schema';
+import { filterNewForUser } from '../library/scoreLists';
+import { annotations, memberships, outboxOps, scores, scoreStates, shareLinks, workspaces } from '../schema';
 
 export interface JoinedWorkspace extends WorkspaceRecord {
     readonly role: MembershipRecord['role'];
@@ -94,4 +95,22 @@ export function selectScoreOutlines(db: Database, scoreIds?: readonly string[]):
         .where(and(eq(scores.deleted, false), scoreIds && inList(scores.id, scoreIds)))
         .orderBy(sql`${scores.title} collate nocase`)
         .all();
+}
+
+export function hasNewScores(db: Database, workspaceId: string, userId: string): boolean {
+    const newScore = db
+        .select({ id: scores.id })
+        .from(shareLinks)
+        .innerJoin(scores, and(eq(scores.id, shareLinks.scoreId), eq(scores.deleted, false)))
+        .leftJoin(scoreStates, eq(scoreStates.scoreId, scores.id))
+        .where(and(eq(shareLinks.workspaceId, workspaceId), eq(shareLinks.deleted, false), filterNewForUser(userId)))
+        .limit(1)
+        .get();
+    return newScore !== undefined;
+}
+
+/** The memberships with an edit that the server has not accepted yet. */
+export function selectUnsentMembershipIds(db: Database): string[] {
+    const ops = db.select({ id: outboxOps.entityId }).from(outboxOps).where(eq(outboxOps.entity, 'membership')).all();
+    return ops.map((op) => op.id);
 }

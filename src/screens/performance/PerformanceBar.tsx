@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MISSING_SCORE_TITLE } from '../../components/ensemble/ensembleText';
+import { Chip, IconButton, showActionSheet, Text } from '../../components/ui';
+import type { Setlist, SetlistEntry } from '../../services/setlists/setlistQueries';
+import { createThemedStyles, sizes, spacing } from '../../theme';
+
+interface PerformanceBarProps {
+    readonly setlist: Setlist;
+    readonly index: number;
+    readonly onSelect: (index: number) => void;
+    readonly onClose: () => void;
+}
+
+function getEntryTitle(entry: SetlistEntry): string {
+    return entry.score?.title ?? MISSING_SCORE_TITLE;
+}
+
+export function PerformanceBar({ setlist, index, onSelect, onClose }: PerformanceBarProps): ReactElement {
+    const styles = useStyles();
+    const safeArea = useSafeAreaInsets();
+    const { name, entries } = setlist;
+    const nextEntry = entries.at(index + 1);
+    const progress = `${index + 1} of ${entries.length}`;
+
+    function showRunningOrder(): void {
+        void showActionSheet({
+            title: name,
+            actions: entries.map((entry, entryIndex) => ({
+                label: `${entryIndex + 1}. ${getEntryTitle(entry)}`,
+                isSelected: entryIndex === index,
+                onPress: () => onSelect(entryIndex),
+            })),
+        });
+    }
+
+    return (
+        <View
+            style={[
+                styles.bar,
+                {
+                    paddingTop: safeArea.top,
+                    paddingLeft: safeArea.left + spacing.xs,
+                    paddingRight: safeArea.right + spacing.md,
+                },
+            ]}
+        >
+            <IconButton icon="close" label="End performance" onPress={onClose} />
+            <View aria-live="polite" style={styles.labels}>
+                <Text variant="scoreTitle" role="heading" numberOfLines={1}>
+                    {getEntryTitle(entries[index])}
+                </Text>
+                <Text variant="caption" numberOfLines={1}>
+                    {nextEntry ? `Next: ${getEntryTitle(nextEntry)}` : `Last in ${name}`}
+                </Text>
+            </View>
+            <Chip
+                label={progress}
+                trailingIcon="chevron-down"
+                accessibilityLabel={`${progress}, running order`}
+                onPress={showRunningOrder}
+            />
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+    bar: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.xs,
+        borderBottomWidth: sizes.border,
+        borderBottomColor: colors.border,
+    },
+    labels: { flex: 1, paddingVertical: spacing.xs },
+}));

@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
+import { runEdit } from '../../components/ensemble/editErrors';
+import { formatCount } from '../../components/library/libraryText';
+import { Button, FormTextField, Screen, showErrorToast, showToast, useDiscardGuard } from '../../components/ui';
+import { useRehearsal } from '../../hooks/ensemble/useRehearsals';
+import { useAccount } from '../../hooks/useAccount';
+import { convertToValues, createRehearsals, updateRehearsal } from '../../services/rehearsals/rehearsalEdits';
+import { suggestRehearsalValues, type Rehearsal } from '../../services/rehearsals/rehearsalQueries';
+import { rehearsalSchema, type RehearsalValues } from '../../services/rehearsals/rehearsalSchema';
+import { LinkFields } from './LinkFields';
+import { PassagesField } from './PassagesField';
+import { ScheduleFields } from './ScheduleFields';
+import { chooseSeriesScope, confirmWorkspaceAccess } from './rehearsalDialogs';
+import type { RehearsalsStackParamList } from './routes';
+
+export function RehearsalEditorScreen({
+    navigation,
+    route,
+}: NativeStackScreenProps<RehearsalsStackParamList, 'RehearsalEditor'>): ReactElement {
+    const rehearsalId = route.params?.rehearsalId ?? null;
+    const query = useRehearsal(rehearsalId);
+    if (rehearsalId !== null && !query.data) {
+        return <UnavailableScreen query={query} noun="rehearsal" onBack={navigation.popToTop} />;
+    }
+    return <RehearsalForm rehearsal={query.data ?? null} onClose={navigation.goBack} />;
+}
+
+interface RehearsalFormProps {
+    /** Null for a new rehearsal. */
+    readonly rehearsal: Rehearsal | null;
+    readonly onClose: () => void;
+}
+
+function RehearsalForm({ rehearsal, onClose }: RehearsalFormProps): ReactElement {
+    const account = useAccount();
+    const [initialValues] = useState(() =>
+        rehearsal ? convertToValues(rehearsal) : suggestRehearsalValues(account, new Date()),
+    );
+    const { control, handleSubmit, formState } = useForm({
+        resolver: zodResolver(rehearsalSchema),
+        defaultValues: initialValues,
+    });
+    const allowRemoval = useDiscardGuard(formState.isDirty);
+
+    async function saveRehearsal(values: RehearsalValues): Promise<void> {
+        const scope =
+            rehearsal && formState.isDirty ? await chooseSeriesScope(account, rehearsal, 'Save changes') : 'single';
+        if (scope === null || !(await confirmWorkspaceAccess(account, values))) {
+            return;
+        }
+        if (rehearsal) {
+            updateRehearsal(account, rehearsal.id, { initialValues, values, scope });
+        } else {
+            showToast(`Planned ${formatCount(createRehearsals(account, values).length, 'rehearsal')}`);
+        }
+        allowRemoval();
+        onClose();
+    }
+
+    // The end date has no text input that the form could focus, and may be scrolled out of view.
+    const submitForm = handleSubmit(
+        (values) => runEdit(() => saveRehearsal(values)),
+        (errors) => errors.repeatUntil?.message && showErrorToast(errors.repeatUntil.message),
+    );
+
+    return (
+        <Screen
+            barTitle={rehearsal ? 'Edit rehearsal' : 'Plan a rehearsal'}
+            backIcon="close"
+            backLabel="Cancel"
+            onBack={onClose}
+            actions={<Button isPill label="Save" isBusy={formState.isSubmitting} onPress={submitForm} />}
+        >
+            <ScheduleFields control={control} canRepeat={rehearsal === null} />
+            <FormTextField control={control} name="location" label="Location" placeholder="Hall, room or address" />
+            <LinkFields
+                control={control}
+                canChangeWorkspace={rehearsal === null || rehearsal.ownerId === account.userId}
+            />
+            <Controller
+                control={control}
+                name="items"
+                render={({ field }) => <PassagesField items={field.value} onChange={field.onChange} />}
+            />
+            <FormTextField
+                control={control}
+                name="notes"
+                label="Notes"
+                placeholder="What to bring, who is needed when"
+                multiline
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { describeEditError } from '../../components/ensemble/editErrors';
+import { Button, ChoiceRow, FormTextField, RowGroup, Sheet } from '../../components/ui';
+import { useWorkspaces } from '../../hooks/ensemble/useWorkspaces';
+import { useAccount } from '../../hooks/useAccount';
+import { hasPermission } from '../../services/permissions';
+import { createSetlist, setlistNameSchema } from '../../services/setlists/setlistEdits';
+
+const formSchema = z.object({ name: setlistNameSchema, workspaceId: z.string().nullable() });
+
+interface NewSetlistSheetProps {
+    readonly onCreated: (setlistId: string) => void;
+    readonly onClose: () => void;
+}
+
+export function NewSetlistSheet({ onCreated, onClose }: NewSetlistSheetProps): ReactElement {
+    const account = useAccount();
+    const workspaces = useWorkspaces().data?.filter(({ role }) => hasPermission(role, 'editSetlists')) ?? [];
+    const { control, handleSubmit, setError, formState } = useForm({
+        resolver: zodResolver(formSchema),
+        defaultValues: { name: '', workspaceId: null },
+    });
+
+    const submitForm = handleSubmit(({ name, workspaceId }) => {
+        try {
+            const setlist = createSetlist(account, name, workspaceId);
+            onClose();
+            onCreated(setlist.id);
+        } catch (error) {
+            setError('name', { message: describeEditError(error) });
+        }
+    });
+
+    return (
+        <Sheet
+            title="New setlist"
+            hasUnsavedChanges={formState.dirtyFields.name}
+            footer={<Button label="Create" onPress={submitForm} />}
+            onClose={onClose}
+        >
+            <FormTextField
+                control={control}
+                name="name"
+                label="Setlist name"
+                placeholder="Spring recital"
+                onSubmitEditing={() => workspaces.length === 0 && submitForm()}
+            />
+            {workspaces.length > 0 && (
+                <Controller
+                    control={control}
+                    name="workspaceId"
+                    render={({ field }) => (
+                        <RowGroup>
+                            {[{ id: null, name: 'Just me' }, ...workspaces].map(({ id, name }) => (
+                                <ChoiceRow
+                                    key={id ?? 'personal'}
+                                    kind="radio"
+                                    icon={id === null ? 'person-outline' : 'people-outline'}
+                                    title={name}
+                                    isSelected={field.value === id}
+                                    onPress={() => field.onChange(id)}
+                                />
+                            ))}
+                        </RowGroup>
+                    )}
+                />
+            )}
+        </Sheet>
+    );
+}

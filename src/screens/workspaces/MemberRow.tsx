@@ -1,0 +1,76 @@
+import { format, isToday, isYesterday } from 'date-fns';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ROLE_LABELS } from '../../components/ensemble/ensembleText';
+import { Avatar, Chip, Text, Touchable } from '../../components/ui';
+import { useUnsentMembershipIds } from '../../hooks/ensemble/useWorkspaces';
+import { useAccount } from '../../hooks/useAccount';
+import type { Member } from '../../services/workspaces/workspaceQueries';
+import { spacing } from '../../theme';
+import { showMemberMenu } from './workspaceActions';
+
+interface MemberRowProps {
+    readonly member: Member;
+    readonly canManage: boolean;
+}
+
+function describeInvite(invitedAt: string, isUnsent: boolean): string {
+    if (isUnsent) {
+        return 'Waiting to sync';
+    }
+    if (isToday(invitedAt)) {
+        return 'Invited today';
+    }
+    return isYesterday(invitedAt) ? 'Invited yesterday' : `Invited ${format(invitedAt, 'd MMM yyyy')}`;
+}
+
+export function MemberRow({ member, canManage }: MemberRowProps): ReactElement {
+    const account = useAccount();
+    const isUnsent = useUnsentMembershipIds().data?.includes(member.membershipId) ?? false;
+    const { displayName, invitedAt, role } = member;
+    const name = member.isCurrentUser ? `${displayName} (you)` : displayName;
+    const detail = invitedAt === null ? member.email : describeInvite(invitedAt, isUnsent);
+    const isEditable = canManage && !member.isCurrentUser;
+    const label = [name, detail, ROLE_LABELS[role]].filter(Boolean).join(', ');
+    const content = (
+        <>
+            <Avatar name={displayName} icon={invitedAt === null ? undefined : 'mail-outline'} />
+            <View style={styles.labels}>
+                <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+                    {name}
+                </Text>
+                {detail !== '' && (
+                    <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+                        {detail}
+                    </Text>
+                )}
+            </View>
+            <Chip
+                label={ROLE_LABELS[role]}
+                tone={role === 'owner' ? 'primary' : 'neutral'}
+                trailingIcon={isEditable ? 'chevron-down' : undefined}
+            />
+        </>
+    );
+    return isEditable ? (
+        <Touchable aria-label={label} onPress={() => showMemberMenu(account, member)} style={styles.row}>
+            {content}
+        </Touchable>
+    ) : (
+        <View accessible aria-label={label} style={styles.row}>
+            {content}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        minHeight: 60,
+        paddingHorizontal: spacing.card,
+        paddingVertical: spacing.sm,
+    },
+    labels: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/ui';
+import { useSessionState } from '../../hooks/useSession';
+
+/** The server activates an invite only for a verified address. */
+export function VerifyEmailBanner(): ReactElement | null {
+    const navigation = useNavigation();
+    const session = useSessionState();
+    if (session.status !== 'signedIn' || session.user.emailVerified) {
+        return null;
+    }
+    return (
+        <Banner
+            tone="primary"
+            icon="mail-outline"
+            message={`Been invited? Verify ${session.user.email} and your workspaces appear here.`}
+            action={{ label: 'Verify', onPress: () => navigation.navigate('VerifyEmail') }}
+        />
+    );
+}
