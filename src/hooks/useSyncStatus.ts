@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { LocalFile } from '../sync/files/localFiles';
 import { listNotices, type SyncNotice } from '../sync/notices';
-import { getScoreBadges, listSyncItems, type ScoreBadge, type SyncItem } from '../sync/syncItems';
+import { getScoreBadge, listSyncItems, type ScoreBadge, type SyncItem } from '../sync/syncItems';
 import type { SyncStatus } from '../sync/syncStatus';
 import { useAccount } from './useAccount';
 import { useLocalQuery } from './useLocalQuery';
@@ -30,10 +30,10 @@ export function useSyncNotices(): UseQueryResult<SyncNotice[]> {
     return useLocalQuery({ key: ['syncNotices'], topics: ['syncNotice'], read: ({ db }) => listNotices(db) });
 }
 
-export function useScoreBadges(): UseQueryResult<Record<string, ScoreBadge>> {
+export function useScoreBadge(scoreId: string): UseQueryResult<ScoreBadge | null> {
     return useLocalQuery({
-        key: ['scoreBadges'],
-        topics: ['score', 'outbox', 'localFile'],
-        read: ({ db }) => getScoreBadges(db),
+        key: ['scoreBadge', scoreId],
+        topics: [['score', scoreId], ['localFile', scoreId], 'outbox'],
+        read: ({ db }) => getScoreBadge(db, scoreId),
     });
 }

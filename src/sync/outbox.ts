@@ -27,7 +27,14 @@ function computeSendRank(edit: EntityRecord, isCreate: boolean, userId: string):
     return isDeferred ? 2 * FIRST_REVOCATION_RANK - 1 - dependencyRank : dependencyRank;
 }
 
-export function findOps(db: Database, entity: EntityName, entityIds: readonly string[]): OutboxOp[] {
+function getBadgeScoreId({ entity, record }: EntityRecord): string | null {
+    if (entity === 'score') {
+        return record.id;
+    }
+    return entity === 'annotation' || entity === 'shareLink' ? record.scoreId : null;
+}
+
+function findOps(db: Database, entity: EntityName, entityIds: readonly string[]): OutboxOp[] {
     return db
         .select()
         .from(outboxOps)
@@ -47,12 +54,14 @@ export function enqueueRecords(
     const createIds = new Set([...newIds, ...unsentCreates.map((op) => op.entityId)]);
     const rows = records.map((body) => {
         const isCreate = createIds.has(body.id);
-        const sendRank = computeSendRank(getOpRecord({ entity, body }), isCreate, context.userId);
-        return [createUuid(), body.id, body.deleted ? 'delete' : 'upsert', isCreate, sendRank, body];
+        const edit = getOpRecord({ entity, body });
+        const op = body.deleted ? 'delete' : 'upsert';
+        const sendRank = computeSendRank(edit, isCreate, context.userId);
+        return [createUuid(), body.id, getBadgeScoreId(edit), op, isCreate, sendRank, body];
     });
     context.db.run(sql`
-        insert into outbox_ops (entity, id, entity_id, op, is_create, send_rank, body)
-        select ${entity}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
+        insert into outbox_ops (entity, id, entity_id, score_id, op, is_create, send_rank, body)
+        select ${entity}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
         from json_each(${JSON.stringify(rows)}) where true
         on conflict (entity_id, entity) do update set
             id = excluded.id, op = excluded.op, send_rank = excluded.send_rank, body = excluded.body,

@@ -87,23 +87,22 @@ export function discardSyncItem(context: SyncContext, itemId: string): void {
     }
 }
 
-/** The badge of every score. A score counts its own op, its annotations' ops and its files. */
-export function getScoreBadges(db: Database): Record<string, ScoreBadge> {
-    const rows = db.values<[string, ScoreBadge]>(sql`
+/** A score counts its files, and the ops of its record, annotations and share links. Null for an unknown score. */
+export function getScoreBadge(db: Database, scoreId: string): ScoreBadge | null {
+    const row = db.get<{ badge: ScoreBadge } | undefined>(sql`
         with unfinished as (
-            select iif(entity = 'score', entity_id, body ->> 'scoreId') as score_id, state = 'failed' as has_error
-            from outbox_ops where entity in ('score', 'annotation', 'shareLink')
+            select state = 'failed' as has_error from outbox_ops where score_id = ${scoreId}
             union all
-            select score_id, error_code is not null from local_files
-            where state != 'ready' or upload_state in ('pending', 'failed')
+            select error_code is not null from local_files
+            where score_id = ${scoreId} and (state != 'ready' or upload_state in ('pending', 'failed'))
         )
-        select id, case
-            when id in (select score_id from unfinished where has_error) then 'error'
-            when id in (select score_id from unfinished) then 'syncing'
-            when xml_blob_key in (select blob_key from local_files) then 'offlineReady'
+        select case
+            when exists (select 1 from unfinished where has_error) then 'error'
+            when exists (select 1 from unfinished) then 'syncing'
+            when exists (select 1 from local_files where blob_key = xml_blob_key) then 'offlineReady'
             else 'cloudOnly'
-        end
-        from scores where not deleted
+        end as badge
+        from scores where id = ${scoreId}
     `);
-    return Object.fromEntries(rows);
+    return row?.badge ?? null;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useScoreCardState } from '../../hooks/library/useScoreCardState';
-import { useScoreBadges } from '../../hooks/useSyncStatus';
+import { useScoreBadge } from '../../hooks/useSyncStatus';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { ChoiceIndicator, IconButton, Text, Touchable } from '../ui';
 import { NewContentDot } from './NewContentDot';
@@ -28,7 +28,7 @@ export function ScoreCard({
     isSelected,
 }: ScoreCardProps): ReactElement {
     const styles = useStyles();
-    const badge = useScoreBadges().data?.[score.id];
+    const badge = useScoreBadge(score.id).data;
     const { opening = null, isNew = false } = useScoreCardState(score.id).data ?? {};
     const isSelectable = isSelected !== undefined;
 

@@ -10,7 +10,7 @@ import { deleteRecords, restoreRecords, saveRecord, updateRecord } from '../../s
 import { getModelDirectoryPath } from '../../sync/files/filePaths';
 import { AUDIO_ON_WIFI_ONLY, KEEP_ALL_OFFLINE } from '../../sync/files/filePreferences';
 import { listNotices } from '../../sync/notices';
-import { getScoreBadges } from '../../sync/syncItems';
+import { getScoreBadge } from '../../sync/syncItems';
 import { describeError } from './describeError';
 import { clearCache, ensureScoreFiles, getStorageUsage, listScoresMissingFiles, setKeepOffline } from './offlineFiles';
 import { attachAudio, findScoreAudio, getAudioPath, getPitchedAudioPath, removeAudio } from './scoreAudio';
@@ -22,7 +22,7 @@ const LONG_AGO = '2020-01-01T00:00:00.000Z';
 const scenario = setUpSyncScenario();
 
 function getBadge(device, scoreId) {
-    return getScoreBadges(device.account.db)[scoreId];
+    return getScoreBadge(device.account.db, scoreId);
 }
 
 async function countMeasures(device, scoreId) {
@@ -117,7 +117,7 @@ describe('score files', () => {
         tablet.proxy.setFaultRule(null);
         await tablet.killAndRestart();
         await tablet.sync();
-        expect(getScoreBadges(tablet.account.db)).toEqual({ [scoreId]: 'offlineReady', [importedId]: 'offlineReady' });
+        expect([getBadge(tablet, scoreId), getBadge(tablet, importedId)]).toEqual(['offlineReady', 'offlineReady']);
     });
 
     test('leaves no record or file when the disk fills during an import', async () => {
@@ -271,7 +271,7 @@ describe('retention', () => {
         saveRecord(account, 'setlist', draftSetlist(account.userId, { items }));
         setPreference(account, KEEP_ALL_OFFLINE, false);
         expect(listScoresMissingFiles(account, scoreIds)).toEqual([staleId]);
-        expect(getScoreBadges(account.db)[staleId]).toBe('cloudOnly');
+        expect(getScoreBadge(account.db, staleId)).toBe('cloudOnly');
         await ensureScoreFiles(account, scoreIds);
         expect(listScoresMissingFiles(account, scoreIds)).toEqual([]);
     });

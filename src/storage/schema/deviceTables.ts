@@ -15,6 +15,8 @@ export const outboxOps = sqliteTable(
         id: text('id').notNull(),
         entity: text('entity').$type<EntityName>().notNull(),
         entityId: text('entity_id').notNull(),
+        /** The score whose badge shows this op. */
+        scoreId: text('score_id'),
         op: text('op', { enum: ['upsert', 'delete'] }).notNull(),
         state: text('state', { enum: ['pending', 'sent', 'failed'] })
             .notNull()
@@ -32,6 +34,7 @@ export const outboxOps = sqliteTable(
         uniqueIndex('outbox_ops_entity_id_entity').on(table.entityId, table.entity),
         index('outbox_ops_send_rank').on(table.sendRank),
         index('outbox_ops_state').on(table.state),
+        index('outbox_ops_score_id').on(table.scoreId),
     ],
 );
 

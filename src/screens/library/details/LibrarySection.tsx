@@ -5,7 +5,7 @@ import { useScoreWorkspaces } from '../../../hooks/ensemble/useWorkspaces';
 import type { ScoreDetails } from '../../../hooks/library/useScoreDetails';
 import { useAccount } from '../../../hooks/useAccount';
 import { usePreference } from '../../../hooks/usePreference';
-import { useScoreBadges } from '../../../hooks/useSyncStatus';
+import { useScoreBadge } from '../../../hooks/useSyncStatus';
 import { setKeepOffline } from '../../../services/account/offlineFiles';
 import { KEEP_ALL_OFFLINE } from '../../../sync/files/filePreferences';
 import { ROOT_FOLDER_NAME } from '../FolderPickerSheet';
@@ -22,7 +22,7 @@ export function LibrarySection({ details, isOwner }: LibrarySectionProps): React
     const account = useAccount();
     const sheets = useLibrarySheets();
     const [keepsAllOffline] = usePreference(KEEP_ALL_OFFLINE);
-    const badge = useScoreBadges().data?.[score.id];
+    const badge = useScoreBadge(score.id).data;
     const workspaceNames = useScoreWorkspaces(score.id)
         .data?.map((workspace) => workspace.name)
         .join(', ');
