@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef, SharedValue } from 'react-native-reanimated';
-import type { ScoreHit } from '../../notation/anchors/hitTest';
+import type { AnnotatedSystem } from '../../notation/anchors/annotatedSystem';
+import type { PlacedSystem, ScoreHit } from '../../notation/anchors/hitTest';
 import type { EngravedSystem, MeasureRange, StaffReference } from '../../notation/engraving/engravedSystem';
 
 // "Content" coordinates are pixels from the top left of the scrolled content. They are valid until `onContentChange`.
@@ -23,11 +24,7 @@ export interface SystemFrame extends MeasureRange {
     readonly height: number;
 }
 
-export interface PlacedSystem {
-    readonly system: EngravedSystem;
-    /** Content y. */
-    readonly top: number;
-}
+export interface MountedSystem extends AnnotatedSystem, PlacedSystem {}
 
 /** The scroll state that worklets can read and drive. */
 export interface ScoreScroll {
@@ -43,6 +40,8 @@ export interface ScrollToMeasureOptions {
     readonly animated?: boolean;
     /** Leaves the position alone when the whole system is already visible. */
     readonly onlyIfHidden?: boolean;
+    /** The staff to show when the system is taller than the screen. */
+    readonly staff?: StaffReference;
 }
 
 export type PageDirection = 'next' | 'previous';
@@ -54,7 +53,7 @@ export interface ScoreViewHandle {
     /** Exact for a system that has been near the viewport, otherwise an estimate. Engraves nothing. */
     getSystemFrame(measure: number): SystemFrame | null;
     /** The mounted systems from top to bottom: those in the viewport and a margin around it. */
-    listPlacedSystems(): readonly PlacedSystem[];
+    listPlacedSystems(): readonly MountedSystem[];
     /** The nearest mounted system, measure, staff and note. Null before the first layout. */
     hitTest(point: ContentPoint): ScoreHit | null;
     /** Converts a gesture's `absoluteX` and `absoluteY`. */

@@ -64,3 +64,8 @@ export function mergeBoxes(boxes: readonly Box[]): Box {
 export function expandBox(box: Box, marginX: number, marginY: number = marginX): Box {
     return { x: box.x - marginX, y: box.y - marginY, width: box.width + 2 * marginX, height: box.height + 2 * marginY };
 }
+
+export function roundToDecimals(value: number, decimalCount: number): number {
+    // Adding 0 turns -0 into 0, which survives a JSON round trip.
+    return Math.round(value * 10 ** decimalCount) / 10 ** decimalCount + 0;
+}

@@ -1,10 +1,16 @@
 import type { EngravedSystem, MeasureBounds, NoteBounds, StaffBounds } from '../engraving/engravedSystem';
 import { findMinimum, getBoxCenter, getDistanceToInterval, type Point } from './geometry';
-import { findTimeFraction } from './measureBox';
+import { findStaffBounds, findTimeFraction, isSameStaff } from './measureBox';
 
 // In staff spaces. A fingertip covers about six at the default staff size.
 const NOTE_HIT_RADIUS = 2.4;
 const STAFF_HIT_MARGIN = 1.5;
+
+export interface PlacedSystem {
+    readonly system: EngravedSystem;
+    /** Pixels from the top of the score. */
+    readonly top: number;
+}
 
 export interface ScoreHit {
     readonly system: EngravedSystem;
@@ -20,12 +26,17 @@ export interface ScoreHit {
     readonly isOnStaff: boolean;
 }
 
-export function getDistanceToStaff(staff: StaffBounds, y: number): number {
-    return getDistanceToInterval(y, staff.top, staff.top + staff.height);
+/** Lyrics count as part of their staff, although they are often nearer to the next one. */
+export function getStaffBottom(system: EngravedSystem, staff: StaffBounds): number {
+    return system.bounds.lyrics
+        .filter((lyric) => isSameStaff(lyric, staff))
+        .reduce((bottom, lyric) => Math.max(bottom, lyric.y + lyric.height), staff.top + staff.height);
 }
 
-export function findNearestStaff(system: EngravedSystem, y: number): StaffBounds {
-    return findMinimum(system.bounds.staves, (staff) => getDistanceToStaff(staff, y));
+function findNearestStaff(system: EngravedSystem, y: number): StaffBounds {
+    return findMinimum(system.bounds.staves, (staff) =>
+        getDistanceToInterval(y, staff.top, getStaffBottom(system, staff)),
+    );
 }
 
 export function findNearestMeasure(system: EngravedSystem, x: number): MeasureBounds {
@@ -44,9 +55,8 @@ export function findNearestNote(notes: readonly NoteBounds[], point: Point, maxD
 export function hitTestSystem(system: EngravedSystem, point: Point): ScoreHit {
     const note = findNearestNote(system.bounds.notes, point, NOTE_HIT_RADIUS);
     const measure = findNearestMeasure(system, note ? getBoxCenter(note).x : point.x);
-    const staff =
-        system.bounds.staves.find(({ part, staffIndex }) => part === note?.part && staffIndex === note.staffIndex) ??
-        findNearestStaff(system, point.y);
+    const staff = (note && findStaffBounds(system, note)) ?? findNearestStaff(system, point.y);
+    const staffDistance = getDistanceToInterval(point.y, staff.top, staff.top + staff.height);
     return {
         system,
         point,
@@ -54,6 +64,24 @@ export function hitTestSystem(system: EngravedSystem, point: Point): ScoreHit {
         timeFraction: note?.timeFraction ?? findTimeFraction(measure, point.x),
         staff,
         note,
-        isOnStaff: note !== null || getDistanceToStaff(staff, point.y) <= STAFF_HIT_MARGIN,
+        isOnStaff: note !== null || staffDistance <= STAFF_HIT_MARGIN,
     };
+}
+
+export function convertToSystemPoint({ system, top }: PlacedSystem, pointPx: Point): Point {
+    return { x: pointPx.x / system.staffSpacePx, y: (pointPx.y - top) / system.staffSpacePx };
+}
+
+export function convertToScorePoint({ system, top }: PlacedSystem, point: Point): Point {
+    return { x: point.x * system.staffSpacePx, y: top + point.y * system.staffSpacePx };
+}
+
+export function hitTestSystems(placedSystems: readonly PlacedSystem[], pointPx: Point): ScoreHit | null {
+    if (placedSystems.length === 0) {
+        return null;
+    }
+    const nearest = findMinimum(placedSystems, ({ system, top }) =>
+        getDistanceToInterval(pointPx.y, top, top + system.heightPx),
+    );
+    return hitTestSystem(nearest.system, convertToSystemPoint(nearest, pointPx));
 }

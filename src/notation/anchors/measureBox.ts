@@ -1,5 +1,12 @@
-import type { EngravedSystem, MeasureBounds, StaffBounds, StaffReference } from '../engraving/engravedSystem';
-import { clamp } from './geometry';
+import type {
+    EngravedSystem,
+    MeasureBounds,
+    NoteBounds,
+    StaffBounds,
+    StaffReference,
+} from '../engraving/engravedSystem';
+import type { AnnotationAnchor } from './annotation';
+import { clamp, roundToDecimals } from './geometry';
 
 // The measure box spans these staff spaces around a staff's top line, whatever the layout.
 const BOX_TOP_OFFSET = -14;
@@ -39,4 +46,21 @@ export function isSameStaff(first: StaffReference, second: StaffReference): bool
 
 export function findStaffBounds(system: EngravedSystem, staff: StaffReference): StaffBounds | undefined {
     return system.bounds.staves.find((bounds) => isSameStaff(bounds, staff));
+}
+
+export function findAnchorNote(
+    system: EngravedSystem,
+    anchor: Pick<AnnotationAnchor, 'part' | 'measure' | 'noteIndex'>,
+): NoteBounds | undefined {
+    if (anchor.noteIndex === null) {
+        return undefined;
+    }
+    return system.bounds.notes.find(
+        (note) => note.noteIndex === anchor.noteIndex && note.measure === anchor.measure && note.part === anchor.part,
+    );
+}
+
+/** Four decimals are finer than a pixel in the widest measure, and keep payloads short. */
+export function roundTime(timeFraction: number): number {
+    return roundToDecimals(timeFraction, 4);
 }

@@ -1,0 +1,128 @@
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { useAnimatedScrollHandler, useSharedValue, type ScrollHandlerProcessed } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useStableCallback } from '../ui';
+import { ScoreViewport, type ViewportOptions, type ViewportSnapshot } from './ScoreViewport';
+import type { ScoreScroll } from './scoreViewTypes';
+
+// The UI thread reports the offset only after this much movement.
+const OFFSET_REPORT_DISTANCE_PX = 32;
+
+export interface ViewportBinding {
+    readonly snapshot: ViewportSnapshot | null;
+    readonly scrollHandler: ScrollHandlerProcessed;
+    readonly getViewport: () => ScoreViewport | null;
+    /** Runs `command` at the current scroll offset and shows the result. Does nothing before the first layout. */
+    readonly updateViewport: (command: (viewport: ScoreViewport) => void) => void;
+}
+
+function areSnapshotsEqual(first: ViewportSnapshot, second: ViewportSnapshot): boolean {
+    return (
+        first.layout === second.layout &&
+        first.contentHeight === second.contentHeight &&
+        first.topMeasure === second.topMeasure &&
+        first.scrollRequest === second.scrollRequest &&
+        first.systems.length === second.systems.length &&
+        first.systems.every(({ shapes, top, firstTile, lastTile }, index) => {
+            const other = second.systems[index];
+            return (
+                shapes === other.shapes &&
+                top === other.top &&
+                firstTile === other.firstTile &&
+                lastTile === other.lastTile
+            );
+        })
+    );
+}
+
+/** Connects a ScoreViewport to the scroll view. A new layout gets a new viewport at the same reading position. */
+export function useScoreViewport(
+    options: ViewportOptions | null,
+    initialMeasure: number | undefined,
+    { scrollRef, offset }: ScoreScroll,
+): ViewportBinding {
+    const { showBoundary } = useErrorBoundary();
+    const [snapshot, setSnapshot] = useState<ViewportSnapshot | null>(null);
+    const viewportRef = useRef<ScoreViewport | null>(null);
+    // Until the view has performed the viewport's latest scroll request, its offset is out of date.
+    const performedRequestRef = useRef<ViewportSnapshot['scrollRequest']>(null);
+
+    const publishSnapshot = useStableCallback((viewport: ScoreViewport) => {
+        const next = viewport.getSnapshot();
+        setSnapshot((previous) => (previous && areSnapshotsEqual(previous, next) ? previous : next));
+    });
+
+    const updateViewport = useStableCallback((command?: (viewport: ScoreViewport) => void) => {
+        const viewport = viewportRef.current;
+        if (!viewport) {
+            return;
+        }
+        try {
+            const isOffsetCurrent = viewport.getSnapshot().scrollRequest === performedRequestRef.current;
+            viewport.setOffset(isOffsetCurrent ? offset.get() : undefined);
+            command?.(viewport);
+            publishSnapshot(viewport);
+        } catch (error) {
+            showBoundary(error);
+        }
+    });
+
+    const applyOptions = useStableCallback((newOptions: ViewportOptions) => {
+        const viewport = viewportRef.current;
+        if (viewport?.layout === newOptions.layout) {
+            updateViewport(() => viewport.setOptions(newOptions));
+            return;
+        }
+        const initialPosition = initialMeasure && initialMeasure > 1 ? { measure: initialMeasure, fraction: 0 } : null;
+        viewportRef.current = new ScoreViewport(newOptions, viewport ? viewport.position : initialPosition);
+        publishSnapshot(viewportRef.current);
+    });
+
+    useLayoutEffect(() => {
+        if (options) {
+            applyOptions(options);
+        }
+    }, [options, applyOptions]);
+
+    const scrollRequest = snapshot?.scrollRequest;
+    useLayoutEffect(() => {
+        if (!scrollRequest) {
+            return undefined;
+        }
+        const { offset: y, animated } = scrollRequest;
+        scrollRef.current?.scrollTo({ y, animated });
+        if (animated) {
+            performedRequestRef.current = scrollRequest;
+            return undefined;
+        }
+        offset.set(y);
+        // Android scrolls before it resizes the content in the same frame, which can cut the first attempt short.
+        const frameId = requestAnimationFrame(() => {
+            scrollRef.current?.scrollTo({ y, animated });
+            offset.set(y);
+            performedRequestRef.current = scrollRequest;
+        });
+        return () => cancelAnimationFrame(frameId);
+    }, [scrollRequest, scrollRef, offset]);
+
+    // The first screen of a layout is shown before the systems around it are engraved.
+    const layout = snapshot?.layout;
+    useEffect(() => {
+        const timer = setTimeout(updateViewport);
+        return () => clearTimeout(timer);
+    }, [layout, updateViewport]);
+
+    const reportedOffset = useSharedValue(0);
+    const scrollHandler = useAnimatedScrollHandler(({ contentOffset: { y } }) => {
+        offset.set(y);
+        const hasReachedTop = y <= 0 && reportedOffset.get() > 0;
+        if (hasReachedTop || Math.abs(y - reportedOffset.get()) >= OFFSET_REPORT_DISTANCE_PX) {
+            reportedOffset.set(y);
+            scheduleOnRN(updateViewport);
+        }
+    });
+
+    const getViewport = useStableCallback(() => viewportRef.current);
+    return { snapshot, scrollHandler, getViewport, updateViewport };
+}

@@ -1,0 +1,276 @@
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PedalListener } from '../../components/score/PedalListener';
+import { ScoreView } from '../../components/score/ScoreView';
+import type {
+    ContentPoint,
+    MountedSystem,
+    PageDirection,
+    ScoreViewHandle,
+} from '../../components/score/scoreViewTypes';
+import { useScoreScroll } from '../../components/score/useScoreScroll';
+import { Chip, IconButton, useHardwareBack } from '../../components/ui';
+import { useDisplaySettings } from '../../hooks/viewer/useDisplaySettings';
+import type { ReadyScore } from '../../hooks/viewer/useOpenScore';
+import type { ViewerParams } from '../../navigation/routes';
+import type { ScoreHit } from '../../notation/anchors/hitTest';
+import type { StaffReference } from '../../notation/engraving/engravedSystem';
+import { createThemedStyles } from '../../theme';
+import { MeasureFlash } from './MeasureFlash';
+import { Scrubber } from './Scrubber';
+import { SlidingBar } from './SlidingBar';
+import { Toolbar } from './Toolbar';
+import { TitleBar, TOP_BAR_HEIGHT } from './TopBar';
+import { ViewerSheets, type ViewerSheetName } from './ViewerSheets';
+import { AnnotationBar } from './annotate/AnnotationBar';
+import { AnnotationPanel } from './annotate/AnnotationPanel';
+import { EditorViews } from './annotate/EditorViews';
+import { isDrawingTool } from './annotate/tools';
+import { useAnnotationEditor } from './annotate/useAnnotationEditor';
+import { useTapMenu } from './annotate/useTapMenu';
+import { describeShownParts } from './partNames';
+import { usePracticeSession } from './practice/usePracticeSession';
+import type { PracticeMode } from './practiceContract';
+import { usePinchToResize } from './usePinchToResize';
+
+type ViewerMode = 'read' | 'annotate' | PracticeMode;
+
+interface ScoreReaderProps {
+    readonly score: ReadyScore;
+    readonly params: ViewerParams;
+    readonly isTransposed: boolean;
+    readonly onBack: () => void;
+}
+
+/** The open score with its bars. It routes each tap, drag and pedal to the current mode. */
+export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReaderProps): ReactElement {
+    const styles = useStyles();
+    const safeArea = useSafeAreaInsets();
+    const { header } = score.source;
+    const scoreViewRef = useRef<ScoreViewHandle>(null);
+    const scroll = useScoreScroll();
+    const [mode, setMode] = useState<ViewerMode>(params.loop ? 'loop' : 'read');
+    const [openSheet, setOpenSheet] = useState<ViewerSheetName | null>(null);
+    const [areBarsDismissed, setAreBarsDismissed] = useState(false);
+    const [topMeasure, setTopMeasure] = useState(1);
+    const [destination, setDestination] = useState<{ measure: number; staff?: StaffReference } | null>(null);
+    const [screenHeight, setScreenHeight] = useState(0);
+    const [bottomBarTop, setBottomBarTop] = useState(0);
+
+    const isAnnotating = mode === 'annotate';
+    const practiceMode = mode === 'read' || isAnnotating ? null : mode;
+    const areBarsVisible = mode !== 'read' || !areBarsDismissed;
+    const topPadding = safeArea.top + TOP_BAR_HEIGHT;
+    const insets =
+        areBarsVisible && bottomBarTop > 0
+            ? { top: topPadding, bottom: Math.max(0, screenHeight - bottomBarTop) }
+            : { top: areBarsVisible ? topPadding : safeArea.top, bottom: safeArea.bottom };
+
+    const displaySettings = useDisplaySettings(score.record.id);
+    const pinch = usePinchToResize(displaySettings.staffSizePercent, (staffSizePercent) =>
+        displaySettings.updateSettings({ staffSizePercent }),
+    );
+    const editor = useAnnotationEditor({ score, scoreViewRef, scroll, onShareScore: () => setOpenSheet('share') });
+    const tapMenu = useTapMenu(editor, header, scroll, () => setMode('annotate'));
+    const practice = usePracticeSession({
+        score,
+        mode: practiceMode,
+        onModeChange: (newMode) => changeMode(newMode ?? 'read'),
+        initialLoop: params.loop,
+        scoreViewRef,
+        scroll,
+        topInset: insets.top,
+        bottomInset: insets.bottom,
+    });
+
+    function changeMode(newMode: ViewerMode): void {
+        if (editor.finishEditing()) {
+            tapMenu.close();
+            setAreBarsDismissed(false);
+            setMode(newMode);
+        }
+    }
+    useHardwareBack(() => changeMode('read'), mode !== 'read');
+
+    // An effect, so that a part which was shown in the same step is laid out before the jump.
+    useLayoutEffect(() => {
+        if (destination) {
+            scoreViewRef.current?.scrollToMeasure(destination.measure, { staff: destination.staff });
+        }
+    }, [destination]);
+    const clearDestination = useCallback(() => setDestination(null), []);
+
+    function handleTap(hit: ScoreHit, point: ContentPoint): void {
+        if (practiceMode) {
+            practice.onTap?.(hit, point);
+        } else if (isAnnotating) {
+            editor.applyTool(editor.settings.tool, hit, point);
+        } else if (tapMenu.isOpen) {
+            tapMenu.close();
+        } else if (!tapMenu.open(hit, point)) {
+            setAreBarsDismissed(!areBarsDismissed);
+        }
+    }
+
+    function handleDragStart(): void {
+        tapMenu.close();
+        setAreBarsDismissed(true);
+        practice.onDragStart?.();
+    }
+
+    function handleDragEnd(): void {
+        if (scroll.offset.get() <= 0) {
+            setAreBarsDismissed(false);
+        }
+        practice.onDragEnd?.();
+    }
+
+    function handleContentChange(): void {
+        practice.onContentChange?.();
+    }
+
+    function handlePedal(direction: PageDirection): void {
+        tapMenu.close();
+        if (practice.onPedal) {
+            practice.onPedal(direction);
+        } else {
+            scoreViewRef.current?.turnPage(direction);
+        }
+    }
+
+    function renderFloatingViews(systems: readonly MountedSystem[]): ReactNode {
+        return (
+            <>
+                {destination && (
+                    <MeasureFlash systems={systems} measure={destination.measure} onEnd={clearDestination} />
+                )}
+                {isAnnotating && (
+                    <EditorViews
+                        editor={editor}
+                        systems={systems}
+                        staffSpacePx={score.staffSpacePx}
+                        scroll={scroll}
+                        insets={insets}
+                    />
+                )}
+                {tapMenu.renderMenu(systems)}
+            </>
+        );
+    }
+
+    const isDrawing = isAnnotating && isDrawingTool(editor.settings.tool);
+    const selectedId = editor.selection?.id;
+    const { erasedIds } = editor.drawing;
+    const hiddenAnnotationIds = useMemo(
+        () => (selectedId ? new Set([selectedId]) : erasedIds),
+        [selectedId, erasedIds],
+    );
+
+    return (
+        <View style={styles.screen} onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}>
+            <Animated.View style={[styles.score, pinch.previewStyle]}>
+                <ScoreView
+                    ref={scoreViewRef}
+                    score={score}
+                    annotations={editor.annotations}
+                    scroll={scroll}
+                    insets={insets}
+                    topPadding={topPadding}
+                    initialMeasure={params.startMeasure ?? params.loop?.startMeasure}
+                    isAnnotating={isAnnotating}
+                    isScrollEnabled={!isDrawing}
+                    gesture={isDrawing ? editor.drawing.gesture : pinch.gesture}
+                    hiddenAnnotationIds={hiddenAnnotationIds}
+                    renderSystemUnderlay={practice.renderSystemUnderlay}
+                    renderSystemOverlay={practice.renderSystemOverlay}
+                    renderFloatingViews={renderFloatingViews}
+                    onTap={handleTap}
+                    onDragStart={handleDragStart}
+                    onDragEnd={handleDragEnd}
+                    onContentChange={handleContentChange}
+                    onTopMeasureChange={(measure) => {
+                        setTopMeasure(measure);
+                        practice.onTopMeasureChange?.(measure);
+                    }}
+                />
+            </Animated.View>
+            <View style={[styles.statusBarCover, { height: safeArea.top }]} />
+            <KeyboardAvoidingView behavior="padding" enabled={editor.text.draft !== null} style={styles.bars}>
+                <SlidingBar edge="top" isVisible={areBarsVisible}>
+                    {isAnnotating ? (
+                        <AnnotationBar
+                            editor={editor}
+                            onOpenLayers={() => editor.finishEditing() && setOpenSheet('layers')}
+                            onDone={() => changeMode('read')}
+                        />
+                    ) : (
+                        <TitleBar record={score.record} onBack={onBack}>
+                            {header.parts.length > 1 && (
+                                <View style={styles.partChip}>
+                                    <Chip
+                                        label={describeShownParts(header, score.partIds)}
+                                        accessibilityLabel={`Parts: ${describeShownParts(header, score.partIds)}`}
+                                        trailingIcon="chevron-down"
+                                        onPress={() => setOpenSheet('parts')}
+                                    />
+                                </View>
+                            )}
+                            <IconButton
+                                icon="options-outline"
+                                label="View options"
+                                isSelected={score.instrumentKey !== 'C' || undefined}
+                                onPress={() => setOpenSheet('display')}
+                            />
+                        </TitleBar>
+                    )}
+                </SlidingBar>
+                <SlidingBar
+                    edge="bottom"
+                    isVisible={areBarsVisible}
+                    onLayout={(event) => setBottomBarTop(event.nativeEvent.layout.y)}
+                >
+                    {isAnnotating && <AnnotationPanel editor={editor} />}
+                    {practiceMode && practice.panel}
+                    {mode === 'read' && (
+                        <Toolbar
+                            isTransposed={isTransposed}
+                            onAction={(action) => (action === 'share' ? setOpenSheet('share') : changeMode(action))}
+                            scrubber={
+                                <Scrubber
+                                    measures={header.measures}
+                                    topMeasure={topMeasure}
+                                    onScrub={(measure) => scoreViewRef.current?.scrollToMeasure(measure)}
+                                    onOpenGoTo={() => setOpenSheet('goTo')}
+                                />
+                            }
+                        />
+                    )}
+                </SlidingBar>
+            </KeyboardAvoidingView>
+            {tapMenu.symbolSheet}
+            {openSheet && (
+                <ViewerSheets
+                    openSheet={openSheet}
+                    onChangeSheet={setOpenSheet}
+                    score={score}
+                    displaySettings={displaySettings}
+                    editor={editor}
+                    topMeasure={topMeasure}
+                    onGoTo={(measure, staff) => setDestination({ measure, staff })}
+                    onAnnotate={() => changeMode('annotate')}
+                />
+            )}
+            {!openSheet && !editor.text.draft && <PedalListener onTurn={handlePedal} />}
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+    screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.scoreBackground },
+    score: { flex: 1, transformOrigin: 'top left' },
+    statusBarCover: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.scoreBackground },
+    bars: { position: 'absolute', inset: 0, justifyContent: 'space-between', pointerEvents: 'box-none' },
+    partChip: { maxWidth: '38%' },
+}));
