@@ -34,6 +34,7 @@ export const DrawingTile = memo(function DrawingTile({ drawing, tileIndex }: Dra
                 .map(({ data, offsetY, role }, index) => (
                     <Path
                         key={index}
+                        testID={role === 'staffLines' ? 'staff-lines' : undefined}
                         d={data}
                         transform={`translate(0 ${offsetY})`}
                         fill={colors.notation}

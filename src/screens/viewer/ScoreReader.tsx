@@ -127,10 +127,6 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
         practice.onDragEnd?.();
     }
 
-    function handleContentChange(): void {
-        practice.onContentChange?.();
-    }
-
     function handlePedal(direction: PageDirection): void {
         tapMenu.close();
         if (practice.onPedal) {
@@ -189,7 +185,7 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
                     onTap={handleTap}
                     onDragStart={handleDragStart}
                     onDragEnd={handleDragEnd}
-                    onContentChange={handleContentChange}
+                    onContentChange={practice.onContentChange}
                     onTopMeasureChange={(measure) => {
                         setTopMeasure(measure);
                         practice.onTopMeasureChange?.(measure);
