@@ -1,4 +1,5 @@
 const EXPLANATIONS = {
+    inaccessible: 'The file could not be opened.',
     empty: 'The file is empty.',
     tooLarge: 'The file is larger than 20 MB.',
     archiveTooLarge: 'The file unpacks to more than 100 MB.',

@@ -18,6 +18,7 @@ const DAL_SEGNO = /^\(?(d\. ?s\b|ds al\b|dal segno\b)/i;
 const TO_CODA = /^(to|al|alla) coda\b/i;
 const FINE = /^\(?fine[.)]?$/i;
 const CODA_HEADING = /^coda\.?$/i;
+const BARE_NUMBER = /^[\d\s.=]+$/;
 const TEMPO_TERMS =
     'grave|larg(o|hetto|amente)|lento|adagi(o|etto)|andant(e|ino)|moderato|allegr(o|etto)|vivace|vivo|presto|' +
     'prestissimo|tempo|rit|riten|ritenuto|ritard|ritardando|rall|rallentando|accel|accelerando|stringendo|' +
@@ -112,6 +113,14 @@ function addDirection(direction: Draft<Direction>, sound: XmlElement | undefined
     }
 }
 
+/** Transcribers shape rubato with tempo changes whose text is a bare number, not meant for the player. */
+function isPlaybackTempoLabel(items: readonly DirectionItem[], sound: XmlElement | undefined): boolean {
+    return (
+        sound?.attributes.tempo !== undefined &&
+        items.every((item) => item.kind === 'words' && BARE_NUMBER.test(item.text))
+    );
+}
+
 function readPlayback(
     items: readonly DirectionItem[],
     sound: XmlElement | undefined,
@@ -159,7 +168,7 @@ export function readDirection(element: XmlElement, context: ReadContext): void {
 
     const sound = findChild(element, 'sound');
     readPlayback(allItems, sound, onset, measure);
-    if (items.length > 0) {
+    if (items.length > 0 && !isPlaybackTempoLabel(items, sound)) {
         placement ??= items.some((item) => item.kind === 'dynamic') ? 'below' : 'above';
         addDirection({ onset, staffIndex, placement, items }, sound, measure);
     }

@@ -4,6 +4,7 @@ import { getMeterDuration, snapTime } from '../../model/time';
 import type { SlicedTask } from '../../slicedTask';
 import type { MeasureDraft, PartDraft } from '../reading/drafts';
 import { applyBarlines } from './barlines';
+import { getVoiceEnd, restoreMissingBackups } from './missingBackups';
 import { mergeNavigation, resolveNavigation } from './navigation';
 import { sortByOnset } from './timedItems';
 import { isWholeMeasureRest } from './voices';
@@ -21,11 +22,10 @@ function computeDuration(drafts: readonly MeasureDraft[], meterDuration: number 
     for (const draft of drafts) {
         forwardEnd = Math.max(forwardEnd, draft.forwardEnd);
         for (const voice of draft.voices) {
-            const { onset, duration } = voice.chordDrafts[voice.chordDrafts.length - 1].chord;
             if (isWholeMeasureRest(voice)) {
-                restEnd = Math.max(restEnd, duration);
+                restEnd = Math.max(restEnd, getVoiceEnd(voice));
             } else {
-                contentEnd = Math.max(contentEnd, onset + duration);
+                contentEnd = Math.max(contentEnd, getVoiceEnd(voice));
             }
         }
     }
@@ -86,7 +86,9 @@ export function* summarizeMeasures(parts: readonly PartDraft[]): SlicedTask<Meas
         time = findOpeningTime(drafts) ?? trailingTime ?? time;
         trailingTime = attributeChanges.findLast((change) => change.time && change.onset > 0)?.time;
         const hasNewTime = time !== previousTime && JSON.stringify(time) !== JSON.stringify(previousTime);
-        const duration = computeDuration(drafts, getMeterDuration(time), isImplicit || index === 0);
+        const meterDuration = getMeterDuration(time);
+        drafts.forEach((draft) => restoreMissingBackups(draft, meterDuration));
+        const duration = computeDuration(drafts, meterDuration, isImplicit || index === 0);
         summaries.push({
             label,
             duration,

@@ -1,10 +1,16 @@
-import type { MeasureRange, MeasureSummary, PartMeasure } from '../../model';
+import type { MeasureRange, MeasureSummary, PartMeasure, Voice } from '../../model';
 import { getMeterDuration } from '../../model/time';
+
+/** Rests that are written out one by one show a rhythm to count, so they stay as they are. */
+function isPlainRest({ chords }: Voice): boolean {
+    const isUnmarked = chords.every((chord) => chord.rest && !chord.marks && !chord.lyrics);
+    return isUnmarked && chords.filter((chord) => !chord.rest?.isHidden).length <= 1;
+}
 
 function isSilent(measure: PartMeasure, summary: MeasureSummary): boolean {
     return (
         !(measure.directions ?? measure.chordSymbols ?? measure.spanners ?? measure.innerBarlines ?? measure.styles) &&
-        measure.voices.every((voice) => voice.chords.every((chord) => chord.rest && !chord.marks && !chord.lyrics)) &&
+        measure.voices.every(isPlainRest) &&
         !measure.changes?.some((change) => change.onset > 0) &&
         !summary.systemDirections?.some((direction) => direction.onset > 0 || direction.role === 'jump') &&
         !summary.isImplicit &&
