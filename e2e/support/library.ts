@@ -1,11 +1,16 @@
 import { expect } from '@playwright/test';
 import type { Locator, Page } from '@playwright/test';
+import { DEMO_SCORES } from '../../dev/demo/scores';
 
 /** A path on disk, or a file built in memory. */
 export type TestFile = string | { name: string; mimeType: string; buffer: Buffer };
 
-export function createFile(name: string, content: string | Uint8Array): TestFile {
+export function createFile(name: string, content: string | Uint8Array) {
     return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+}
+
+export function createDemoFile(name: keyof typeof DEMO_SCORES): TestFile {
+    return createFile(DEMO_SCORES[name].fileName, DEMO_SCORES[name].bytes);
 }
 
 /** Presses `trigger` and answers the file picker that it opens. */
@@ -91,4 +96,27 @@ export async function replaceFile(page: Page, file: TestFile) {
     await pickFiles(page.getByRole('button', { name: 'Replace file' }), [file]);
     await page.getByRole('button', { name: 'Replace', exact: true }).click();
     await expect(page.getByText('File replaced')).toBeVisible();
+}
+
+export async function pressButton(scope: Page | Locator, name: string) {
+    await scope.getByRole('button', { name, exact: true }).click();
+}
+
+export async function createFolder(page: Page, name: string) {
+    await page.getByRole('button', { name: /^(Library|Folder) options$/ }).click();
+    await pressButton(page.getByRole('dialog'), 'New folder');
+    await submitPrompt(page, name, 'Create');
+}
+
+/** Asserts which score cards the screen shows, from top to bottom. */
+export async function expectScoreTitles(page: Page, titles: string[]) {
+    const readTitles = () =>
+        page
+            .getByRole('group')
+            .evaluateAll((cards) =>
+                cards
+                    .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+                    .map((card) => card.ariaLabel),
+            );
+    await expect.poll(readTitles).toEqual(titles);
 }
