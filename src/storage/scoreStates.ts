@@ -3,6 +3,7 @@ import type { Database } from './database';
 import type { LocalStore } from './LocalStore';
 import { findRecord } from './records';
 import { scoreStates } from './schema';
+import { ignoreDiskFullError } from './storageErrors';
 
 export type ScoreState = typeof scoreStates.$inferSelect;
 
@@ -26,7 +27,12 @@ export function updateScoreState(
 
 export function markScoreOpened(store: LocalStore, scoreId: string): void {
     const score = findRecord(store.db, 'score', scoreId);
-    if (score) {
+    if (!score) {
+        return;
+    }
+    try {
         updateScoreState(store, scoreId, { lastOpenedAt: new Date().toISOString(), seenVersion: score.version });
+    } catch (error) {
+        ignoreDiskFullError(error);
     }
 }

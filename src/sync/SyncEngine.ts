@@ -1,5 +1,6 @@
 import type { CoreDeviceServices, NetworkState } from '../device/DeviceServices';
 import type { ChangeSet, ChangeTopic } from '../storage/LocalStore';
+import { getPreference } from '../storage/preferences';
 import { AUDIO_ON_WIFI_ONLY, KEEP_ALL_OFFLINE } from './files/filePreferences';
 import { ModelCache } from './files/ModelCache';
 import { deleteRevokedFiles, evictFiles, queueRetainedDownloads, recoverFiles } from './files/retention';
@@ -14,8 +15,8 @@ import { countQueuedItems, createSyncStatusStore, type SyncStatusStore } from '.
 
 export type SyncServices = Pick<CoreDeviceServices, 'network' | 'lifecycle' | 'createWebSocket'>;
 
-// These decide which files belong on the device.
-const RETENTION_TOPICS: readonly ChangeTopic[] = ['score', 'setlist', 'rehearsal'];
+// These decide which files belong on a device that does not keep them all.
+const RETENTION_TOPICS: readonly ChangeTopic[] = ['scoreState', 'setlist', 'rehearsal'];
 // Reconciling scans the library, so the changes of a bulk import or a first sync share one pass.
 const RECONCILE_DELAY_MS = 250;
 
@@ -65,7 +66,6 @@ export class SyncEngine {
             services.lifecycle.subscribeToForeground(() => this.retryNow()),
         ];
         this.reconcileFiles();
-        this.models.prepareDownloadedFiles();
         this.refreshConnection();
     }
 
@@ -121,6 +121,7 @@ export class SyncEngine {
             queueRetainedDownloads(this.context);
         });
         this.transfers.startDueTransfers();
+        this.models.prepareDownloadedFiles();
     }
 
     private canConnect(): boolean {
@@ -168,9 +169,18 @@ export class SyncEngine {
             this.transfers.setConnection(this.canConnect(), this.network.isMetered);
             this.runMaintenance(() => evictFiles(this.context));
             this.reconcileFiles();
-        } else if (RETENTION_TOPICS.some((topic) => changes.has(topic))) {
+        } else if (this.affectsRetention(changes)) {
             this.reconcileTimer ??= setTimeout(() => this.reconcileFiles(), RECONCILE_DELAY_MS);
         }
+    }
+
+    private affectsRetention(changes: ChangeSet): boolean {
+        if (changes.has('score')) {
+            return true;
+        }
+        return (
+            RETENTION_TOPICS.some((topic) => changes.has(topic)) && !getPreference(this.context.db, KEEP_ALL_OFFLINE)
+        );
     }
 
     private flushReconciliation(): void {

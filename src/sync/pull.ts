@@ -1,5 +1,7 @@
 import type { Database } from '../storage/database';
 import { definePreference, getPreference, setPreference } from '../storage/preferences';
+import { insertLocalFile } from './files/localFiles';
+import { downloadReplacedFiles } from './files/replacedFiles';
 import { applyRemoteChanges } from './remoteChanges';
 import type { SyncContext } from './SyncContext';
 
@@ -29,10 +31,12 @@ export function createPagePuller(context: SyncContext): (signal: AbortSignal) =>
         const cursor = getPullCursor(context.db);
         const page = await context.api.pullChanges(cursor, pageSize, signal);
         context.clock.observeServerTime(page.serverTime);
+        const replacedFiles = await downloadReplacedFiles(context, page.changes, signal);
         const startMs = performance.now();
         if (page.nextCursor !== cursor) {
             context.runTransaction(() => {
                 applyRemoteChanges(context, page.changes);
+                replacedFiles.forEach((file) => insertLocalFile(context, { ...file, state: 'ready' }));
                 setPreference(context, PULL_CURSOR, page.nextCursor);
             });
         }

@@ -37,7 +37,7 @@ function listDependencies(db: Database, { entity, record }: EntityRecord): (stri
         case 'folder':
             return listAncestorIds(db, record);
         case 'score':
-            return [record.folderId, record.xmlBlobKey, record.audioBlobKey];
+            return [record.folderId, record.audioBlobKey];
         case 'shareLink':
             return [record.workspaceId, record.scoreId];
         case 'annotation':
@@ -100,11 +100,15 @@ function selectSendableOps(db: Database, candidates: readonly OutboxOp[]): Outbo
 
 /** The next ops to push: those that are due and whose parents and files are on the server or earlier in the batch. */
 export function selectPushBatch(db: Database): OutboxOp[] {
+    // Filtering these in SQL spares reading the many ops that a large import leaves waiting.
+    const isScoreFileUploaded = sql`coalesce(${outboxOps.scoreId}, '') not in (
+        select score_id from local_files where upload_state in ('pending', 'failed') and kind = 'xml'
+    )`;
     for (let offset = 0; ; offset += MAX_BATCH_OPS) {
         const candidates = db
             .select()
             .from(outboxOps)
-            .where(and(ne(outboxOps.state, 'failed'), isAttemptDue(outboxOps.nextAttemptAtMs)))
+            .where(and(ne(outboxOps.state, 'failed'), isAttemptDue(outboxOps.nextAttemptAtMs), isScoreFileUploaded))
             .orderBy(asc(outboxOps.sendRank), asc(outboxOps.sequence))
             .limit(MAX_BATCH_OPS)
             .offset(offset)

@@ -29,6 +29,10 @@ async function countMeasures(device, scoreId) {
     return (await openScoreModel(device.account, scoreId)).header.measures.length;
 }
 
+function throwDiskFullError() {
+    throw new Error('write failed: ENOSPC (No space left on device)');
+}
+
 function attachRecording(device, scoreId, fileName = 'take.mp3') {
     return attachAudio(device.account, scoreId, device.services.createExternalFile(fileName, AUDIO_BYTES));
 }
@@ -124,11 +128,7 @@ describe('score files', () => {
         const phone = await scenario.openDevice();
         const { files } = phone.services;
         const writeFile = files.write;
-        jest.spyOn(files, 'write')
-            .mockImplementationOnce(writeFile)
-            .mockImplementation(() => {
-                throw new Error('write failed: ENOSPC (No space left on device)');
-            });
+        jest.spyOn(files, 'write').mockImplementationOnce(writeFile).mockImplementation(throwDiskFullError);
         expect(await importTestScore(phone.account).catch(describeError)).toMatch(/out of storage/);
         expect([readDeviceView(phone.account.db), files.listNames(phone.account.directoryPath)]).toEqual([{}, []]);
     });
@@ -141,6 +141,14 @@ describe('score files', () => {
         expect(await countMeasures(phone, scoreId)).toBe(2);
     });
 
+    test('opens a score whose model cannot be cached on a full disk', async () => {
+        const { phone, scoreId } = await openDeviceWithScores();
+        const { xmlBlobKey } = findRecord(phone.account.db, 'score', scoreId);
+        phone.services.files.delete(getModelDirectoryPath(phone.account, xmlBlobKey));
+        jest.spyOn(phone.services.files, 'write').mockImplementation(throwDiskFullError);
+        expect(await countMeasures(phone, scoreId)).toBe(2);
+    });
+
     test('delivers a replaced file to a member, and keeps the model of an open viewer readable', async () => {
         const { owner, member, scoreId } = await scenario.shareScore('viewer');
         const openModel = await openScoreModel(member.account, scoreId);
@@ -148,7 +156,18 @@ describe('score files', () => {
         await owner.sync();
         await member.sync();
         expect(await countMeasures(member, scoreId)).toBe(4);
+        expect(getScoreState(member.account.db, scoreId).opening).toEqual({ measureCount: 4 });
         expect(openModel.getPartMeasure(0, 2).voices).toHaveLength(1);
+    });
+
+    test('keeps the earlier edition readable when the connection drops before its replacement arrives', async () => {
+        const { owner, member, scoreId } = await scenario.shareScore('viewer');
+        await replaceTestScore(owner.account, scoreId, 4);
+        await owner.sync();
+        failRequests(member, '/blobs', 'dropRequest');
+        await member.sync();
+        member.setOnline(false);
+        expect(await countMeasures(member, scoreId)).toBe(2);
     });
 
     test('tells the device whose replacement lost to another one', async () => {

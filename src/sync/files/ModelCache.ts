@@ -5,6 +5,7 @@ import { readScore } from '../../notation/musicxml/readScore';
 import { findRecord } from '../../storage/records';
 import { localFiles } from '../../storage/schema';
 import { updateScoreState } from '../../storage/scoreStates';
+import { ignoreDiskFullError } from '../../storage/storageErrors';
 import type { SyncContext } from '../SyncContext';
 import { getBlobDirectoryPath, getLocalFilePath, getModelDirectoryPath } from './filePaths';
 import { findLocalFile, updateLocalFile, type FileIdentity } from './localFiles';
@@ -62,7 +63,8 @@ export class ModelCache {
         const { signal } = this.controller;
         const bytes = await files.readBytes(getLocalFilePath(this.context, file));
         const parsedScore = await readScore(bytes, { fileName: file.fileName, signal });
-        await writeScoreCache(files, getModelDirectoryPath(this.context, file.blobKey), parsedScore, { signal });
+        const modelDirectoryPath = getModelDirectoryPath(this.context, file.blobKey);
+        await writeScoreCache(files, modelDirectoryPath, parsedScore, { signal }).catch(ignoreDiskFullError);
         if (!findLocalFile(this.context.db, file.blobKey)) {
             // Access was revoked during the build.
             files.delete(getBlobDirectoryPath(this.context, 'xml', file.blobKey));

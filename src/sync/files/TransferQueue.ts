@@ -15,7 +15,13 @@ import {
 } from './transferLanes';
 
 // These would fail the next file too, so they pause the whole queue instead of using up every file's tries.
-const QUEUE_ERROR_CODES: readonly SyncErrorCode[] = ['network_error', 'unavailable', 'rate_limited', 'disk_full'];
+const QUEUE_ERROR_CODES: readonly SyncErrorCode[] = [
+    'network_error',
+    'unavailable',
+    'rate_limited',
+    'disk_full',
+    'unexpected_error',
+];
 
 interface ActiveTransfer {
     readonly controller: AbortController;
