@@ -1,0 +1,86 @@
+import { useEffect, useRef, type RefObject } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { ScoreInsets, ScoreScroll, ScoreViewHandle, SystemFrame } from '../../components/score/scoreViewTypes';
+import { useStableCallback } from '../../components/ui';
+import type { Loop } from '../../playback/loop';
+import type { VisibleArea } from '../../playback/scroll/scrollGeometry';
+import type { Cursor } from './useCursor';
+
+/** The user can look elsewhere in the score for this long after a drag before it returns to the cursor. */
+const DRAG_GRACE_MS = 3000;
+const MAX_TOP_FRACTION = 0.2;
+/** A system's own margin may be covered without hiding any music. */
+const VISIBILITY_TOLERANCE_PX = 8;
+
+interface FollowingOptions {
+    readonly isEnabled: boolean;
+    readonly cursor: Cursor;
+    readonly loop: Loop | null;
+    readonly measureCount: number;
+    readonly scoreViewRef: RefObject<ScoreViewHandle | null>;
+    readonly scroll: ScoreScroll;
+    readonly insets: ScoreInsets;
+}
+
+export interface CursorFollowing {
+    readonly onDragStart: () => void;
+    readonly onDragEnd: () => void;
+}
+
+export function computeVisibleArea(viewportHeight: number, insets: ScoreInsets): VisibleArea {
+    'worklet';
+    return { top: insets.top, height: Math.max(1, viewportHeight - insets.top - insets.bottom) };
+}
+
+export function isFrameVisible(frame: SystemFrame, scroll: ScoreScroll, insets: ScoreInsets): boolean {
+    const area = computeVisibleArea(scroll.viewportHeight.get(), insets);
+    const top = frame.top - scroll.offset.get() - area.top;
+    const bottom = top + Math.min(frame.height, area.height);
+    return top >= -VISIBILITY_TOLERANCE_PX && bottom <= area.height + VISIBILITY_TOLERANCE_PX;
+}
+
+/** Keeps the cursor's system, and the one to be read next, on screen. A loop that fits the screen does not scroll. */
+export function useCursorFollowing(options: FollowingOptions): CursorFollowing {
+    const { isEnabled, cursor, loop, measureCount, scoreViewRef, scroll, insets } = options;
+    const isMotionReduced = useReducedMotion();
+    const suspendedUntilRef = useRef(0);
+
+    const revealCursor = useStableCallback(() => {
+        const { measure, onset } = cursor.store.getState();
+        const view = scoreViewRef.current;
+        const frame = view?.getSystemFrame(measure);
+        if (!view || !frame) {
+            return;
+        }
+        const readsAhead = onset !== null && frame.lastMeasure < (loop?.endMeasure ?? measureCount);
+        const nextFrame = (readsAhead && view.getSystemFrame(frame.lastMeasure + 1)) || frame;
+        if (!isFrameVisible(frame, scroll, insets) || !isFrameVisible(nextFrame, scroll, insets)) {
+            const { height } = computeVisibleArea(scroll.viewportHeight.get(), insets);
+            const spareFraction = Math.max(0, 1 - (frame.height + nextFrame.height) / height);
+            const viewportFraction = Math.min(spareFraction / 2, MAX_TOP_FRACTION);
+            view.scrollToMeasure(measure, { viewportFraction, animated: !isMotionReduced });
+        }
+    });
+
+    useEffect(() => {
+        if (!isEnabled) {
+            return undefined;
+        }
+        return cursor.store.subscribe((state, previous) => {
+            const hasStarted = state.onset !== null && previous.onset === null;
+            const isSuspended = state.onset !== null && Date.now() < suspendedUntilRef.current;
+            if (hasStarted || (state.measure !== previous.measure && !isSuspended)) {
+                revealCursor();
+            }
+        });
+    }, [isEnabled, cursor, revealCursor]);
+
+    return {
+        onDragStart: () => {
+            suspendedUntilRef.current = Infinity;
+        },
+        onDragEnd: () => {
+            suspendedUntilRef.current = Date.now() + DRAG_GRACE_MS;
+        },
+    };
+}
