@@ -1,15 +1,10 @@
+import { restoreTimeZone, setTimeZone } from '../../../test/timeZone';
 import { listWeeklyStarts } from './weeklyRepeat';
 
-// Jest gives each test file a copy of process.env; only the real one changes the time zone.
-const environment = process.getBuiltinModule('process').env;
-const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-afterAll(() => {
-    environment.TZ = originalTimeZone;
-});
+afterEach(restoreTimeZone);
 
 function listIsoStarts(timeZone, firstStart, lastDay) {
-    environment.TZ = timeZone;
+    setTimeZone(timeZone);
     return listWeeklyStarts(new Date(firstStart), new Date(lastDay)).map((start) => start.toISOString());
 }
 
