@@ -6,8 +6,8 @@ import { SIDE_MARGIN } from '../layout/systemFrame';
 import type { MeasureRange } from './engravedSystem';
 import type { PlacedMeasure } from './systemContext';
 
-// A last system that would have to stretch further than this stays short, at the second stretch.
-const MAX_FINAL_STRETCH = 2;
+// The last system stays short when, at this stretch, it would fill less than this fraction of the width.
+const MIN_FINAL_FILL = 0.7;
 const SHORT_SYSTEM_STRETCH = 1.3;
 
 export interface HorizontalLayout {
@@ -46,9 +46,11 @@ export function placeMeasures(
         staffLeft + lastWidths.courtesy + SIDE_MARGIN,
     );
     const width = Math.max(requestedWidth, fixedWidth + sumSpringLengths(springs, 0));
-    const fullStretch = solveStretch(springs, width - fixedWidth);
-    const isShort = lastSlot.lastMeasure === summaries.length && fullStretch > MAX_FINAL_STRETCH;
-    const stretch = isShort ? SHORT_SYSTEM_STRETCH : fullStretch;
+
+    const isShort =
+        lastSlot.lastMeasure === summaries.length &&
+        fixedWidth + sumSpringLengths(springs, SHORT_SYSTEM_STRETCH) < width * MIN_FINAL_FILL;
+    const stretch = isShort ? SHORT_SYSTEM_STRETCH : solveStretch(springs, width - fixedWidth);
 
     let x = staffLeft;
     const measures = entries.map(({ slot, widths, spacing, startWidth, signsWidth }): PlacedMeasure => {

@@ -48,8 +48,10 @@ function placeChord(layout: ChordLayout, measure: PlacedMeasure, staff: StaffCan
         : measure.columnXs[layout.column] + layout.offsetX;
     const edgeStemX = layout.stemSide === ABOVE ? x + width - STEM_THICKNESS : x;
     const stemX = geometry.isTablature ? x + (width - STEM_THICKNESS) / 2 : edgeStemX;
-    let top = rest ? restY + rest.top : geometry.middle;
-    let bottom = rest ? restY + rest.bottom : geometry.middle;
+    // A hidden note can still be the end of a slur.
+    const hiddenY = ((layout.chord.notes[0]?.staffPosition ?? 0) / 2) * geometry.lineSpacing;
+    let top = rest ? restY + rest.top : hiddenY - HEAD_HALF_HEIGHT;
+    let bottom = rest ? restY + rest.bottom : hiddenY + HEAD_HALF_HEIGHT;
     if (heads.length > 0) {
         top = heads[0].y - HEAD_HALF_HEIGHT * layout.scale;
         bottom = heads[heads.length - 1].y + HEAD_HALF_HEIGHT * layout.scale;

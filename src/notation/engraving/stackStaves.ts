@@ -3,12 +3,16 @@ import type { StaffCanvas } from './staffCanvas';
 const INK_CLEARANCE = 0.8;
 const MIN_STAFF_GAP = 4.5;
 
-/** Sets each staff as close below the previous one as their skylines allow. */
+/** The least distance between the top lines of two staves that their skylines allow. */
+export function findStaffDistance(upper: StaffCanvas, lower: StaffCanvas): number {
+    return Math.max(
+        upper.barlineBottom + MIN_STAFF_GAP - lower.barlineTop,
+        upper.skyline.findTouchingDistance(lower.skyline) + INK_CLEARANCE,
+    );
+}
+
 export function stackStaves(staves: readonly StaffCanvas[]): void {
     for (let index = 1; index < staves.length; index++) {
-        const upper = staves[index - 1];
-        const lower = staves[index];
-        const minDistance = upper.barlineBottom + MIN_STAFF_GAP - lower.barlineTop;
-        lower.y = upper.y + Math.max(minDistance, upper.skyline.findTouchingDistance(lower.skyline) + INK_CLEARANCE);
+        staves[index].y = staves[index - 1].y + findStaffDistance(staves[index - 1], staves[index]);
     }
 }

@@ -28,6 +28,9 @@ export interface LineGap {
 export class StaffCanvas extends Canvas {
     readonly elements: DrawnElement[] = [];
     readonly lineGaps: LineGap[] = [];
+    /** The x of each stem or arpeggio that runs on to the staff above, and to the staff below. */
+    readonly crossingsAbove: number[] = [];
+    readonly crossingsBelow: number[] = [];
     /** The ends of a barline. */
     readonly barlineTop: number;
     readonly barlineBottom: number;
@@ -46,5 +49,12 @@ export class StaffCanvas extends Canvas {
         super(new Skyline(width, top, geometry.height - top));
         this.barlineTop = top;
         this.barlineBottom = geometry.height - top;
+    }
+
+    /** Records a vertical line between this staff and `other`, which words and dynamics have to avoid. */
+    addCrossing(other: StaffCanvas, x: number): void {
+        const [upper, lower] = this.staffIndex < other.staffIndex ? [this, other] : [other, this];
+        upper.crossingsBelow.push(x);
+        lower.crossingsAbove.push(x);
     }
 }

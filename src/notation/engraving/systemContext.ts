@@ -145,6 +145,12 @@ export function clampLeft(context: SystemContext, left: number, width: number): 
     return Math.max(EDGE_CLEARANCE, Math.min(left, context.width - EDGE_CLEARANCE - width));
 }
 
+/** Makes slurs and articulations at this chord pass outside `y`. */
+export function extendChord(chord: PlacedChord, y: number): void {
+    chord.top = Math.min(chord.top, y);
+    chord.bottom = Math.max(chord.bottom, y);
+}
+
 export function getChordCenterX({ x, layout }: PlacedChord): number {
     return x + layout.width / 2;
 }

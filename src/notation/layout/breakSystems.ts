@@ -2,9 +2,9 @@ import type { SlotWidths } from './measureSlots';
 
 // Each further system costs as much as one that is stretched by about half, so close calls go to the shorter layout.
 const SYSTEM_COST = 0.2;
-const COMPRESSION_WEIGHT = 1.5;
+const COMPRESSION_WEIGHT = 2.5;
 // The last system of a score may stay short.
-const FINAL_SYSTEM_WEIGHT = 0.3;
+const FINAL_SYSTEM_WEIGHT = 0.6;
 
 export interface BreakOptions {
     /** The staff length of the window's first system, and of the others. */

@@ -53,6 +53,8 @@ export interface ChordLayout {
     restY: number;
     /** The chord's x (the left edge of its noteheads), from its column. Negative for grace notes. */
     offsetX: number;
+    /** The least room between the noteheads and the next chord's. */
+    connectorRoom: number;
     /** From the chord's x. */
     dotX: number;
     arpeggioX: number;

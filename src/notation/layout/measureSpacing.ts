@@ -3,6 +3,7 @@ import { collectColumns, type Columns, createLane, createSprings, type Lane, sep
 import type { MeasureSpacing, PartLayout } from './measureLayout';
 import { createChords } from './passes/chords';
 import { layOutChordSymbols } from './passes/chordSymbols';
+import { reserveConnectorRoom } from './passes/connectorRoom';
 import { reserveDynamics } from './passes/dynamics';
 import { layOutInnerBarlines, layOutInnerSigns } from './passes/innerSigns';
 import { layOutLyrics, measureLyricLead } from './passes/lyrics';
@@ -10,7 +11,7 @@ import { arrangeNoteColumns } from './passes/noteColumns';
 import { positionRests } from './passes/restPositions';
 import { assignStemSides } from './passes/stemDirections';
 
-const NOTE_GAP = 0.36;
+const NOTE_GAP = 0.42;
 const GAP_BEFORE_BARLINE = 0.7;
 const GAP_AFTER_BARLINE = 1;
 const ACCIDENTAL_GAP_AFTER_BARLINE = 0.55;
@@ -24,13 +25,14 @@ interface MeasureLanes {
 }
 
 /** The passes over one part's measure, in order. */
-function layOutPart(source: PartMeasure, columns: Columns, lanes: MeasureLanes): PartLayout {
+function layOutPart(source: PartMeasure, position: number, columns: Columns, lanes: MeasureLanes): PartLayout {
     const staffLanes = source.staves.map(() => createLane(columns, NOTE_GAP, GAP_BEFORE_BARLINE));
     lanes.notes.push(...staffLanes);
 
     const { voices, chords } = createChords(source, columns);
     assignStemSides(voices, chords, source.staves.length);
     positionRests(chords);
+    reserveConnectorRoom(voices, source, position);
     arrangeNoteColumns(chords, staffLanes);
     const innerSigns = layOutInnerSigns(source, columns, staffLanes);
     const innerBarlines = layOutInnerBarlines(source, columns, staffLanes);
@@ -41,10 +43,14 @@ function layOutPart(source: PartMeasure, columns: Columns, lanes: MeasureLanes):
 }
 
 /** Lays out one measure of the given parts on shared columns. The result holds for any viewport. */
-export function computeMeasureSpacing(measures: readonly PartMeasure[], duration: number): MeasureSpacing {
+export function computeMeasureSpacing(
+    measures: readonly PartMeasure[],
+    position: number,
+    duration: number,
+): MeasureSpacing {
     const columns = collectColumns(measures, duration);
     const lanes: MeasureLanes = { notes: [], lyrics: [], symbols: [] };
-    const parts = measures.map((measure) => layOutPart(measure, columns, lanes));
+    const parts = measures.map((measure) => layOutPart(measure, position, columns, lanes));
     const noteLead = lanes.notes.reduce(
         (lead, lane) => Math.max(lead, (lane.left[0] ?? 0) + ACCIDENTAL_GAP_AFTER_BARLINE),
         GAP_AFTER_BARLINE,

@@ -52,7 +52,11 @@ export class PartSelection {
 
     getSpacing(position: number): MeasureSpacing {
         return this.spacings.getOrCreate(position, () =>
-            computeMeasureSpacing(this.readMeasures(position), this.score.header.measures[position - 1].duration),
+            computeMeasureSpacing(
+                this.readMeasures(position),
+                position,
+                this.score.header.measures[position - 1].duration,
+            ),
         );
     }
 

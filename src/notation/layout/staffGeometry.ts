@@ -2,8 +2,9 @@ import type { Placement, StaffState } from '../model';
 
 /** A vertical direction as the sign of y, which points down. Used for stems and for sides of a staff. */
 export type Side = -1 | 1;
-export const ABOVE: Side = -1;
-export const BELOW: Side = 1;
+export const ABOVE = -1;
+export const BELOW = 1;
+export const SIDES: readonly Side[] = [ABOVE, BELOW];
 
 /** In staff spaces from the top line. */
 export interface StaffGeometry {

@@ -1,5 +1,6 @@
 import { measureText, wrapText } from '../fonts/textMetrics';
-import type { GroupSymbol, Part } from '../model';
+import type { GroupSymbol } from '../model';
+import { listPartNames } from './partNames';
 import type { PartSelection } from './partSelection';
 
 export const SIDE_MARGIN = 1;
@@ -12,12 +13,11 @@ export const GROUP_SYMBOL_WIDTHS: Readonly<Record<GroupSymbol, number>> = {
     line: 0.5,
     none: 0,
 };
-// Names go in the margin only while they take less than this fraction of the width, else above their staves.
-const MAX_NAME_WIDTH_FRACTION = 0.05;
-const MAX_FIRST_NAME_WIDTH_FRACTION = 0.12;
+// Names go in the margin while they fit this fraction of the width, else above their staves.
+const NAME_WIDTH_FRACTION = 0.05;
+const FIRST_NAME_WIDTH_FRACTION = 0.12;
+const MIN_WIDTH_TO_INDENT = 70;
 const MAX_NAME_LINE_COUNT = 2;
-const MAX_UNABBREVIATED_LENGTH = 5;
-const ABBREVIATED_LENGTH = 3;
 
 /** A brace or bracket over selected staves. */
 export interface StaffGroup {
@@ -40,7 +40,7 @@ export interface SystemFrame {
     readonly staffLeft: number;
 }
 
-/** Inner groups are nearest the staves. A part's own brace shares its distance with the other parts' braces. */
+/** Each group stands to the left of the larger groups that it is part of. */
 function listStaffGroups({ parts, score }: PartSelection): StaffGroup[] {
     const groups: StaffGroup[] = [];
     const addGroup = (symbol: GroupSymbol, firstStaff: number, lastStaff: number, hasJoinedBarlines: boolean): void => {
@@ -66,36 +66,13 @@ function listStaffGroups({ parts, score }: PartSelection): StaffGroup[] {
     return groups;
 }
 
-function abbreviateName({ name, abbreviation }: Part): string {
-    if (abbreviation !== '') {
-        return abbreviation;
-    }
-    if (/^(soprano|alto|tenor|bass)$/i.test(name)) {
-        return name[0];
-    }
-    const shortenWord = (word: string): string =>
-        word.length > MAX_UNABBREVIATED_LENGTH ? `${word.slice(0, ABBREVIATED_LENGTH)}.` : word;
-    return name.split(/\s+/).map(shortenWord).join(' ');
-}
-
-function listNames({ parts }: PartSelection, isFirstSystem: boolean): string[] {
-    // A soloist and a keyboard are told apart by the brace.
-    const isAccompaniedSolo = parts.length === 2 && parts[0].part.staffCount !== parts[1].part.staffCount;
-    const areNeeded = parts.length > 1 && (isFirstSystem || !isAccompaniedSolo);
-    return parts.map(({ part }) => {
-        if (!areNeeded || part.isNameHidden) {
-            return '';
-        }
-        return (isFirstSystem ? part.name : abbreviateName(part)).replace(/\s+/g, ' ').trim();
-    });
-}
-
 export function computeSystemFrame(selection: PartSelection, width: number, isFirstSystem: boolean): SystemFrame {
     const groups = listStaffGroups(selection);
     const groupsWidth = Math.max(0, ...groups.map(({ symbol, offset }) => offset + GROUP_SYMBOL_WIDTHS[symbol]));
-    const maxNameWidth = width * (isFirstSystem ? MAX_FIRST_NAME_WIDTH_FRACTION : MAX_NAME_WIDTH_FRACTION);
+    const maxNameWidth =
+        width * (isFirstSystem && width >= MIN_WIDTH_TO_INDENT ? FIRST_NAME_WIDTH_FRACTION : NAME_WIDTH_FRACTION);
     const measureName = (text: string): number => measureText(text, 'serif', PART_NAME_FONT_SIZE);
-    const names = listNames(selection, isFirstSystem);
+    const names = listPartNames(selection, isFirstSystem);
     const wrappedNames = names.map((name) => (name ? wrapText(name, 'serif', PART_NAME_FONT_SIZE, maxNameWidth) : []));
     const areNamesInMargin = wrappedNames.every(
         (lines, index) => lines.length <= MAX_NAME_LINE_COUNT && lines.join(' ') === names[index],

@@ -4,6 +4,7 @@ import type { Canvas } from '../canvas';
 import type { PlacedChord, PlacedPart, PlacedPartMeasure } from '../systemContext';
 import { drawWavyLine, LINE_THICKNESS } from './lines';
 
+const LINE_INSET = ARPEGGIO_WIDTH * 0.4;
 const OVERHANG = 0.75;
 const BRACKET_HOOK_LENGTH = 0.5;
 const ARROW_OVERLAP = 0.3;
@@ -26,10 +27,14 @@ function isCrossStaff(chords: readonly PlacedChord[]): boolean {
     return chords.some((chord) => chord.staff !== chords[0].staff);
 }
 
+function findLineX(chords: readonly PlacedChord[]): number {
+    return Math.min(...chords.map((chord) => chord.x + chord.layout.arpeggioX)) + LINE_INSET;
+}
+
 function drawArpeggio(chords: readonly PlacedChord[], canvas: Canvas): void {
     const ys = chords.flatMap(({ staff, layout }) => layout.heads.map((head) => staff.y + head.y));
     const [top, bottom] = [Math.min(...ys) - OVERHANG, Math.max(...ys) + OVERHANG];
-    const x = Math.min(...chords.map((chord) => chord.x + chord.layout.arpeggioX)) + ARPEGGIO_WIDTH * 0.4;
+    const x = findLineX(chords);
     const type = chords[0].layout.chord.arpeggio?.type;
     if (type === 'bracket') {
         canvas.drawVerticalLine(x, top, bottom, LINE_THICKNESS);
@@ -50,8 +55,12 @@ function drawArpeggio(chords: readonly PlacedChord[], canvas: Canvas): void {
 /** Runs before the staves are stacked, while every staff's y is 0. */
 export function drawArpeggios(measure: PlacedPartMeasure): void {
     for (const chords of groupArpeggios(measure)) {
-        if (!isCrossStaff(chords)) {
-            drawArpeggio(chords, chords[0].staff);
+        const [{ staff }] = chords;
+        const otherStaff = chords.find((chord) => chord.staff !== staff)?.staff;
+        if (otherStaff) {
+            staff.addCrossing(otherStaff, findLineX(chords));
+        } else {
+            drawArpeggio(chords, staff);
         }
     }
 }

@@ -2,7 +2,7 @@ import { getGlyph } from '../../fonts/glyphs';
 import { STEM_THICKNESS } from '../../layout/passes/noteCollisions';
 import { ABOVE, getOppositeSide, getOutermost, type Side, toSide } from '../../layout/staffGeometry';
 import type { NoteMark } from '../../model';
-import { getChordCenterX, type PlacedChord, type PlacedPartMeasure } from '../systemContext';
+import { extendChord, getChordCenterX, type PlacedChord, type PlacedPartMeasure } from '../systemContext';
 import { ARTICULATION_GLYPHS, type GlyphPair, SIDE_MARK_GLYPHS } from './markGlyphs';
 
 const GAP = 0.35;
@@ -41,8 +41,7 @@ function drawArticulation(chord: PlacedChord, glyphs: GlyphPair, side: Side): vo
         width: glyph.right,
         height,
     });
-    chord.top = Math.min(chord.top, top);
-    chord.bottom = Math.max(chord.bottom, top + height);
+    extendChord(chord, centerY + (side * height) / 2);
 }
 
 function drawSideMark({ staff, x, layout }: PlacedChord, mark: NoteMark): void {

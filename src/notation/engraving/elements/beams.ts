@@ -15,7 +15,7 @@ import {
 
 const HOOK_LENGTH = 1.1;
 // The room that a stem reaching up to a beam on the staff above reserves on its own staff.
-const CROSS_STAFF_STEM_ROOM = 1.7;
+const CROSS_STAFF_STEM_ROOM = 2.1;
 
 /** A beam belongs to one staff, and moves with it. Stems from another staff are lengthened to reach it. */
 interface Beam {
@@ -75,6 +75,7 @@ function drawBeamedStem(beam: Beam, chord: PlacedChord, crossStaffStems: CrossSt
     const toY = insetY - beam.side * crossedBeamCount * BEAM_SPACING * beam.scale;
     crossStaffStems.push({ x: stemX, fromStaff: staff, fromY: getStemRootY(layout), toStaff: beam.staff, toY });
     setStemTip(chord, getStemBaseY(layout) + layout.stemSide * CROSS_STAFF_STEM_ROOM);
+    staff.addCrossing(beam.staff, stemX);
     staff.skyline.add(stemX, stemX + STEM_THICKNESS, chord.top, chord.bottom);
 }
 

@@ -10,7 +10,7 @@ type DirectionLine = SpannerOfKind<'hairpin' | 'line'>;
 const LINE_RISE = 0.5;
 const HAIRPIN_HALF_OPENING = 0.55;
 // The opening at a system break, as a fraction of the full one: towards the open end, and towards the closed end.
-const WIDE_BREAK_OPENING = 0.7;
+const WIDE_BREAK_OPENING = 0.8;
 const NARROW_BREAK_OPENING = 0.35;
 const HOOK_LENGTH = 0.9;
 const TEXT_GAP = 0.45;

@@ -1,5 +1,5 @@
 import { NOTEHEAD_WIDTH } from '../../layout/passes/chords';
-import { ABOVE, BELOW, type Side } from '../../layout/staffGeometry';
+import { ABOVE, BELOW, getOppositeSide, type Side, SIDES } from '../../layout/staffGeometry';
 import { isDynamic, setDirectionText } from '../../layout/symbols/directionText';
 import type { Direction, DirectionItem, Placement, Spanner } from '../../model';
 import { drawRows, type RowItem, type RowStyle } from '../rows';
@@ -14,6 +14,8 @@ const ENCLOSURE_PADDING = 0.35;
 const WORD_GAP = 0.5;
 // Words move right by up to this much to follow the sign before them on its line, as in "p dolce".
 const MAX_WORD_SHIFT = 4.5;
+// Directions of one moment share a line up to this width.
+const MAX_LINE_WIDTH = 32;
 const TEXT_MARGIN = 3;
 
 interface PlacedDirection {
@@ -57,7 +59,8 @@ function createTextItem(
     context: SystemContext,
     staff: StaffCanvas,
     placed: PlacedDirection,
-    previous?: RowItem,
+    previous: RowItem | undefined,
+    isSimultaneous: boolean,
 ): RowItem | undefined {
     const { direction, measure } = placed;
     const text = setDirectionText(direction, context.width - TEXT_MARGIN);
@@ -72,7 +75,9 @@ function createTextItem(
     const width = text.width + 2 * padding;
     const preferredLeft = findPreferredLeft(context, placed, width);
     const followingLeft = previous ? previous.right + WORD_GAP : -Infinity;
-    const canFollow = !isDynamic(direction) && followingLeft - preferredLeft <= MAX_WORD_SHIFT;
+    const canFollow = isSimultaneous
+        ? followingLeft + width < Math.min(context.width, preferredLeft + MAX_LINE_WIDTH)
+        : !isDynamic(direction) && followingLeft - preferredLeft <= MAX_WORD_SHIFT;
     const left = clampLeft(context, canFollow ? Math.max(preferredLeft, followingLeft) : preferredLeft, width);
     const [ascent, descent] = [text.ascent + padding, text.descent + padding / 3];
     const draw = (baseline: number): void => {
@@ -98,16 +103,29 @@ function createTextItems(context: SystemContext, staff: StaffCanvas, directions:
             getRank(first) - getRank(second),
     );
     const items: RowItem[] = [];
-    for (const placed of directions) {
-        const item = createTextItem(context, staff, placed, items[items.length - 1]);
+    directions.forEach((placed, index) => {
+        const previous = directions[index - 1];
+        const isSimultaneous =
+            previous?.measure === placed.measure && previous.direction.onset === placed.direction.onset;
+        const item = createTextItem(context, staff, placed, items[items.length - 1], isSimultaneous);
         if (item) {
             items.push(item);
         }
-    }
+    });
     return items;
 }
 
-/** Words, dynamics, hairpins and dashes. On a staff with lyrics below, they all go above. */
+function isCrossed(staff: StaffCanvas, side: Side, { left, right }: RowItem): boolean {
+    return (side === ABOVE ? staff.crossingsAbove : staff.crossingsBelow).some(
+        (x) => x > left - WORD_GAP / 2 && x < right,
+    );
+}
+
+function isSung({ staves, measures }: PlacedPart): boolean {
+    return staves.length === 1 && measures.reduce((count, { layout }) => count + layout.syllables.length, 0) > 1;
+}
+
+/** Words, dynamics, hairpins and dashes. They go above a sung staff, and avoid stems that cross between staves. */
 export function drawDirections(context: SystemContext, part: PlacedPart): void {
     const directions = part.measures.flatMap(
         ({ measure, layout }) => layout.source.directions?.map((direction) => ({ direction, measure })) ?? [],
@@ -116,12 +134,13 @@ export function drawDirections(context: SystemContext, part: PlacedPart): void {
     if (directions.length === 0 && lines.length === 0) {
         return;
     }
-    const isVocal = part.staves.length === 1 && part.measures.some(({ layout }) => layout.syllables.length > 0);
+    const isVocal = isSung(part);
     const getSide = (placement: Placement): Side => (placement === 'above' || isVocal ? ABOVE : BELOW);
     const getLineSide = ({ placement, kind }: Spanner): Side =>
         getSide(placement ?? (kind === 'hairpin' ? 'below' : 'above'));
     for (const staff of part.staves) {
-        for (const side of [ABOVE, BELOW]) {
+        const items: Record<Side, RowItem[]> = { [ABOVE]: [], [BELOW]: [] };
+        for (const side of SIDES) {
             const ownDirections = directions.filter(
                 ({ direction }) => direction.staffIndex === staff.staffIndex && getSide(direction.placement) === side,
             );
@@ -129,8 +148,12 @@ export function drawDirections(context: SystemContext, part: PlacedPart): void {
             const lineItems = lines
                 .filter((line) => line.start.staffIndex === staff.staffIndex && getLineSide(line) === side)
                 .flatMap((line) => createLineItem(context, staff, line, textItems) ?? []);
-            drawRows(staff, [...textItems, ...lineItems], side, DIRECTION_ROW);
+            for (const item of [...textItems, ...lineItems]) {
+                items[isCrossed(staff, side, item) ? getOppositeSide(side) : side].push(item);
+            }
         }
+        drawRows(staff, items[ABOVE], ABOVE, DIRECTION_ROW);
+        drawRows(staff, items[BELOW], BELOW, DIRECTION_ROW);
     }
 }
 

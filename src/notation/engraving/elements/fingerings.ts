@@ -1,6 +1,6 @@
 import { toDisplayUnits } from '../../fonts/glyphs';
 import { measureText } from '../../fonts/textMetrics';
-import { ABOVE, BELOW, type Side, toSide } from '../../layout/staffGeometry';
+import { ABOVE, BELOW, type Side, SIDES, toSide } from '../../layout/staffGeometry';
 import type { Fingering } from '../../model';
 import type { Canvas } from '../canvas';
 import { clampLeft, getChordCenterX, type PlacedChord, type PlacedPart, type SystemContext } from '../systemContext';
@@ -56,7 +56,7 @@ function drawFingering(
 function drawChordFingerings(context: SystemContext, chord: PlacedChord): void {
     const { heads, voiceSide, staffIndex } = chord.layout;
     const defaultSide = voiceSide ?? (staffIndex > 0 ? BELOW : ABOVE);
-    for (const side of [ABOVE, BELOW]) {
+    for (const side of SIDES) {
         for (const { note } of side === ABOVE ? [...heads].reverse() : heads) {
             for (const fingering of note.fingerings ?? []) {
                 if ((toSide(fingering.placement) ?? defaultSide) === side) {
@@ -70,7 +70,8 @@ function drawChordFingerings(context: SystemContext, chord: PlacedChord): void {
 export function drawFingerings(context: SystemContext, part: PlacedPart): void {
     for (const { chords } of part.measures) {
         for (const chord of chords) {
-            if (chord.layout.heads.some((head) => head.note.fingerings)) {
+            // On tablature, a finger number would read as a fret.
+            if (!chord.layout.geometry.isTablature && chord.layout.heads.some((head) => head.note.fingerings)) {
                 drawChordFingerings(context, chord);
             }
         }

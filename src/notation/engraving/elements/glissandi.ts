@@ -1,6 +1,7 @@
 import { DOT_SPACING } from '../../layout/passes/dots';
 import type { Canvas } from '../canvas';
 import {
+    containsMeasure,
     findChord,
     findHead,
     getBreakX,
@@ -28,7 +29,10 @@ function drawGlissando(
     const staff = (start ?? end)?.staff;
     const headY = (startHead ?? endHead)?.y;
     const isCrossStaff = start !== undefined && end !== undefined && start.staff !== end.staff;
-    if (!staff || headY === undefined || isCrossStaff !== (systemCanvas !== undefined)) {
+    const isEndHidden =
+        (!startHead && containsMeasure(context, line.start.position)) ||
+        (!endHead && containsMeasure(context, line.end.position));
+    if (!staff || headY === undefined || isEndHidden || isCrossStaff !== (systemCanvas !== undefined)) {
         return;
     }
     const from = { x: getResumeX(context), y: headY };

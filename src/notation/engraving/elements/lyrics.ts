@@ -1,7 +1,7 @@
 import { LYRIC_FONT_SIZE, TEXT_ASCENT, TEXT_DESCENT } from '../../fonts/textMetrics';
 import type { SyllableLayout } from '../../layout/measureLayout';
 import { ELISION, ELISION_WIDTH, measureSyllable } from '../../layout/passes/lyrics';
-import { ABOVE, BELOW, getOutermost, type Side } from '../../layout/staffGeometry';
+import { ABOVE, BELOW, getOutermost, type Side, SIDES } from '../../layout/staffGeometry';
 import type { SpannerPoint } from '../../model';
 import type { StaffCanvas } from '../staffCanvas';
 import {
@@ -194,7 +194,7 @@ export function drawLyrics(context: SystemContext, part: PlacedPart): void {
         }
     }
     for (const staff of lines.length > 0 ? part.staves : []) {
-        for (const side of [ABOVE, BELOW]) {
+        for (const side of SIDES) {
             drawLines(
                 lines.filter((line) => line.staff === staff && line.side === side),
                 side,

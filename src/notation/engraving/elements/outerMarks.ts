@@ -91,6 +91,15 @@ function drawMark(context: SystemContext, chord: PlacedChord, mark: NoteMark, ha
     }
 }
 
+function hasTrillSign(chord: PlacedChord | undefined): boolean {
+    return chord?.layout.chord.marks?.some((mark) => mark.name === 'trill-mark') ?? false;
+}
+
+/** The line lasts through its end note, unless that is a grace note or starts a trill of its own. */
+function findTrillEndX(start: PlacedChord | undefined, end: PlacedChord): number {
+    return end.layout.chord.grace || (end !== start && hasTrillSign(end)) ? end.x : findEndX(end);
+}
+
 /** Draws the line together with its tr sign, and returns the chord that it starts on. */
 function drawTrillLine(
     context: SystemContext,
@@ -100,10 +109,10 @@ function drawTrillLine(
     const [start, end] = [findChord(part, line.start), findChord(part, line.end)];
     const staff = start?.staff ?? part.staves[line.start.staffIndex];
     const sign = getGlyph('ornamentTrill', MARK_SCALE);
-    const hasSign = start?.layout.chord.marks?.some((mark) => mark.name === 'trill-mark') ?? false;
+    const hasSign = hasTrillSign(start);
     const left = start ? start.x : findPointX(context, line.start);
     const lineLeft = hasSign ? left + sign.right + 0.1 : left;
-    const endX = end?.layout.chord.grace ? end.x : end ? findEndX(end) : findPointX(context, line.end);
+    const endX = end ? findTrillEndX(start, end) : findPointX(context, line.end);
     const right = Math.max(lineLeft, endX - TRILL_LINE_GAP);
     const draw = (baseline: number): void => {
         const y = baseline - TRILL_LINE_RISE;

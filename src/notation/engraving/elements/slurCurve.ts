@@ -14,7 +14,7 @@ const END_ZONE = 0.08;
 
 /** The flattest pleasing curve between two points that passes outside every obstacle. */
 export function fitSlur(from: Point, to: Point, side: Side, obstacles: readonly Point[]): Curve {
-    const length = to.x - from.x;
+    const length = Math.max(0, to.x - from.x);
     // Distances towards `side`.
     let start = Math.max(side * from.y, side * to.y - length * MAX_SLOPE);
     let end = Math.max(side * to.y, side * from.y - length * MAX_SLOPE);
@@ -42,6 +42,6 @@ export function fitSlur(from: Point, to: Point, side: Side, obstacles: readonly 
 }
 
 export function getSlurY({ from, to, side, height }: Curve, x: number): number {
-    const progress = Math.max(0, Math.min(1, (x - from.x) / (to.x - from.x)));
+    const progress = x <= from.x ? 0 : x >= to.x ? 1 : (x - from.x) / (to.x - from.x);
     return from.y + (to.y - from.y) * progress + side * height * getBulge(progress);
 }

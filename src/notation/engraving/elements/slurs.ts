@@ -1,9 +1,11 @@
 import { isVisible } from '../../layout/passes/chords';
 import { ABOVE, BELOW, getOppositeSide, getOutermost, type Side, toSide } from '../../layout/staffGeometry';
 import type { Canvas } from '../canvas';
+import { findStaffDistance } from '../stackStaves';
 import type { StaffCanvas } from '../staffCanvas';
 import {
     containsMeasure,
+    extendChord,
     findChord,
     getBreakX,
     getChordCenterX,
@@ -14,17 +16,20 @@ import {
     type SpannerOfKind,
     type SystemContext,
 } from '../systemContext';
-import { drawCurve } from './curves';
+import { type Curve, drawCurve } from './curves';
 import type { Point } from './lines';
 import { fitSlur, getSlurY } from './slurCurve';
 import { getStemBaseY } from './stems';
 
 const END_GAP = 0.4;
 const CLEARANCE = 0.5;
+// The top of an accidental is a thin stroke, which a slur may come closer to.
+const ACCIDENTAL_OVERLAP = 0.25;
 const END_INSET = 0.12;
 // At an unbeamed stem, a slur may start this far down from the tip.
 const STEM_SIDE_DROP = 1;
 const STEM_SIDE_GAP = 0.35;
+const GRACE_END_OFFSET = 0.6;
 const MIN_BROKEN_LENGTH = 1.8;
 
 /** The part of a slur that is in this system. An end on another system is undefined. */
@@ -36,6 +41,9 @@ interface SlurSegment {
     readonly left: number;
     readonly right: number;
 }
+
+/** The offset of a staff's coordinates from those that the slur is drawn in. */
+type StaffLocator = (staff: StaffCanvas) => number;
 
 function listSegments(context: SystemContext, part: PlacedPart): SlurSegment[] {
     const segments: SlurSegment[] = [];
@@ -66,8 +74,9 @@ function isCrossStaff({ start, end }: SlurSegment): boolean {
     return start !== undefined && end !== undefined && start.staff !== end.staff;
 }
 
-/** The chords between the ends: those of the slur's own voices, or all of its staff when both ends are elsewhere. */
-function listSpannedChords(part: PlacedPart, { start, end, staff, left, right }: SlurSegment): PlacedChord[] {
+/** The chords between the ends, except those of a voice that keeps to the other side of the staff. */
+function listSpannedChords(part: PlacedPart, { slur, start, end, staff, left, right }: SlurSegment): PlacedChord[] {
+    const likelySide = toSide(slur.placement) ?? (start ?? end)?.layout.voiceSide ?? ABOVE;
     const spanned: PlacedChord[] = [];
     for (const { measure, chords } of part.measures) {
         if (measure.right < left || measure.left > right) {
@@ -78,8 +87,11 @@ function listSpannedChords(part: PlacedPart, { start, end, staff, left, right }:
                 continue;
             }
             const { id } = chord.layout.voice;
-            const isOwnVoice = (!start && !end) || id === start?.layout.voice.id || id === end?.layout.voice.id;
-            if ((chord.staff === staff || chord.staff === end?.staff) && (isOwnVoice || !chord.layout.voiceSide)) {
+            const isOwnVoice = id === start?.layout.voice.id || id === end?.layout.voice.id;
+            if (
+                (chord.staff === staff || chord.staff === end?.staff) &&
+                (isOwnVoice || (chord.layout.voiceSide ?? likelySide) === likelySide)
+            ) {
                 spanned.push(chord);
             }
         }
@@ -113,6 +125,10 @@ function findEndPoint(chord: PlacedChord, side: Side, direction: number, otherEn
     if (!layout.hasStem || layout.stemSide !== side) {
         return { x: getChordCenterX(chord) + direction * END_INSET, y: edgeY + side * END_GAP };
     }
+    if (otherEnd?.layout.chord.grace && direction < 0 && otherEnd.layout.stemSide !== side) {
+        // From a grace note, a slur goes to the notehead even on the side of the stem.
+        return { x: chord.x - END_INSET, y: getStemBaseY(layout) + side * GRACE_END_OFFSET };
+    }
     const hasFlagInTheWay = layout.chord.value >= 8 && direction > 0;
     const isStemClear = !layout.chord.beams && !hasFlagInTheWay && edgeY === chord.stemTipY;
     if (!isStemClear || !otherEnd || otherEnd.staff !== chord.staff) {
@@ -129,20 +145,27 @@ function findEndPoint(chord: PlacedChord, side: Side, direction: number, otherEn
     return { x: (isStemInside ? chord.stemX : getChordCenterX(chord)) + direction * STEM_SIDE_GAP, y };
 }
 
-/** `getStaffY` gives the offset of a staff's coordinates within `canvas`. */
-function listObstacles(chords: readonly PlacedChord[], side: Side, getStaffY: (staff: StaffCanvas) => number): Point[] {
+/** Of the `end` chord, only the accidental is in the way. */
+function listObstacles(
+    chords: readonly PlacedChord[],
+    end: PlacedChord | undefined,
+    side: Side,
+    getStaffY: StaffLocator,
+): Point[] {
     const obstacles: Point[] = [];
     for (const chord of chords) {
         const { hasStem, stemSide, heads } = chord.layout;
         const offsetY = getStaffY(chord.staff) + side * CLEARANCE;
         const x = hasStem && stemSide === side ? chord.stemX : getChordCenterX(chord);
-        obstacles.push({ x, y: getEdgeY(chord, side) + offsetY });
+        if (chord !== end) {
+            obstacles.push({ x, y: getEdgeY(chord, side) + offsetY });
+        }
         const head = heads[side === ABOVE ? 0 : heads.length - 1];
         if (head?.accidental) {
             const edgeY = side === ABOVE ? head.accidental.top : head.accidental.bottom;
             obstacles.push({
                 x: chord.x + head.accidentalX + head.accidental.width / 2,
-                y: head.y + edgeY + offsetY - side * END_INSET,
+                y: head.y + edgeY + offsetY - side * ACCIDENTAL_OVERLAP,
             });
         }
     }
@@ -162,15 +185,8 @@ function findBrokenEndY(
     return otherY === undefined ? noteY : getOutermost(side, nearest ? noteY : otherY, otherY + side * END_GAP);
 }
 
-function drawSegment(
-    part: PlacedPart,
-    segment: SlurSegment,
-    canvas: Canvas,
-    getStaffY: (staff: StaffCanvas) => number,
-): void {
+function fitSegment(segment: SlurSegment, spanned: readonly PlacedChord[], side: Side, getStaffY: StaffLocator): Curve {
     const { start, end, staff } = segment;
-    const spanned = listSpannedChords(part, segment);
-    const side = findSlurSide(segment, spanned);
     const locate = (chord: PlacedChord, direction: number, other: PlacedChord | undefined): Point => {
         const { x, y } = findEndPoint(chord, side, direction, other);
         return { x, y: y + getStaffY(chord.staff) };
@@ -182,28 +198,47 @@ function drawSegment(
         x: segment.right,
         y: findBrokenEndY(staff, side, spanned[spanned.length - 1], startPoint?.y),
     };
-    if (to.x <= from.x) {
-        return;
-    }
-    const curve = fitSlur(from, to, side, listObstacles(spanned, side, getStaffY));
-    drawCurve(canvas, curve, segment.slur.lineStyle);
+    return fitSlur(from, to, side, listObstacles(end ? [...spanned, end] : spanned, end, side, getStaffY));
+}
+
+function drawStaffSlur(part: PlacedPart, segment: SlurSegment): void {
+    const spanned = listSpannedChords(part, segment);
+    const curve = fitSegment(segment, spanned, findSlurSide(segment, spanned), () => 0);
+    drawCurve(segment.staff, curve, segment.slur.lineStyle);
     for (const chord of spanned) {
-        const y = getSlurY(curve, getChordCenterX(chord)) - getStaffY(chord.staff);
-        chord.top = Math.min(chord.top, y);
-        chord.bottom = Math.max(chord.bottom, y);
+        extendChord(chord, getSlurY(curve, getChordCenterX(chord)));
+    }
+}
+
+/** Keeps room outside the two staves for the slur that their present distance would give. */
+function reserveCrossStaffSlur(part: PlacedPart, segment: SlurSegment, start: StaffCanvas, end: StaffCanvas): void {
+    const spanned = listSpannedChords(part, segment);
+    const side = findSlurSide(segment, spanned);
+    const [upper, lower] = start.staffIndex < end.staffIndex ? [start, end] : [end, start];
+    const outer = side === ABOVE ? upper : lower;
+    const innerY = -side * findStaffDistance(upper, lower);
+    const curve = fitSegment(segment, spanned, side, (staff) => (staff === outer ? 0 : innerY));
+    for (let x = curve.from.x; x < curve.to.x; x++) {
+        const y = getOutermost(side, outer.geometry.middle, getSlurY(curve, x + 0.5) + side * CLEARANCE);
+        outer.skyline.add(x, x + 1, y, y);
     }
 }
 
 export function drawSlurs(context: SystemContext, part: PlacedPart): void {
     for (const segment of listSegments(context, part)) {
-        if (!isCrossStaff(segment)) {
-            drawSegment(part, segment, segment.staff, () => 0);
+        const { start, end } = segment;
+        if (start && end && isCrossStaff(segment)) {
+            reserveCrossStaffSlur(part, segment, start.staff, end.staff);
+        } else {
+            drawStaffSlur(part, segment);
         }
     }
 }
 
 export function drawCrossStaffSlurs(context: SystemContext, part: PlacedPart, canvas: Canvas): void {
     for (const segment of listSegments(context, part).filter(isCrossStaff)) {
-        drawSegment(part, segment, canvas, (staff) => staff.y);
+        const spanned = listSpannedChords(part, segment);
+        const curve = fitSegment(segment, spanned, findSlurSide(segment, spanned), (staff) => staff.y);
+        drawCurve(canvas, curve, segment.slur.lineStyle);
     }
 }

@@ -6,7 +6,7 @@ import { ABOVE, getOutermost } from '../../layout/staffGeometry';
 import { getFlagName } from '../../layout/symbols/durations';
 import type { Canvas } from '../canvas';
 import type { StaffCanvas } from '../staffCanvas';
-import type { PlacedChord, PlacedPartMeasure } from '../systemContext';
+import { extendChord, type PlacedChord, type PlacedPartMeasure } from '../systemContext';
 
 export const STEM_LENGTH = 3.5;
 export const TREMOLO_STROKE_SPACING = 0.7;
@@ -38,7 +38,7 @@ export function getStemRootY({ heads, stemSide, geometry }: ChordLayout): number
 /** The y from which a stem's length counts: the notehead nearest its tip. */
 export function getStemBaseY({ heads, stemSide, geometry }: ChordLayout): number {
     if (geometry.isTablature) {
-        return stemSide === ABOVE ? 0 : geometry.height;
+        return stemSide === ABOVE ? -TABLATURE_STEM_GAP / 2 : geometry.height + TABLATURE_STEM_GAP / 2;
     }
     return heads[stemSide === ABOVE ? 0 : heads.length - 1].y;
 }
@@ -53,8 +53,7 @@ export function getTremoloExtension({ chord: { tremolo, value } }: ChordLayout):
 
 export function setStemTip(chord: PlacedChord, tipY: number): void {
     chord.stemTipY = tipY;
-    chord.top = Math.min(chord.top, tipY);
-    chord.bottom = Math.max(chord.bottom, tipY);
+    extendChord(chord, tipY);
 }
 
 /** Draws a stem up to `tipY`, with the dots of a tablature rhythm. */
@@ -107,12 +106,12 @@ export function drawUnbeamedStem(chord: PlacedChord): void {
     }
 }
 
-/** Joins notes on another staff to their chord's stem. Where the stem points their way, it passes beyond them. */
+/** Joins notes on another staff to their chord's stem. */
 function joinToOwner(chord: PlacedChord, owner: PlacedChord, crossStaffStems: CrossStaffStem[]): void {
-    const pointsTowardsChord = Math.sign(chord.layout.staffIndex - owner.layout.staffIndex) === owner.layout.stemSide;
-    const toY = pointsTowardsChord ? findUnbeamedTipY(chord.layout) : getStemRootY(chord.layout);
+    const { heads, staffIndex } = chord.layout;
+    const toY = heads[staffIndex < owner.layout.staffIndex ? 0 : heads.length - 1].y;
     const fromY = getStemRootY(owner.layout);
-    chord.staff.skyline.add(owner.stemX, owner.stemX + STEM_THICKNESS, toY, toY);
+    chord.staff.addCrossing(owner.staff, owner.stemX);
     crossStaffStems.push({ x: owner.stemX, fromStaff: owner.staff, fromY, toStaff: chord.staff, toY });
 }
 

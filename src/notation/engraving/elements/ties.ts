@@ -3,6 +3,7 @@ import { DOT_SPACING } from '../../layout/passes/dots';
 import { ABOVE, BELOW, getOppositeSide, type Side, toSide } from '../../layout/staffGeometry';
 import type { LineStyle } from '../../model';
 import {
+    extendChord,
     findChord,
     findHead,
     getBreakX,
@@ -24,6 +25,7 @@ const MIN_HEIGHT = 0.3;
 const MAX_HEIGHT = 0.95;
 const HEIGHT_PER_LENGTH = 0.075;
 const STAFF_LINE_CLEARANCE = 0.2;
+const MIN_RESUMED_LENGTH = 1.1;
 const OPEN_TIE_LENGTH = 1.5;
 
 interface TieEnd {
@@ -85,6 +87,11 @@ function drawTie(note: TieEnd, start: TieEnd | number, end: TieEnd | number, sid
     const to = { x: right, y: (typeof end === 'number' ? note : end).head.y + offsetY };
     const height = findHeight(right - left, from.y, side, note.chord.layout.geometry.height);
     drawCurve(note.chord.staff, { from, to, side, height }, lineStyle);
+    for (const tieEnd of isOuter ? [start, end] : []) {
+        if (typeof tieEnd !== 'number') {
+            extendChord(tieEnd.chord, from.y + (side * height) / 2);
+        }
+    }
 }
 
 function drawOpenTie(note: TieEnd, direction: 'before' | 'after'): void {
@@ -115,7 +122,13 @@ function drawTieSpanner(context: SystemContext, part: PlacedPart, tie: SpannerOf
     } else if (start && tie.end.position > context.lastMeasure) {
         drawTie(start, start, getBreakX(context), side, tie.lineStyle);
     } else if (end && tie.start.position < context.firstMeasure) {
-        drawTie(end, Math.min(getResumeX(context), end.chord.x - OPEN_TIE_LENGTH), end, side, tie.lineStyle);
+        drawTie(
+            end,
+            Math.min(getResumeX(context), findEndX(end, side, false) - MIN_RESUMED_LENGTH),
+            end,
+            side,
+            tie.lineStyle,
+        );
     }
 }
 

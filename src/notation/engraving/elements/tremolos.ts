@@ -1,6 +1,6 @@
 import { STEM_THICKNESS } from '../../layout/passes/noteCollisions';
 import { countFlags } from '../../layout/symbols/durations';
-import { getChordCenterX, type PlacedChord, type PlacedPartMeasure } from '../systemContext';
+import { extendChord, getChordCenterX, type PlacedChord, type PlacedPartMeasure } from '../systemContext';
 import { BEAM_SPACING, BEAM_THICKNESS } from './beamPosition';
 import { drawStem, getStemBaseY, setStemTip, TREMOLO_STROKE_SPACING } from './stems';
 
@@ -20,8 +20,7 @@ function drawSingleTremolo(chord: PlacedChord, strokeCount: number): void {
         const distance = (FIRST_STROKE_DISTANCE + index * TREMOLO_STROKE_SPACING) * layout.scale;
         const y = getStemBaseY(layout) + layout.stemSide * distance;
         staff.drawBand(x - halfWidth, y + STROKE_RISE, x + halfWidth, y - STROKE_RISE, STROKE_THICKNESS * layout.scale);
-        chord.top = Math.min(chord.top, y - STROKE_THICKNESS);
-        chord.bottom = Math.max(chord.bottom, y + STROKE_THICKNESS);
+        extendChord(chord, y + layout.stemSide * STROKE_THICKNESS);
     }
 }
 

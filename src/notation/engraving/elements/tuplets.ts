@@ -3,7 +3,7 @@ import { isVisible } from '../../layout/passes/chords';
 import { ABOVE, BELOW, getOutermost, type Side, toSide } from '../../layout/staffGeometry';
 import { type GlyphGroup, setGlyphRow } from '../../layout/symbols/glyphGroup';
 import type { Tuplet } from '../../model';
-import type { PlacedChord, PlacedPartMeasure } from '../systemContext';
+import { extendChord, type PlacedChord, type PlacedPartMeasure } from '../systemContext';
 import { LINE_THICKNESS } from './lines';
 
 const NUMBER_SCALE = 0.75;
@@ -35,14 +35,6 @@ function getEdgeY(chord: PlacedChord, side: Side): number {
     return getOutermost(side, side === ABOVE ? chord.top : chord.bottom, chord.staff.skyline.getStaffEdge(side));
 }
 
-/** Makes slurs pass outside what has been drawn at `y` between two x coordinates. */
-function extendChords(chords: readonly PlacedChord[], left: number, right: number, y: number): void {
-    for (const chord of chords.filter(({ x, layout }) => x + layout.width >= left && x <= right)) {
-        chord.top = Math.min(chord.top, y);
-        chord.bottom = Math.max(chord.bottom, y);
-    }
-}
-
 function drawLabel({ staff }: PlacedChord, label: GlyphGroup, centerX: number, centerY: number): void {
     staff.drawGlyphGroup(label, centerX - label.width / 2, centerY + NUMBER_HALF_HEIGHT);
 }
@@ -54,7 +46,9 @@ function drawNumberAlone(chords: readonly PlacedChord[], label: GlyphGroup, side
     const [left, right] = [centerX - label.width / 2, centerX + label.width / 2];
     const centerY = first.staff.skyline.findEdge(side, left, right) + side * (PADDING + NUMBER_HALF_HEIGHT);
     drawLabel(first, label, centerX, centerY);
-    extendChords(chords.slice(1, -1), left - 1, right + 1, centerY + side * NUMBER_HALF_HEIGHT);
+    // Slurs pass outside the number. Raising the end chords would also lift a slur's ends off its notes.
+    const middleChords = chords.slice(Math.floor((chords.length - 1) / 2), Math.floor(chords.length / 2) + 1);
+    middleChords.forEach((chord) => extendChord(chord, centerY + side * NUMBER_HALF_HEIGHT));
 }
 
 function drawBracket(chords: readonly PlacedChord[], label: GlyphGroup, side: Side): void {
@@ -76,6 +70,7 @@ function drawBracket(chords: readonly PlacedChord[], label: GlyphGroup, side: Si
     staff.drawVerticalLine(left, leftY, leftY - side * HOOK_LENGTH, LINE_THICKNESS);
     staff.drawVerticalLine(right - LINE_THICKNESS, getY(right), getY(right) - side * HOOK_LENGTH, LINE_THICKNESS);
     drawLabel(first, label, centerX, getY(centerX));
+    chords.slice(1, -1).forEach((chord) => extendChord(chord, getY(chord.x) + side * NUMBER_HALF_HEIGHT));
 }
 
 function drawTuplet(tuplet: Tuplet, members: readonly PlacedChord[]): void {

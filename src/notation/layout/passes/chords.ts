@@ -88,7 +88,7 @@ function createChord(
         scale,
         heads,
         rest,
-        width: rest ? rest.right : width || NOTEHEAD_WIDTH,
+        width: rest ? rest.right : geometry.isTablature || width === 0 ? NOTEHEAD_WIDTH * scale : width,
         column: findColumn(context.columns, chord.onset),
         stemOwner,
         hasStem: heads.length > 0 && chord.value >= 2 && chord.stem !== 'none' && !stemOwner && showsRhythm,
@@ -96,6 +96,7 @@ function createChord(
         voiceSide: undefined,
         restY: 0,
         offsetX: 0,
+        connectorRoom: 0,
         dotX: 0,
         arpeggioX: 0,
     };
@@ -103,16 +104,21 @@ function createChord(
     return layout;
 }
 
+export function spansStaves({ notes }: Chord): boolean {
+    return notes.length > 1 && notes.some((note) => note.staffIndex !== undefined);
+}
+
 function createChordOnEachStaff(context: ChordContext, voice: Voice, chord: Chord): ChordLayout {
-    const layout = createChord(context, voice, chord, chord.staffIndex, undefined);
-    if (layout.heads.length < chord.notes.length) {
-        for (const staffIndex of new Set(chord.notes.map((note) => note.staffIndex))) {
-            if (staffIndex !== undefined && staffIndex !== chord.staffIndex) {
-                createChord(context, voice, chord, staffIndex, layout);
-            }
-        }
+    if (!spansStaves(chord)) {
+        return createChord(context, voice, chord, chord.staffIndex, undefined);
     }
-    return layout;
+    const staffIndices = new Set(chord.notes.map((note) => note.staffIndex ?? chord.staffIndex));
+    // The stem belongs to the staff at its tip, where its flag is.
+    const tipStaffIndex = (chord.stem === 'down' ? Math.max : Math.min)(...staffIndices);
+    const owner = createChord(context, voice, chord, chord.beams ? chord.staffIndex : tipStaffIndex, undefined);
+    staffIndices.delete(owner.staffIndex);
+    staffIndices.forEach((staffIndex) => createChord(context, voice, chord, staffIndex, owner));
+    return owner;
 }
 
 /** Chooses the glyph of every note and rest of a part. Later passes position them. */

@@ -5,11 +5,23 @@ export const STEM_THICKNESS = 0.12;
 // Heads less than a third apart touch.
 const TOUCHING_DISTANCE = 0.75;
 const CROSSED_VOICE_SHIFT = 0.35;
+// Two fret numbers must not read as one.
+export const FRET_GAP = 0.5;
 const UNISON_GAP = 0.15;
 
+/** Centres fret numbers. Several on one string, which cannot be played, stand side by side. */
+function alignFrets({ heads, width }: ChordLayout): void {
+    heads.forEach((head, index) => {
+        const previous = heads[index - 1];
+        head.x = previous?.y === head.y ? previous.x + previous.width + FRET_GAP : (width - head.width) / 2;
+    });
+}
+
 /** Puts the second note of each second on the far side of the stem, and narrower heads against the stem. */
-export function displaceSeconds({ heads, stemSide, width, geometry, hasStem }: ChordLayout): void {
-    if (heads.length < 2) {
+export function alignHeads(chord: ChordLayout): void {
+    const { heads, stemSide, width, hasStem } = chord;
+    if (chord.geometry.isTablature) {
+        alignFrets(chord);
         return;
     }
     let previousY = Infinity;
@@ -20,7 +32,7 @@ export function displaceSeconds({ heads, stemSide, width, geometry, hasStem }: C
         previousY = head.y;
         if (isDisplaced) {
             head.x = stemSide === ABOVE ? width - STEM_THICKNESS : STEM_THICKNESS - head.width;
-        } else if (geometry.isTablature || !hasStem) {
+        } else if (!hasStem) {
             head.x = (width - head.width) / 2;
         } else if (stemSide === ABOVE) {
             head.x = width - head.width;

@@ -6,15 +6,14 @@ import { PARENTHESIS_WIDTH, stackAccidentals } from './accidentalStacks';
 import { isVisible, NOTEHEAD_WIDTH } from './chords';
 import { positionDots } from './dots';
 import { measureWidestSyllable } from './lyrics';
-import { displaceSeconds, getHeadsRight, separateVoices } from './noteCollisions';
+import { alignHeads, FRET_GAP, getHeadsRight, separateVoices } from './noteCollisions';
 
 export const ARPEGGIO_WIDTH = 1.1;
 const FLAG_WIDTH = 0.9;
 const LEDGER_LINE_OVERHANG = 0.15;
 const MIN_TIE_LENGTH = 0.9;
-const OPEN_TIE_LENGTH = 1.6;
-const TREMOLO_LENGTH = 1.6;
-const GRACE_GAP = 0.35;
+
+const GRACE_GAP = 0.45;
 const SIDE_MARK_WIDTH = 1.5;
 const MARKS_BEFORE = new Set(['scoop', 'plop']);
 const MARKS_AFTER = new Set(['doit', 'falloff', 'breath-mark', 'caesura']);
@@ -29,25 +28,21 @@ function hasMarkAmong(marks: readonly NoteMark[] | undefined, names: ReadonlySet
 }
 
 /** The room that whatever trails a chord needs after its noteheads. */
-function measureTrailingRoom({ chord, heads, hasStem, stemSide, scale, geometry }: ChordLayout): number {
-    let room = hasStem && stemSide === ABOVE && chord.value >= 8 && !chord.beams ? FLAG_WIDTH * scale : 0;
-    for (const { note, y } of heads) {
-        if (y <= -1 || y >= geometry.height + 1) {
-            room = Math.max(room, LEDGER_LINE_OVERHANG);
-        }
-        if (note.isTiedToNext || note.openTie === 'after') {
-            room = Math.max(room, note.openTie === 'after' ? OPEN_TIE_LENGTH : MIN_TIE_LENGTH);
-        }
-    }
-    if (chord.tremolo?.type === 'start') {
-        room = Math.max(room, TREMOLO_LENGTH);
-    }
+function measureTrailingRoom({ chord, heads, hasStem, stemSide, scale, geometry, connectorRoom }: ChordLayout): number {
+    const hasFlagOnRight = hasStem && stemSide === ABOVE && chord.value >= 8 && !chord.beams;
+    const hasLedgerLines = heads.length > 0 && (heads[0].y <= -1 || heads[heads.length - 1].y >= geometry.height + 1);
+    const room = Math.max(
+        connectorRoom,
+        hasFlagOnRight ? FLAG_WIDTH * scale : 0,
+        hasLedgerLines ? LEDGER_LINE_OVERHANG : 0,
+        geometry.isTablature ? FRET_GAP / 2 : 0,
+    );
     return hasMarkAmong(chord.marks, MARKS_AFTER) ? room + SIDE_MARK_WIDTH : room;
 }
 
 /** Arranges chords that sound together on one staff, and returns their extent from the column. */
 function arrangeChords(chords: readonly ChordLayout[]): Extent {
-    chords.forEach(displaceSeconds);
+    chords.forEach(alignHeads);
     if (chords.length > 1) {
         separateVoices(chords);
     }

@@ -1,6 +1,6 @@
 import type { ChordLayout, VoiceLayout } from '../measureLayout';
 import { ABOVE, BELOW, getOppositeSide, type Side } from '../staffGeometry';
-import { isVisible } from './chords';
+import { isVisible, spansStaves } from './chords';
 
 /** The stretch of a measure in which one voice shows something on one staff. */
 interface VoiceSpan {
@@ -14,7 +14,10 @@ interface VoiceSpan {
 const OVERLAP_TOLERANCE = 1e-6;
 
 function getWrittenSide({ chord }: ChordLayout): Side | undefined {
-    return chord.stem === 'up' ? ABOVE : chord.stem === 'down' ? BELOW : undefined;
+    if (chord.stem === 'down') {
+        return BELOW;
+    }
+    return chord.stem === 'up' || (!chord.beams && spansStaves(chord)) ? ABOVE : undefined;
 }
 
 function findCommonWrittenSide(chords: readonly ChordLayout[]): Side | undefined {

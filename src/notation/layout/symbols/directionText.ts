@@ -12,6 +12,7 @@ const DYNAMIC_SCALE = 0.88;
 const NAVIGATION_SIGN_SCALE = 0.75;
 const METRONOME_SCALE = 0.6;
 const METRONOME_NOTE_RISE = 0.3;
+const METRONOME_GAP = 0.2;
 const ITEM_GAP = 0.45;
 
 // With each letter's advance inside a run of letters, which is tighter than its advance alone.
@@ -50,14 +51,14 @@ function addBeatUnit(builder: InlineTextBuilder, { value, dotCount = 0 }: BeatUn
     const index = Math.max(0, Math.min(METRONOME_NOTES.length - 1, Math.round(Math.log2(value)) + 1));
     builder.addGlyph(getGlyph(METRONOME_NOTES[index], METRONOME_SCALE), METRONOME_NOTE_RISE);
     for (let dot = 0; dot < dotCount; dot++) {
-        builder.addSpace(0.2).addGlyph(getGlyph('metAugmentationDot', METRONOME_SCALE), METRONOME_NOTE_RISE);
+        builder.addSpace(METRONOME_GAP).addGlyph(getGlyph('metAugmentationDot', METRONOME_SCALE), METRONOME_NOTE_RISE);
     }
 }
 
 function addMetronome(builder: InlineTextBuilder, item: ItemOfKind<'metronome'>): void {
     builder.addText(item.hasParentheses ? '(' : '', 'serif', WORDS_FONT_SIZE);
     addBeatUnit(builder, item.beatUnit);
-    builder.addText(` = ${item.perMinute ?? ''}`, 'serif', WORDS_FONT_SIZE);
+    builder.addSpace(METRONOME_GAP).addText(` = ${item.perMinute ?? ''}`, 'serif', WORDS_FONT_SIZE);
     if (item.equivalentUnit) {
         addBeatUnit(builder, item.equivalentUnit);
     }
@@ -99,10 +100,18 @@ function addItem(builder: InlineTextBuilder, item: DirectionItem, direction: Dir
     }
 }
 
+/** Words bring their own spaces, and brackets hug what they enclose. */
+function isGapNeeded(previous: DirectionItem, item: DirectionItem): boolean {
+    if (previous.kind === 'words') {
+        return item.kind !== 'words' && !/[ ([]$/.test(previous.text);
+    }
+    return item.kind !== 'words' || !/^[ )\]]/.test(item.text);
+}
+
 export function setDirectionText(direction: Direction, maxWidth: number): InlineText {
     const builder = new InlineTextBuilder(maxWidth);
     direction.items.forEach((item, index) => {
-        if (index > 0 && (item.kind !== 'words' || direction.items[index - 1].kind !== 'words')) {
+        if (index > 0 && isGapNeeded(direction.items[index - 1], item)) {
             builder.addSpace(ITEM_GAP);
         }
         addItem(builder, item, direction);
