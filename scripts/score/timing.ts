@@ -14,18 +14,26 @@ export function computeMedian(values: readonly number[]): number {
     return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
 }
 
+/** Collects the results of several consecutive runs. */
+export async function repeatRuns<Result>(run: () => Result | Promise<Result>): Promise<Result[]> {
+    const results: Result[] = [];
+    const deadline = performance.now() + TIME_BUDGET_MS;
+    while (results.length < MIN_RUN_COUNT || (results.length < MAX_RUN_COUNT && performance.now() < deadline)) {
+        results.push(await run());
+    }
+    return results;
+}
+
 /** The median time of `run`, which is awaited, to 0.01 ms. */
 export async function measureMedianMs(run: (stopwatch: Stopwatch) => unknown): Promise<number> {
-    const times: number[] = [];
-    const deadline = performance.now() + TIME_BUDGET_MS;
-    while (times.length < MIN_RUN_COUNT || (times.length < MAX_RUN_COUNT && performance.now() < deadline)) {
+    const times = await repeatRuns(async () => {
         let startMs = performance.now();
         let endMs: number | undefined;
         await run({
             restart: () => (startMs = performance.now()),
             stop: () => (endMs = performance.now()),
         });
-        times.push((endMs ?? performance.now()) - startMs);
-    }
+        return (endMs ?? performance.now()) - startMs;
+    });
     return Math.round(computeMedian(times) * 100) / 100;
 }

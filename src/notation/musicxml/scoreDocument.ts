@@ -46,7 +46,7 @@ function hasSignature(bytes: Uint8Array, signature: string): boolean {
     return String.fromCharCode(...bytes.subarray(0, signature.length)) === signature;
 }
 
-function* readText(bytes: Uint8Array): SlicedTask<string> {
+export function* readScoreText(bytes: Uint8Array): SlicedTask<string> {
     assertScoreFileSize(bytes.length);
     if (bytes.length === 0) {
         throw new UnreadableScoreError('empty');
@@ -126,7 +126,7 @@ function assertScoreSize(partCount: number, measureCount: number): void {
 }
 
 export function* readScoreDocument(bytes: Uint8Array): SlicedTask<ScoreDocument> {
-    const root = parseRoot(yield* readText(bytes));
+    const root = parseRoot(yield* readScoreText(bytes));
     const allParts = root.name === 'score-partwise' ? listPartwiseParts(root) : listTimewiseParts(root);
     const parts = allParts.filter((part) => part.measures.length > 0);
     const measureCount = parts.reduce((count, part) => Math.max(count, part.measures.length), 0);

@@ -57,7 +57,7 @@ function addPair(tracker: SpannerTracker, start: LocatedMark, stop: LocatedMark)
     }
 }
 
-/** A pedal sign and a trill line mean something without a partner. Other unpaired marks are dropped. */
+/** A pedal sign, a trill line and a hairpin mean something without a stop. Other unpaired marks are dropped. */
 function addUnpaired(tracker: SpannerTracker, { mark, point }: LocatedMark): void {
     const { shape } = mark;
     if (mark.isHidden) {
@@ -65,6 +65,9 @@ function addUnpaired(tracker: SpannerTracker, { mark, point }: LocatedMark): voi
     }
     if (shape.kind === 'trillLine' && mark.type === 'start') {
         addSpanner(tracker.list, shape, point, point, mark.placement);
+    } else if (shape.kind === 'hairpin' && mark.type === 'start') {
+        const measureEnd = { ...point, onset: tracker.summaries[point.position - 1].duration };
+        addPair(tracker, { mark, point }, { mark, point: measureEnd });
     } else if (shape.kind === 'pedal' && (mark.type === 'start' || !shape.hasLine)) {
         (tracker.list.measures[point.position - 1].directions ??= []).push({
             onset: point.onset,
