@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
     'pretty-bytes',
     'react-error-boundary',
     'get-port',
+    '@audio-samples',
 ];
 
 const sharedOptions = {

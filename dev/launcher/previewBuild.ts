@@ -1,9 +1,8 @@
-import { once } from 'node:events';
 import http from 'node:http';
 import path from 'node:path';
 import sirv from 'sirv';
 import { PROJECT_DIRECTORY } from './directories';
-import { spawnExpo } from './expo';
+import { runExpo } from './expo';
 import { listenOnLoopback, LOOPBACK_HOST } from './listen';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev', 'dist');
@@ -15,16 +14,7 @@ export interface PreviewServer {
 
 /** Exports a production build of the browser preview and serves it on a free port. */
 export async function servePreviewBuild(): Promise<PreviewServer> {
-    const exportProcess = spawnExpo(path.join(PROJECT_DIRECTORY, 'dev'), [
-        'export',
-        '--platform',
-        'web',
-        '--no-minify',
-    ]);
-    const [exitCode] = await once(exportProcess, 'exit');
-    if (exitCode !== 0) {
-        throw new Error(`expo export failed: exitCode=${exitCode}`);
-    }
+    await runExpo(path.join(PROJECT_DIRECTORY, 'dev'), ['export', '--platform', 'web', '--no-minify']);
     const server = http.createServer(sirv(OUTPUT_DIRECTORY, { single: true, etag: true }));
     return {
         url: `http://${LOOPBACK_HOST}:${await listenOnLoopback(server)}`,

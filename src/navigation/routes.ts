@@ -22,6 +22,8 @@ export interface ViewerParams {
 }
 
 export type RootStackParamList = {
+    readonly SignIn: undefined;
+    readonly ResetPassword: { readonly email: string };
     readonly Tabs: NavigatorScreenParams<TabsParamList> | undefined;
     readonly Viewer: ViewerParams;
     readonly Performance: { readonly setlistId: string; readonly startItemIndex?: number };
@@ -30,3 +32,11 @@ export type RootStackParamList = {
     readonly SyncStatus: undefined;
     readonly VerifyEmail: undefined;
 };
+
+// Types every useNavigation() call with the root routes.
+declare global {
+    namespace ReactNavigation {
+        // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+        interface RootParamList extends RootStackParamList {}
+    }
+}

@@ -5,7 +5,6 @@ export type SettingsStackParamList = {
     readonly DeleteAccount: undefined;
     readonly Storage: undefined;
     readonly Theme: undefined;
-    readonly StaffSize: undefined;
     readonly RecentlyDeleted: undefined;
     readonly Licences: undefined;
 };
