@@ -15,6 +15,7 @@ import {
     findNearestMeasure,
     findNearestNote,
     getStaffBottom,
+    hitTestSystems,
     type PlacedSystem,
 } from './hitTest';
 import {
@@ -55,6 +56,16 @@ function listPlacedStaves(placedSystems: readonly PlacedSystem[]): PlacedStaff[]
 
 function findNearestStaff(staves: readonly PlacedStaff[], yPx: number): PlacedStaff {
     return findMinimum(staves, ({ topPx, bottomPx }) => getDistanceToInterval(yPx, topPx, bottomPx));
+}
+
+/** A note on ledger lines can be nearer to another staff than to its own. */
+function findCenterStaff(
+    placedSystems: readonly PlacedSystem[],
+    staves: readonly PlacedStaff[],
+    centerPx: Point,
+): PlacedStaff {
+    const hit = hitTestSystems(placedSystems, centerPx);
+    return (hit?.note && staves.find(({ staff }) => staff === hit.staff)) ?? findNearestStaff(staves, centerPx.y);
 }
 
 /** Drops points that are nearly on top of each other and subdivides long edges, which must bend when notes move. */
@@ -155,7 +166,7 @@ export function createInk(
 ): AnnotationContent<'ink'> {
     const staves = listPlacedStaves(placedSystems);
     const boxPx = getBoundingBox(strokePx);
-    const centerStaff = findNearestStaff(staves, getBoxCenter(boxPx).y);
+    const centerStaff = findCenterStaff(placedSystems, staves, getBoxCenter(boxPx));
     const pointsPx = resamplePoints(strokePx, POINT_SPACING * centerStaff.system.staffSpacePx);
     const points = pointsPx.map((point) => convertToSystemPoint(centerStaff, point));
     // Only the staves that the stroke reaches share it, so one that stays in a gap is never torn in two.
