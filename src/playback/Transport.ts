@@ -106,7 +106,9 @@ export class Transport {
         this.settings = settings;
         if (settings.loop !== previousLoop) {
             this.resolveLoop(this.getPosition().entryIndex);
-            if (this.loopSpan && !isIndexInSpan(this.loopSpan, this.getPosition().entryIndex)) {
+            const { loopRange } = this.getPlayerSettings();
+            const timeMs = this.getTimeMs();
+            if (loopRange && (timeMs < loopRange.startMs || timeMs >= loopRange.endMs)) {
                 this.seekToStart();
             }
         }

@@ -17,7 +17,7 @@ const PERCUSSION_GAIN = 0.5;
 interface TrimmedSample {
     readonly midiNoteNumber: number;
     readonly sampleRate: number;
-    /** The first channel, from the attack. */
+    /** One channel, from the attack. */
     readonly frames: Float32Array;
     /** By length in seconds. */
     readonly excerpts: Map<number, AudioGraphBuffer>;
@@ -42,7 +42,8 @@ function findAttackIndex(frames: Float32Array, sampleRate: number): number {
 
 function trimSample({ midiNoteNumber, buffer }: PianoSample): TrimmedSample {
     const { sampleRate } = buffer;
-    const allFrames = buffer.getChannelData(0);
+    // The right channel has the fuller middle register, and mixing the two cancels some notes.
+    const allFrames = buffer.getChannelData(buffer.numberOfChannels - 1);
     const attackIndex = findAttackIndex(allFrames, sampleRate);
     const frames = allFrames.slice(attackIndex, attackIndex + MAX_EXCERPT_SECONDS * sampleRate);
     return { midiNoteNumber, sampleRate, frames, excerpts: new Map() };

@@ -1,0 +1,234 @@
+import { parseSource, parseVoice } from '../../../test/fixtures/scores';
+import { convertMidiToHz, detectMidiNote, detectOnsets, measureAmplitude } from '../../../test/playback/signal';
+import { createTestAudio, decodePianoSamples, SAMPLE_RATE } from '../../../test/playback/testAudio';
+import type { PianoSample } from '../../device/audio';
+import type { Score } from '../../notation/model';
+import { buildTimeline } from '../timeline/timeline';
+import { DEFAULT_TRANSPORT_SETTINGS, Transport, type TransportSettings } from '../Transport';
+import { computePresetVolumes } from './mixer';
+import { Piano } from './Piano';
+import { SynthesizerPlayer } from './SynthesizerPlayer';
+
+const START_SECONDS = 0.05;
+const MAX_ONSET_ERROR_SECONDS = 0.005;
+const ALLEGRO = { tempo: { text: 'Allegro', bpm: 120 } };
+
+let samples: PianoSample[];
+
+beforeAll(async () => {
+    samples = await decodePianoSamples([3, 4, 5]);
+});
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function createPlayback(score: Score, durationSeconds: number, initialSettings: Partial<TransportSettings> = {}) {
+    const audio = createTestAudio(durationSeconds);
+    const timeline = buildTimeline(score.header);
+    const player = new SynthesizerPlayer(audio.graph, new Piano(audio.graph, samples), score, timeline);
+    const listener = { onTempoChange: jest.fn(), onError: jest.fn() };
+    const transport = new Transport(audio.services, score.header, timeline, listener);
+    const settings = { ...DEFAULT_TRANSPORT_SETTINGS, ...initialSettings };
+    transport.setSource(timeline, player);
+    transport.setSettings(settings);
+
+    async function render() {
+        await audio.advance((durationSeconds - audio.graph.currentTime) * 1000);
+        const frames = await audio.render();
+        const getExcerpt = (seconds: number) =>
+            frames.slice(Math.round(seconds * SAMPLE_RATE), Math.round((seconds + 0.12) * SAMPLE_RATE));
+        const onsets = detectOnsets(frames, SAMPLE_RATE);
+        expect(listener.onError).not.toHaveBeenCalled();
+        return {
+            onsets,
+            listNotes: () => onsets.map((onset) => detectMidiNote(getExcerpt(onset), SAMPLE_RATE)),
+            getNoteAt: (seconds: number) => detectMidiNote(getExcerpt(START_SECONDS + seconds), SAMPLE_RATE),
+            getLevel: (midiNoteNumber: number, seconds: number) =>
+                measureAmplitude(getExcerpt(START_SECONDS + seconds), SAMPLE_RATE, convertMidiToHz(midiNoteNumber)),
+        };
+    }
+    return { ...audio, player, transport, listener, settings, render };
+}
+
+function renderScore(score: Score, durationSeconds: number, settings?: Partial<TransportSettings>) {
+    const playback = createPlayback(score, durationSeconds, settings);
+    playback.transport.play();
+    return playback.render();
+}
+
+function expectOnsets(onsets: number[], expectedSeconds: number[]) {
+    expect(onsets).toHaveLength(expectedSeconds.length);
+    const errors = onsets.map((onset, index) => Math.abs(onset - START_SECONDS - expectedSeconds[index]));
+    expect(Math.max(...errors)).toBeLessThan(MAX_ONSET_ERROR_SECONDS);
+}
+
+test('plays every key of an octave at its pitch, within 5 ms of its onset', async () => {
+    const pitches = ['C4', 'C#4', 'D4', 'Eb4', 'E4', 'F4', 'F#4', 'G4', 'Ab4', 'A4', 'Bb4', 'B4'];
+    const score = parseVoice(pitches.map((pitch) => `${pitch}:8 r`).join(' | '), { ...ALLEGRO, time: '1/4' });
+
+    const { onsets, listNotes } = await renderScore(score, 7);
+
+    expect(listNotes()).toEqual(pitches.map((_, index) => 60 + index));
+    expectOnsets(
+        onsets,
+        pitches.map((_, index) => index * 0.5),
+    );
+});
+
+test('does not drift over 50 passes of a loop', async () => {
+    const score = parseVoice('C4:4 | A4:16 r r:8 | E4:4', { tempo: { text: 'Allegro', bpm: 131 }, time: '1/4' });
+
+    const { onsets } = await renderScore(score, 27, { tempoPct: 87, loop: { startMeasure: 2, endMeasure: 2 } });
+
+    const passSeconds = 60 / 131 / 0.87;
+    expectOnsets(
+        onsets.slice(0, 51),
+        Array.from({ length: 51 }, (_, pass) => pass * passSeconds),
+    );
+});
+
+test('follows repeats and endings', async () => {
+    const score = parseVoice('|: C4:8 r | [1 D4 r :| [2 E4 r | F4 r', { ...ALLEGRO, time: '1/4' });
+
+    expect((await renderScore(score, 3)).listNotes()).toEqual([60, 62, 60, 64, 65]);
+});
+
+test('follows a tempo change', async () => {
+    const parsed = parseVoice('C4:8 r | D4 r | E4 r', { ...ALLEGRO, time: '1/4' });
+    const measures = parsed.header.measures.map((measure, index) =>
+        index === 1 ? { ...measure, tempos: [{ onset: 0, bpm: 60 }] } : measure,
+    );
+    const score = { header: { ...parsed.header, measures }, getPartMeasure: parsed.getPartMeasure.bind(parsed) };
+
+    expectOnsets((await renderScore(score, 3)).onsets, [0, 0.5, 1.5]);
+});
+
+test('holds a note through a tie without striking it again', async () => {
+    const { getLevel } = await renderScore(parseVoice('C5:2~ | C5:4 r', { ...ALLEGRO, time: '2/4' }), 3);
+
+    expect(getLevel(72, 1.02)).toBeLessThan(getLevel(72, 0.02) / 2);
+    expect(getLevel(72, 1.3)).toBeGreaterThan(0.002);
+    expect(getLevel(72, 1.8)).toBeLessThan(0.0002);
+});
+
+test('strikes a tied note when playback starts after its beginning', async () => {
+    const playback = createPlayback(parseVoice('C5:2~ | C5:4 r', { ...ALLEGRO, time: '2/4' }), 1);
+    playback.transport.seekToMeasure(2);
+    playback.transport.play();
+
+    expect((await playback.render()).listNotes()).toEqual([72]);
+});
+
+test('plays forte louder than piano', async () => {
+    const { getLevel } = await renderScore(parseVoice('!p A4:4 r !f A4 r', ALLEGRO), 2);
+
+    expect(getLevel(69, 1)).toBeGreaterThan(getLevel(69, 0) * 2);
+});
+
+test('holds notes under the sustain pedal', async () => {
+    const { getLevel } = await renderScore(parseVoice('!ped A4:8 r r:4 !up r:2', ALLEGRO), 2);
+
+    expect(getLevel(69, 0.8)).toBeGreaterThan(0.002);
+    expect(getLevel(69, 1.5)).toBeLessThan(0.0002);
+});
+
+test('plays a B♭ instrument a whole tone below its written pitch', async () => {
+    const clarinet = { name: 'Clarinet', transposition: { steps: -1, semitones: -2 }, staves: [{ voices: ['D5:1'] }] };
+
+    expect((await renderScore(parseSource({ parts: [clarinet] }), 1)).getNoteAt(0)).toBe(72);
+});
+
+test('shifts a sounding note as soon as the transposition changes', async () => {
+    const playback = createPlayback(parseVoice('A4:1', ALLEGRO), 2);
+    playback.transport.play();
+    await playback.advance(500);
+    playback.player.setSemitones(2);
+
+    const { getNoteAt } = await playback.render();
+
+    expect([getNoteAt(0.2), getNoteAt(0.55)]).toEqual([69, 71]);
+});
+
+test('silences only my part with "Without my part"', async () => {
+    const parts = ['E5:1', 'C4:1'].map((voice, index) => ({ name: `Part ${index}`, staves: [{ voices: [voice] }] }));
+    const score = parseSource({ parts });
+    const playback = createPlayback(score, 1);
+    playback.player.setVolumes(computePresetVolumes('withoutMyPart', score.header.parts, ['P1/0']));
+    playback.transport.play();
+
+    const { getLevel } = await playback.render();
+
+    expect(getLevel(76, 0.1)).toBeLessThan(getLevel(60, 0.1) / 50);
+});
+
+test('applies a new tempo to notes that were already scheduled', async () => {
+    const playback = createPlayback(parseVoice('C4:16 r r:8 D4:16 r r:8 E4:16 r r:8 r:4', ALLEGRO), 3);
+    playback.transport.play();
+    await playback.advance(320);
+    playback.transport.setSettings({ ...playback.settings, tempoPct: 50 });
+
+    // The change applies 300 ms into the music, so the remaining 200 ms of the first beat take 400 ms.
+    expectOnsets((await playback.render()).onsets, [0, 0.7, 1.7]);
+});
+
+test('keeps time through a stall of the JavaScript thread', async () => {
+    const playback = createPlayback(parseVoice('C4:8 r D4 r E4 r F4 r', ALLEGRO), 3);
+    playback.transport.play();
+    await playback.advance(200);
+    playback.stall(600);
+
+    expectOnsets((await playback.render()).onsets, [0, 0.5, 1, 1.5]);
+});
+
+test('plays nothing after a pause', async () => {
+    const playback = createPlayback(parseVoice('C4:8 r D4 r E4 r F4 r', ALLEGRO), 3);
+    playback.transport.play();
+    await playback.advance(700);
+    playback.transport.pause();
+
+    expectOnsets((await playback.render()).onsets, [0, 0.5]);
+});
+
+test('clicks on each beat with the metronome on', async () => {
+    const { onsets } = await renderScore(parseVoice('R | R', { ...ALLEGRO, time: '6/8' }), 4, { isMetronomeOn: true });
+
+    expectOnsets(onsets, [0, 0.75, 1.5, 2.25]);
+});
+
+test('counts in a whole measure and the beats before a pickup', async () => {
+    const score = parseVoice('G4:8 r | R', { ...ALLEGRO, time: '3/4', hasPickup: true });
+
+    const { onsets, getNoteAt } = await renderScore(score, 3, { hasCountIn: true });
+
+    expectOnsets(onsets, [0, 0.5, 1, 1.5, 2, 2.5]);
+    expect(getNoteAt(2.5)).toBe(67);
+});
+
+test('raises the tempo on each pass until the trainer reaches its goal', async () => {
+    const playback = createPlayback(parseVoice('A4:16 r r:8', { ...ALLEGRO, time: '1/4' }), 3, {
+        tempoPct: 50,
+        loop: { startMeasure: 1, endMeasure: 1 },
+        trainer: { stepPct: 30, targetPct: 100 },
+    });
+    playback.transport.play();
+
+    expectOnsets((await playback.render()).onsets, [0, 1, 1.625, 2.125, 2.625]);
+    expect(playback.listener.onTempoChange.mock.calls).toEqual([[80], [100]]);
+});
+
+test('reads only the opening measures to start a long score', async () => {
+    const score = parseVoice(Array(200).fill('C4:1').join(' | '), ALLEGRO);
+    const getPartMeasure = jest.fn(score.getPartMeasure.bind(score));
+    const playback = createPlayback({ header: score.header, getPartMeasure }, 1);
+    playback.transport.play();
+    await playback.advance(100);
+
+    expect(getPartMeasure.mock.calls).toEqual([[0, 1]]);
+});
+
+test('pauses at the start once the score has ended', async () => {
+    const playback = createPlayback(parseVoice('C4:1', ALLEGRO), 3);
+    playback.transport.play();
+    await playback.advance(2200);
+
+    expect(playback.transport.store.getState()).toEqual({ status: 'paused', cueMs: 0 });
+});
