@@ -235,7 +235,7 @@ paths:
       security: []
       responses:
         '101': { description: The connection is upgraded. }
-        default: { description: The request is not a WebSocket handshake from an allowed origin. }
+        default: { description: The request is not a WebSocket handshake. }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -469,6 +469,12 @@ components:
         staffOffsetY: { type: number, format: double }
         staffIndex: { type: integer, minimum: 0, maximum: 100 }
         scoreVersion: { $ref: '#/components/schemas/Version' }
+    AnnotationPayload:
+      type: object
+      additionalProperties: true
+      x-go-type: json.RawMessage
+      description: >-
+        At most 256 KiB, 500 characters of `text`, and 2,000 entries in `points` and `segments[].points` together.
     Annotation:
       type: object
       required: [id, scoreId, authorId, visibility, workspaceId, type, anchor, payload, color, updatedAt, deleted]
@@ -480,12 +486,7 @@ components:
         workspaceId: { type: string, format: uuid, nullable: true, description: Null exactly when private. }
         type: { $ref: '#/components/schemas/AnnotationType' }
         anchor: { $ref: '#/components/schemas/AnnotationAnchor' }
-        payload:
-          type: object
-          additionalProperties: true
-          description: >-
-            At most 256 KiB, 500 characters of `text`, and 2,000 entries in `points` and `segments[].points`
-            together.
+        payload: { $ref: '#/components/schemas/AnnotationPayload' }
         color: { type: string, maxLength: 40 }
         updatedAt: { $ref: '#/components/schemas/Timestamp' }
         deleted: { type: boolean }
