@@ -77,7 +77,8 @@ export class Canvas {
 
     drawText(text: InlineText, x: number, baseline: number): void {
         for (const span of text.spans) {
-            this.spans.push({ ...span, x: x + span.x, y: baseline + span.y });
+            const { font, fontSize } = span;
+            this.spans.push({ text: span.text, font, fontSize, x: x + span.x, y: baseline + span.y });
         }
         for (const item of text.glyphs) {
             this.drawOutline(item.glyph.outline, x + item.x, baseline + item.y);

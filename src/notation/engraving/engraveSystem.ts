@@ -47,7 +47,9 @@ function createContext({ selection, slots, frame, width, overlays }: SystemReque
     const horizontalLayout = placeMeasures(selection, slots, frame.staffLeft, width);
     const parts = placeParts(selection, horizontalLayout, frame, overlays);
     return {
-        ...horizontalLayout,
+        width: horizontalLayout.width,
+        staffRight: horizontalLayout.staffRight,
+        measures: horizontalLayout.measures,
         firstMeasure: slots[0].firstMeasure,
         lastMeasure: slots[slots.length - 1].lastMeasure,
         frame,

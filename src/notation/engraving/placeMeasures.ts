@@ -40,7 +40,7 @@ export function placeMeasures(
         };
     });
     const { slot: lastSlot, widths: lastWidths } = entries[entries.length - 1];
-    const springs: Spring[] = entries.flatMap(({ spacing }) => spacing.springs);
+    const springs = ([] as Spring[]).concat(...entries.map(({ spacing }) => spacing.springs));
     const fixedWidth = entries.reduce(
         (sum, { startWidth, widths }) => sum + startWidth + widths.end,
         staffLeft + lastWidths.courtesy + SIDE_MARGIN,
@@ -61,7 +61,16 @@ export function placeMeasures(
         }
         x += widths.end;
         const summary = summaries[slot.firstMeasure - 1];
-        return { ...slot, summary, spacing, left, signsRight: left + signsWidth, columnXs, right: x };
+        return {
+            firstMeasure: slot.firstMeasure,
+            lastMeasure: slot.lastMeasure,
+            summary,
+            spacing,
+            left,
+            signsRight: left + signsWidth,
+            columnXs,
+            right: x,
+        };
     });
     return { width, staffRight: x + lastWidths.courtesy, measures };
 }

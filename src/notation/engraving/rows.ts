@@ -34,6 +34,9 @@ function drawAligned(canvas: Canvas, items: readonly RowItem[], side: Side, styl
 
 /** Draws items outside the skyline, neighbours on one baseline. Items that overlap sideways go in a further row. */
 export function drawRows(canvas: Canvas, items: readonly RowItem[], side: Side, style: RowStyle): void {
+    if (items.length === 0) {
+        return;
+    }
     let pending = [...items].sort((first, second) => first.left - second.left);
     while (pending.length > 0) {
         const deferred: RowItem[] = [];

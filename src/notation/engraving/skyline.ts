@@ -6,6 +6,7 @@ const BINS_PER_SPACE = 2;
 export class Skyline {
     private readonly tops: Float32Array;
     private readonly bottoms: Float32Array;
+    private readonly lastBin: number;
     top: number;
     bottom: number;
 
@@ -15,6 +16,7 @@ export class Skyline {
         private readonly staffBottom: number,
     ) {
         const binCount = Math.ceil(width * BINS_PER_SPACE) + 1;
+        this.lastBin = binCount - 1;
         this.tops = new Float32Array(binCount).fill(staffTop);
         this.bottoms = new Float32Array(binCount).fill(staffBottom);
         this.top = staffTop;
@@ -26,17 +28,24 @@ export class Skyline {
             return;
         }
         const { tops, bottoms } = this;
-        const lastBin = Math.min(tops.length - 1, right * BINS_PER_SPACE);
-        for (let bin = left > 0 ? (left * BINS_PER_SPACE) | 0 : 0; bin <= lastBin; bin++) {
-            if (top < tops[bin]) {
-                tops[bin] = top;
+        const lastBin = Math.min(this.lastBin, right * BINS_PER_SPACE) | 0;
+        const firstBin = left > 0 ? (left * BINS_PER_SPACE) | 0 : 0;
+        if (top < this.staffTop) {
+            for (let bin = firstBin; bin <= lastBin; bin++) {
+                if (top < tops[bin]) {
+                    tops[bin] = top;
+                }
             }
-            if (bottom > bottoms[bin]) {
-                bottoms[bin] = bottom;
-            }
+            this.top = top < this.top ? top : this.top;
         }
-        this.top = top < this.top ? top : this.top;
-        this.bottom = bottom > this.bottom ? bottom : this.bottom;
+        if (bottom > this.staffBottom) {
+            for (let bin = firstBin; bin <= lastBin; bin++) {
+                if (bottom > bottoms[bin]) {
+                    bottoms[bin] = bottom;
+                }
+            }
+            this.bottom = bottom > this.bottom ? bottom : this.bottom;
+        }
     }
 
     getStaffEdge(side: Side): number {
@@ -46,7 +55,7 @@ export class Skyline {
     /** The y of the outermost ink on `side` between two x coordinates. */
     findEdge(side: Side, left: number, right: number): number {
         const edges = side === ABOVE ? this.tops : this.bottoms;
-        const lastBin = Math.min(edges.length - 1, right * BINS_PER_SPACE);
+        const lastBin = Math.min(this.lastBin, right * BINS_PER_SPACE) | 0;
         let edge = this.getStaffEdge(side);
         for (let bin = left > 0 ? (left * BINS_PER_SPACE) | 0 : 0; bin <= lastBin; bin++) {
             if (side * edges[bin] > side * edge) {
@@ -56,13 +65,15 @@ export class Skyline {
         return edge;
     }
 
-    /** The distance between the two staves' origins at which they would just touch, allowing a bin to either side. */
-    findTouchingDistance(lower: Skyline): number {
+    /** The distance, `minDistance` or more, between two staves' origins at which their ink would just touch. */
+    findTouchingDistance(lower: Skyline, minDistance: number): number {
         const { bottoms } = this;
-        let distance = 0;
-        for (let bin = 1; bin < bottoms.length - 1; bin++) {
-            const reach = Math.max(bottoms[bin - 1], bottoms[bin], bottoms[bin + 1]) - lower.tops[bin];
-            distance = reach > distance ? reach : distance;
+        const { tops, top: highestTop } = lower;
+        let distance = minDistance;
+        for (let bin = 1; bin < this.lastBin && this.bottom - highestTop > distance; bin++) {
+            if (bottoms[bin] - highestTop > distance) {
+                distance = Math.max(distance, bottoms[bin] - Math.min(tops[bin - 1], tops[bin], tops[bin + 1]));
+            }
         }
         return distance;
     }

@@ -5,10 +5,8 @@ const MIN_STAFF_GAP = 4.5;
 
 /** The least distance between the top lines of two staves that their skylines allow. */
 export function findStaffDistance(upper: StaffCanvas, lower: StaffCanvas): number {
-    return Math.max(
-        upper.barlineBottom + MIN_STAFF_GAP - lower.barlineTop,
-        upper.skyline.findTouchingDistance(lower.skyline) + INK_CLEARANCE,
-    );
+    const minDistance = upper.barlineBottom + MIN_STAFF_GAP - lower.barlineTop;
+    return upper.skyline.findTouchingDistance(lower.skyline, minDistance - INK_CLEARANCE) + INK_CLEARANCE;
 }
 
 export function stackStaves(staves: readonly StaffCanvas[]): void {

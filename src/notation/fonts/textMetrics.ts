@@ -23,6 +23,7 @@ export const LYRIC_FONT_SIZE = 1.9;
 const FALLBACK_ADVANCE = 0.75;
 const FALLBACK_WIDE_ADVANCE = 1.02;
 const FIRST_WIDE_CODE_UNIT = 0x2600;
+const IRREGULAR_SPACE = /[\n\t]| {2}/;
 const FIRST_COMBINING_MARK = 0x0300;
 const LAST_COMBINING_MARK = 0x036f;
 
@@ -57,6 +58,9 @@ export function measureText(text: string, font: TextFont, fontSize: number): num
 
 /** Breaks text at newlines and spaces, and inside a word that is wider than `maxWidth` by itself. */
 export function wrapText(text: string, font: TextFont, fontSize: number, maxWidth: number): string[] {
+    if (!IRREGULAR_SPACE.test(text) && measureText(text, font, fontSize) <= maxWidth) {
+        return [text.trim()];
+    }
     const lines: string[] = [];
     for (const paragraph of text.split(/\r?\n/)) {
         let line = '';

@@ -2,6 +2,7 @@ import type { SlotWidths } from './measureSlots';
 
 // Each further system costs as much as one that is stretched by about half, so close calls go to the shorter layout.
 const SYSTEM_COST = 0.2;
+const SECTION_BREAK_BONUS = 0.06;
 const COMPRESSION_WEIGHT = 2.5;
 // The last system of a score may stay short.
 const FINAL_SYSTEM_WEIGHT = 0.6;
@@ -43,7 +44,10 @@ export function breakSystems(slots: readonly SlotWidths[], { firstWidth, width, 
                 continue;
             }
             const stretch = Math.max(minimum, room - slot.courtesy) / ideal;
-            const cost = costs[first] + computeCost(stretch, endsScore && last === slots.length - 1);
+            const cost =
+                costs[first] +
+                computeCost(stretch, endsScore && last === slots.length - 1) -
+                (slot.endsSection ? SECTION_BREAK_BONUS : 0);
             if (cost < costs[last + 1]) {
                 costs[last + 1] = cost;
                 starts[last + 1] = first;

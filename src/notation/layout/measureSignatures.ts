@@ -1,4 +1,4 @@
-import type { PartMeasure, StaffChange } from '../model';
+import type { PartMeasure, StaffChange, StaffState } from '../model';
 import type { InnerSignLayout } from './measureLayout';
 import { getStaffGeometry } from './staffGeometry';
 import { CLEF_CHANGE_SCALE, layOutClef } from './symbols/clefs';
@@ -46,6 +46,29 @@ function mergeOpeningChanges(measure: PartMeasure, staffIndex: number): Partial<
     return measure.changes
         ?.filter((change) => change.onset === 0 && change.staffIndex === staffIndex)
         .reduce((merged, change) => ({ ...merged, ...change }), {});
+}
+
+function haveSameSigns(first: StaffState, second: StaffState): boolean {
+    return (
+        first.clef.sign === second.clef.sign &&
+        first.clef.line === second.clef.line &&
+        first.clef.octaveChange === second.clef.octaveChange &&
+        first.clef.isHidden === second.clef.isHidden &&
+        first.key.fifths === second.key.fifths &&
+        first.key.alterations === second.key.alterations &&
+        first.key.isHidden === second.key.isHidden &&
+        first.lineCount === second.lineCount
+    );
+}
+
+/** Whether two measures of the same parts, neither of them the score's first, have equal signatures. */
+export function haveSameSignatures(first: readonly PartMeasure[], second: readonly PartMeasure[]): boolean {
+    return first.every(
+        ({ changes, staves }, partIndex) =>
+            !changes &&
+            !second[partIndex].changes &&
+            staves.every((state, staffIndex) => haveSameSigns(state, second[partIndex].staves[staffIndex])),
+    );
 }
 
 export function computeMeasureSignatures(measures: readonly PartMeasure[], isFirstMeasure: boolean): MeasureSignatures {

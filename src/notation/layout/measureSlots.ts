@@ -24,6 +24,8 @@ export interface SlotWidths {
     readonly end: number;
     /** Follows when the slot closes a system. */
     readonly courtesy: number;
+    /** The closing barline is a double bar or a repeat, which makes a good place for a break. */
+    readonly endsSection: boolean;
 }
 
 /** For each measure, how many of the selected parts rest from it into the next one. */
@@ -74,13 +76,15 @@ export function measureSlot(selection: PartSelection, { firstMeasure, lastMeasur
     const openingBarlineWidth = measureBarline(getOpeningBarline(measures[firstMeasure - 1]));
     const addOpeningBarline = (signsWidth: number): number =>
         signsWidth + openingBarlineWidth + (signsWidth > 0 && openingBarlineWidth > 0 ? BARLINE_SIGN_GAP : 0);
+    const closingBarline = getClosingBarline(measures[lastMeasure - 1]);
     const clefWidth = nextSigns?.clefChanges ? nextSigns.clefChanges + BARLINE_SIGN_GAP : 0;
     return {
         systemStart: measureLead(addOpeningBarline(signs.opening), content, true),
         inlineStart: measureLead(addOpeningBarline(signs.signatureChanges), content, false),
         minimum,
         ideal,
-        end: clefWidth + measureBarline(getClosingBarline(measures[lastMeasure - 1])),
+        end: clefWidth + measureBarline(closingBarline),
+        endsSection: closingBarline.length > 1,
         courtesy: nextSigns?.signatureChanges ? nextSigns.signatureChanges + COURTESY_END_GAP : 0,
     };
 }

@@ -1,7 +1,12 @@
 import type { PartMeasure, Score } from '../model';
 import { LruCache } from './lruCache';
 import type { MeasureSpacing, SelectedPart } from './measureLayout';
-import { computeMeasureSignatures, type MeasureSignatures, sumSignWidths } from './measureSignatures';
+import {
+    computeMeasureSignatures,
+    haveSameSignatures,
+    type MeasureSignatures,
+    sumSignWidths,
+} from './measureSignatures';
 import { computeMeasureSpacing } from './measureSpacing';
 import { sumSpringLengths } from './springs';
 
@@ -30,6 +35,8 @@ export class PartSelection {
     readonly staffCount: number;
     private readonly spacings: LruCache<number, MeasureSpacing>;
     private readonly signatures: LruCache<number, MeasureSignatures>;
+    // Most measures have the signatures of the one that was asked for before them.
+    private latest: { measures: readonly PartMeasure[]; signatures: MeasureSignatures } | undefined;
     // A few numbers per measure, kept for good so that a reflow breaks lines without reading the score again.
     private readonly contentWidths = new Map<number, ContentWidths>();
     private readonly signatureWidths = new Map<number, SignatureWidths>();
@@ -61,9 +68,16 @@ export class PartSelection {
     }
 
     getSignatures(position: number): MeasureSignatures {
-        return this.signatures.getOrCreate(position, () =>
-            computeMeasureSignatures(this.readMeasures(position), position === 1),
-        );
+        return this.signatures.getOrCreate(position, () => {
+            const measures = this.readMeasures(position);
+            if (position === 1) {
+                return computeMeasureSignatures(measures, true);
+            }
+            if (!this.latest || !haveSameSignatures(this.latest.measures, measures)) {
+                this.latest = { measures, signatures: computeMeasureSignatures(measures, false) };
+            }
+            return this.latest.signatures;
+        });
     }
 
     getContentWidths(position: number): ContentWidths {

@@ -8,14 +8,10 @@ import { LruCache } from './lruCache';
 import { listSlots, measureSlot } from './measureSlots';
 import { selectParts } from './partSelection';
 import { computeSystemFrame, SIDE_MARGIN } from './systemFrame';
+import { divideIntoWindows, findRangeIndex, joinSlots } from './windows';
 
 export const DEFAULT_STAFF_SPACE_PX = 7.2;
 
-// A window is sized to hold about this many staves, so that breaking it costs about the same in any score.
-const STAVES_PER_WINDOW = 24;
-const MIN_SYSTEMS_PER_WINDOW = 2;
-const MAX_SYSTEMS_PER_WINDOW = 8;
-const TYPICAL_MEASURE_WIDTH = 16;
 const TYPICAL_STAFF_HEIGHT = 11;
 const CACHED_STAVES = 64;
 // In staff spaces. A narrower viewport, such as one that is not measured yet, shows this width scaled down.
@@ -43,48 +39,12 @@ export interface ScoreLayout {
     engraveTitle(titles?: Partial<ScoreTitles>): Drawing;
 }
 
-/** `ranges` are ascending and contiguous. */
-function findRangeIndex(ranges: readonly MeasureRange[], measure: number): number {
-    let low = 0;
-    let high = ranges.length - 1;
-    while (low < high) {
-        const middle = (low + high) >> 1;
-        if (measure > ranges[middle].lastMeasure) {
-            low = middle + 1;
-        } else {
-            high = middle;
-        }
-    }
-    return low;
-}
-
-/** Joins `slots` into the ranges that start at the given slot indices. */
-function joinSlots(slots: readonly MeasureRange[], startIndices: readonly number[]): MeasureRange[] {
-    return startIndices.map((start, index) => ({
-        firstMeasure: slots[start].firstMeasure,
-        lastMeasure: slots[(startIndices[index + 1] ?? slots.length) - 1].lastMeasure,
-    }));
-}
-
-function divideIntoWindows(slots: readonly MeasureRange[], width: number, staffCount: number): MeasureRange[] {
-    const systemCount = Math.min(
-        MAX_SYSTEMS_PER_WINDOW,
-        Math.max(MIN_SYSTEMS_PER_WINDOW, STAVES_PER_WINDOW / staffCount),
-    );
-    const slotCount = (systemCount * width) / TYPICAL_MEASURE_WIDTH;
-    const windowCount = Math.max(1, Math.round(slots.length / slotCount));
-    return joinSlots(
-        slots,
-        Array.from({ length: windowCount }, (_, index) => Math.floor((index * slots.length) / windowCount)),
-    );
-}
-
 export function createScoreLayout(score: Score, options: ScoreLayoutOptions): ScoreLayout {
     const { widthPx, staffSpacePx } = options;
     const width = Math.max(MIN_WIDTH, widthPx / staffSpacePx);
     const selection = selectParts(score, options.partIds);
     const slots = listSlots(selection, options.unfoldedMeasures);
-    const windows = divideIntoWindows(slots, width, selection.staffCount);
+    const windows = divideIntoWindows(selection, slots, width);
     const firstFrame = computeSystemFrame(selection, width, true);
     const laterFrame = computeSystemFrame(selection, width, false);
     const systemsByWindow = new Map<number, readonly MeasureRange[]>();

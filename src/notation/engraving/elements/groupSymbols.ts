@@ -1,4 +1,5 @@
 import { getGlyph, transformOutline } from '../../fonts/glyphs';
+import { LruCache } from '../../layout/lruCache';
 import type { GroupSymbol } from '../../model';
 import type { Canvas } from '../canvas';
 import type { SystemContext } from '../systemContext';
@@ -12,11 +13,23 @@ const BRACKET_TIP_SCALE = 0.75;
 const THIN_LINE_THICKNESS = 0.14;
 const SQUARE_DEPTH = 0.55;
 
+// Stretching the outline is slow, so nearly equal heights share one.
+const BRACE_HEIGHT_STEP = 0.25;
+const braceOutlines = new LruCache<number, string>(128);
+
+function stretchBrace(height: number): string {
+    const brace = getGlyph('brace');
+    return transformOutline('brace', [BRACE_WIDTH / brace.right, 0, 0, height / -brace.top]);
+}
+
 function drawSymbol(canvas: Canvas, symbol: GroupSymbol, right: number, top: number, bottom: number): void {
     if (symbol === 'brace') {
-        const brace = getGlyph('brace');
-        const outline = transformOutline('brace', [BRACE_WIDTH / brace.right, 0, 0, (bottom - top) / -brace.top]);
-        canvas.drawOutline(outline, right - BRACE_GAP - BRACE_WIDTH, bottom);
+        const height = Math.round((bottom - top) / BRACE_HEIGHT_STEP) * BRACE_HEIGHT_STEP;
+        canvas.drawOutline(
+            braceOutlines.getOrCreate(height, stretchBrace),
+            right - BRACE_GAP - BRACE_WIDTH,
+            (top + bottom + height) / 2,
+        );
     } else if (symbol === 'bracket') {
         const left = right - BRACKET_GAP - BRACKET_THICKNESS;
         canvas.drawVerticalLine(left, top - BRACKET_OVERHANG, bottom + BRACKET_OVERHANG, BRACKET_THICKNESS);

@@ -127,8 +127,12 @@ export function drawNotes({ chords }: PlacedPartMeasure): void {
             (head.note.fret === undefined ? drawHead : drawFret)(chord, head);
         }
         if (heads.length > 0 && !geometry.isTablature && geometry.lineCount > 1) {
-            drawLedgerLines(chord, ABOVE);
-            drawLedgerLines(chord, BELOW);
+            if (heads[0].y <= -1) {
+                drawLedgerLines(chord, ABOVE);
+            }
+            if (heads[heads.length - 1].y >= geometry.height + 1) {
+                drawLedgerLines(chord, BELOW);
+            }
         }
     }
 }

@@ -1,10 +1,10 @@
 import type { ChordLayout, HeadLayout } from '../measureLayout';
 import type { GlyphGroup } from '../symbols/glyphGroup';
-import { getHeadsLeft } from './noteCollisions';
+import { getHeadsLeft, getLedgerLineOverhang } from './noteCollisions';
 
 export const PARENTHESIS_WIDTH = 0.55;
 const HEAD_GAP = 0.2;
-const LEDGER_LINE_GAP = 0.15;
+
 const ACCIDENTAL_GAP = 0.12;
 // The corners of an accidental's box are empty, so boxes may overlap vertically by this much.
 const VERTICAL_TOLERANCE = 0.25;
@@ -48,11 +48,10 @@ function findFreeLeft(entry: StackEntry, placed: readonly StackEntry[], maxRight
 export function stackAccidentals(chords: readonly ChordLayout[]): number {
     const entries: StackEntry[] = [];
     let headsLeft = Infinity;
-    let hasLedgerLines = false;
+
     for (const chord of chords) {
-        headsLeft = Math.min(headsLeft, getHeadsLeft(chord));
+        headsLeft = Math.min(headsLeft, getHeadsLeft(chord) - getLedgerLineOverhang(chord));
         for (const head of chord.heads) {
-            hasLedgerLines ||= head.y <= -1 || head.y >= chord.geometry.height + 1;
             if (head.glyph && head.note.notehead?.hasParentheses) {
                 headsLeft = Math.min(headsLeft, chord.offsetX + head.x - PARENTHESIS_WIDTH);
             }
@@ -61,7 +60,7 @@ export function stackAccidentals(chords: readonly ChordLayout[]): number {
             }
         }
     }
-    let left = headsLeft - (hasLedgerLines ? LEDGER_LINE_GAP : 0);
+    let left = headsLeft;
     if (entries.length === 0) {
         return left;
     }

@@ -6,9 +6,10 @@ import type { ChordLayout, HeadLayout, VoiceLayout } from '../measureLayout';
 import { ABOVE, getStaffGeometry, type StaffGeometry } from '../staffGeometry';
 import { layOutAccidental } from '../symbols/accidentals';
 import { getRestName } from '../symbols/durations';
-import { findNoteheadName } from '../symbols/noteheads';
+import { findNotehead } from '../symbols/noteheads';
 
-export const NOTEHEAD_WIDTH = getGlyph('noteheadBlack').right;
+const BLACK_NOTEHEAD = getGlyph('noteheadBlack');
+export const NOTEHEAD_WIDTH = BLACK_NOTEHEAD.right;
 export const FRET_FONT = 'sansMedium';
 export const FRET_FONT_SIZE = 1.6;
 const GRACE_SCALE = 0.66;
@@ -31,8 +32,8 @@ export function formatFret(note: Note): string {
 
 function createHead(note: Note, chord: Chord, geometry: StaffGeometry, scale: number): HeadLayout {
     const isFret = note.fret !== undefined;
-    const name = isFret ? undefined : findNoteheadName(chord.value, note.notehead);
-    const glyph = name && getGlyph(name, scale);
+    const isOrdinary = chord.value > 2 && scale === 1 && !note.notehead;
+    const glyph = isFret ? undefined : isOrdinary ? BLACK_NOTEHEAD : findNotehead(chord.value, note.notehead, scale);
     const glyphWidth = glyph ? glyph.right : NOTEHEAD_WIDTH * scale;
     return {
         note,

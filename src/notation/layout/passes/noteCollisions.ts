@@ -7,6 +7,7 @@ const TOUCHING_DISTANCE = 0.75;
 const CROSSED_VOICE_SHIFT = 0.35;
 // Two fret numbers must not read as one.
 export const FRET_GAP = 0.5;
+const LEDGER_LINE_OVERHANG = 0.18;
 const UNISON_GAP = 0.15;
 
 /** Centres fret numbers. Several on one string, which cannot be played, stand side by side. */
@@ -56,6 +57,12 @@ export function getHeadsRight(chord: ChordLayout): number {
         right = Math.max(right, head.x + head.width);
     }
     return chord.offsetX + right;
+}
+
+/** The room to leave on each side of a chord for its ledger lines. */
+export function getLedgerLineOverhang({ heads, geometry }: ChordLayout): number {
+    const hasLedgerLines = heads.length > 0 && (heads[0].y <= -1 || heads[heads.length - 1].y >= geometry.height + 1);
+    return hasLedgerLines ? LEDGER_LINE_OVERHANG : 0;
 }
 
 function haveTouchingHeads(first: ChordLayout, second: ChordLayout): boolean {

@@ -6,12 +6,12 @@ import { PARENTHESIS_WIDTH, stackAccidentals } from './accidentalStacks';
 import { isVisible, NOTEHEAD_WIDTH } from './chords';
 import { positionDots } from './dots';
 import { measureWidestSyllable } from './lyrics';
-import { alignHeads, FRET_GAP, getHeadsRight, separateVoices } from './noteCollisions';
+import { alignHeads, FRET_GAP, getHeadsRight, getLedgerLineOverhang, separateVoices } from './noteCollisions';
 
 export const ARPEGGIO_WIDTH = 1.1;
 const FLAG_WIDTH = 0.9;
-const LEDGER_LINE_OVERHANG = 0.15;
-const MIN_TIE_LENGTH = 0.9;
+
+const OPEN_TIE_ROOM = 0.9;
 
 const GRACE_GAP = 0.45;
 const SIDE_MARK_WIDTH = 1.5;
@@ -28,13 +28,14 @@ function hasMarkAmong(marks: readonly NoteMark[] | undefined, names: ReadonlySet
 }
 
 /** The room that whatever trails a chord needs after its noteheads. */
-function measureTrailingRoom({ chord, heads, hasStem, stemSide, scale, geometry, connectorRoom }: ChordLayout): number {
+function measureTrailingRoom(layout: ChordLayout): number {
+    const { chord, hasStem, stemSide, scale, geometry, connectorRoom } = layout;
     const hasFlagOnRight = hasStem && stemSide === ABOVE && chord.value >= 8 && !chord.beams;
-    const hasLedgerLines = heads.length > 0 && (heads[0].y <= -1 || heads[heads.length - 1].y >= geometry.height + 1);
+
     const room = Math.max(
         connectorRoom,
         hasFlagOnRight ? FLAG_WIDTH * scale : 0,
-        hasLedgerLines ? LEDGER_LINE_OVERHANG : 0,
+        getLedgerLineOverhang(layout),
         geometry.isTablature ? FRET_GAP / 2 : 0,
     );
     return hasMarkAmong(chord.marks, MARKS_AFTER) ? room + SIDE_MARK_WIDTH : room;
@@ -54,7 +55,7 @@ function arrangeChords(chords: readonly ChordLayout[]): Extent {
         let chordRight = getHeadsRight(layout);
         for (const { note, glyph } of layout.heads) {
             chordRight += glyph && note.notehead?.hasParentheses ? PARENTHESIS_WIDTH / layout.heads.length : 0;
-            leadingRoom = note.openTie === 'before' ? Math.max(leadingRoom, MIN_TIE_LENGTH) : leadingRoom;
+            leadingRoom = note.openTie === 'before' ? Math.max(leadingRoom, OPEN_TIE_ROOM) : leadingRoom;
         }
         headsRight = Math.max(headsRight, chordRight);
         right = Math.max(right, chordRight + measureTrailingRoom(layout));
@@ -85,7 +86,33 @@ function packGraceNotes(graceChords: readonly ChordLayout[], mainLeft: number): 
     return groupLeft;
 }
 
+/** True for the commonest column by far: one ordinary note or rest with nothing beside it. */
+function isPlainColumn(chords: readonly ChordLayout[]): boolean {
+    const { chord, heads, geometry } = chords[0];
+    if (
+        chords.length > 1 ||
+        heads.length > 1 ||
+        chord.grace ||
+        chord.dotCount ||
+        chord.arpeggio ||
+        geometry.isTablature
+    ) {
+        return false;
+    }
+    const note = heads[0]?.note;
+    return !note?.accidental && !note?.notehead && !note?.openTie && !hasMarkAmong(chord.marks, MARKS_BEFORE);
+}
+
 function arrangeColumn(chords: readonly ChordLayout[], lane: Lane): void {
+    if (isPlainColumn(chords)) {
+        occupyLane(
+            lane,
+            chords[0].column,
+            getLedgerLineOverhang(chords[0]),
+            chords[0].width + measureTrailingRoom(chords[0]),
+        );
+        return;
+    }
     const hasGraceNotes = chords.some(({ chord }) => chord.grace);
     const mainChords = hasGraceNotes ? chords.filter(({ chord }) => !chord.grace) : chords;
     const { left, right } = mainChords.length > 0 ? arrangeChords(mainChords) : { left: 0, right: 0 };

@@ -1,6 +1,7 @@
 import { getGlyph, type GlyphName } from '../../fonts/glyphs';
 import type { TextFont } from '../../fonts/textMetrics';
 import type { BeatUnit, Direction, DirectionItem } from '../../model';
+import { LruCache } from '../lruCache';
 import { type InlineText, InlineTextBuilder } from './inlineText';
 
 type ItemOfKind<Kind> = Extract<DirectionItem, { kind: Kind }>;
@@ -37,14 +38,18 @@ const METRONOME_NOTES: readonly GlyphName[] = [
     'metNote64thUp',
 ];
 
-function addDynamic(builder: InlineTextBuilder, text: string): void {
+// Most directions of a score are the same few dynamics.
+const MAX_CACHED_DYNAMIC_LENGTH = 4;
+const dynamicTexts = new LruCache<string, InlineText>(32);
+
+function addDynamic(builder: InlineTextBuilder, text: string): InlineTextBuilder {
     for (const letter of text) {
         const entry = DYNAMIC_LETTERS[letter];
         if (entry) {
             builder.addGlyph(getGlyph(entry[0], DYNAMIC_SCALE), 0, entry[1] * DYNAMIC_SCALE);
         }
     }
-    builder.addSpace(ITEM_GAP / 2);
+    return builder.addSpace(ITEM_GAP / 2);
 }
 
 function addBeatUnit(builder: InlineTextBuilder, { value, dotCount = 0 }: BeatUnit): void {
@@ -109,6 +114,14 @@ function isGapNeeded(previous: DirectionItem, item: DirectionItem): boolean {
 }
 
 export function setDirectionText(direction: Direction, maxWidth: number): InlineText {
+    const [firstItem] = direction.items;
+    if (
+        direction.items.length === 1 &&
+        firstItem.kind === 'dynamic' &&
+        firstItem.text.length <= MAX_CACHED_DYNAMIC_LENGTH
+    ) {
+        return dynamicTexts.getOrCreate(firstItem.text, (text) => addDynamic(new InlineTextBuilder(), text));
+    }
     const builder = new InlineTextBuilder(maxWidth);
     direction.items.forEach((item, index) => {
         if (index > 0 && isGapNeeded(direction.items[index - 1], item)) {

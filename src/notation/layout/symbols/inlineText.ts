@@ -65,20 +65,20 @@ export class InlineTextBuilder implements InlineText {
         return this;
     }
 
-    addText(text: string, font: TextFont, fontSize: number, rise = 0): this {
+    addText(text: string, font: TextFont, fontSize: number): this {
         for (const piece of text.replace(PRIVATE_USE_CHARACTERS, '').split(MUSIC_CHARACTER)) {
             const sign = MUSIC_CHARACTER.test(piece) ? MUSIC_CHARACTERS[piece] : undefined;
             if (sign) {
                 const glyph = getGlyph(sign[0], fontSize * GLYPH_SCALE_PER_FONT_SIZE);
-                this.addSpace(SIGN_PADDING).addGlyph(glyph, rise + sign[1] * fontSize, glyph.right + SIGN_PADDING);
+                this.addSpace(SIGN_PADDING).addGlyph(glyph, sign[1] * fontSize, glyph.right + SIGN_PADDING);
             } else if (piece !== '') {
-                this.addWords(piece, font, fontSize, rise);
+                this.addWords(piece, font, fontSize);
             }
         }
         return this;
     }
 
-    private addWords(text: string, font: TextFont, fontSize: number, rise: number): void {
+    private addWords(text: string, font: TextFont, fontSize: number): void {
         const spaceWidth = measureText(' ', font, fontSize);
         this.addSpace(text.startsWith(' ') ? spaceWidth : 0);
         wrapText(text, font, fontSize, this.maxWidth).forEach((line, index) => {
@@ -87,7 +87,7 @@ export class InlineTextBuilder implements InlineText {
                 this.breakLine(fontSize * LINE_HEIGHT);
             }
             if (line !== '') {
-                const y = this.baseline - rise;
+                const y = this.baseline;
                 this.spans.push({ text: line, font, fontSize, x: this.x, y });
                 this.x += width;
                 this.include(this.x, y - fontSize * TEXT_ASCENT, y + fontSize * TEXT_DESCENT);

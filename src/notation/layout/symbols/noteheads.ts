@@ -1,4 +1,4 @@
-import type { GlyphName } from '../../fonts/glyphs';
+import { getGlyph, type Glyph, type GlyphName } from '../../fonts/glyphs';
 import type { Notehead, NoteValue } from '../../model';
 
 type NoteheadFamily = readonly [whole: GlyphName, half: GlyphName, black: GlyphName];
@@ -45,11 +45,7 @@ function getLongNoteheadName(value: NoteValue): GlyphName {
     return value >= 0.25 ? 'mensuralWhiteLonga' : 'mensuralWhiteMaxima';
 }
 
-/** Undefined for the shape "none", which leaves only the stem. */
-export function findNoteheadName(value: NoteValue, notehead: Notehead | undefined): GlyphName | undefined {
-    if (notehead?.shape === 'none') {
-        return undefined;
-    }
+function getNoteheadName(value: NoteValue, notehead: Notehead | undefined): GlyphName {
     const family = (notehead && FAMILIES.get(notehead.shape)) ?? NORMAL;
     if (notehead?.isFilled ?? value > 2) {
         return family[2];
@@ -58,4 +54,9 @@ export function findNoteheadName(value: NoteValue, notehead: Notehead | undefine
         return getLongNoteheadName(value);
     }
     return value <= 1 ? family[0] : family[1];
+}
+
+/** Undefined for the shape "none", which leaves only the stem. */
+export function findNotehead(value: NoteValue, notehead: Notehead | undefined, scale: number): Glyph | undefined {
+    return notehead?.shape === 'none' ? undefined : getGlyph(getNoteheadName(value, notehead), scale);
 }
