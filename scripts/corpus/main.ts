@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { parseScore } from '../../src/notation/musicxml/parseScore';
 import { UnreadableScoreError } from '../../src/notation/musicxml/UnreadableScoreError';
+import { parseScore } from '../../src/notation/musicxml/parseScore';
 import { inspectScore } from '../score/inspect';
 import { resolveUserPath } from '../score/options';
 import { checkFacts } from './checkFacts';

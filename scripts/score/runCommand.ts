@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { UnreadableScoreError } from '../../src/notation/musicxml/UnreadableScoreError';
 import { assertScoreFileSize } from '../../src/notation/musicxml/limits';
 import { parseScore } from '../../src/notation/musicxml/parseScore';
 import type { ParsedScore } from '../../src/notation/musicxml/parseScore';
-import { UnreadableScoreError } from '../../src/notation/musicxml/UnreadableScoreError';
 import { benchmarkScore } from './benchmark';
 import { inspectScore } from './inspect';
 import { describeLayout, renderSvg } from './layout';

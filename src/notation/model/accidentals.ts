@@ -57,23 +57,22 @@ function applyAccidental(note: Draft<Note>, pitch: Pitch, staff: StaffAccidental
     }
 }
 
+function applyChord(measure: PartMeasure, staves: StaffAccidentals[], chord: Draft<Chord>, hasSign: boolean): void {
+    for (const note of chord.notes) {
+        if (note.pitch && !note.isHidden && note.fret === undefined && Boolean(note.accidental) === hasSign) {
+            const staffIndex = note.staffIndex ?? chord.staffIndex;
+            const key = getKeyAt(measure, staffIndex, chord.onset);
+            if (staves[staffIndex]?.key !== key) {
+                staves[staffIndex] = { key, alters: new Map() };
+            }
+            applyAccidental(note, note.pitch, staves[staffIndex]);
+        }
+    }
+}
+
 /** Adds every sign that the key and the earlier notes of `measure` make necessary. Existing signs stay. */
 export function addRequiredAccidentals(measure: Draft<PartMeasure>): void {
     const staves: StaffAccidentals[] = [];
-
-    function applyChord(chord: Draft<Chord>, hasSign: boolean): void {
-        for (const note of chord.notes) {
-            if (note.pitch && !note.isHidden && note.fret === undefined && Boolean(note.accidental) === hasSign) {
-                const staffIndex = note.staffIndex ?? chord.staffIndex;
-                const key = getKeyAt(measure, staffIndex, chord.onset);
-                if (staves[staffIndex]?.key !== key) {
-                    staves[staffIndex] = { key, alters: new Map() };
-                }
-                applyAccidental(note, note.pitch, staves[staffIndex]);
-            }
-        }
-    }
-
     const chords = listChordsByOnset(measure.voices);
     for (let start = 0, end = 1; start < chords.length; start = end++) {
         while (end < chords.length && !chords[start].grace && compareChords(chords[start], chords[end]) === 0) {
@@ -81,10 +80,10 @@ export function addRequiredAccidentals(measure: Draft<PartMeasure>): void {
         }
         // Among simultaneous notes, those with a sign go first, so that a unison does not get a second one.
         for (let index = start; index < end; index++) {
-            applyChord(chords[index], true);
+            applyChord(measure, staves, chords[index], true);
         }
         for (let index = start; index < end; index++) {
-            applyChord(chords[index], false);
+            applyChord(measure, staves, chords[index], false);
         }
     }
 }

@@ -2,9 +2,9 @@ import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import type { UnzipFileInfo } from 'fflate';
 import { runToCompletion } from '../slicedTask';
 import type { SlicedTask } from '../slicedTask';
+import { UnreadableScoreError } from './UnreadableScoreError';
 import { decodeText } from './decodeText';
 import { MAX_EXPANDED_BYTES } from './limits';
-import { UnreadableScoreError } from './UnreadableScoreError';
 import { createXmlParser, findChild, parseXml } from './xml';
 
 const CONTAINER_PATH = 'META-INF/container.xml';

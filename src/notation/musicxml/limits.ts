@@ -13,6 +13,15 @@ export const MAX_PART_MEASURE_COUNT = 250_000;
 /** One part's measure, in characters of XML: about 3,000 notes. */
 export const MAX_MEASURE_LENGTH = BYTES_PER_MEGABYTE;
 export const MAX_STAVES_PER_PART = 16;
+export const MAX_VOICES_PER_MEASURE = 64;
+/** Applies to a chord's marks and to its lyric lines separately. */
+export const MAX_ITEMS_PER_CHORD = 64;
+
+export function assertWithinLimit(count: number, limit: number): void {
+    if (count > limit) {
+        throw new UnreadableScoreError('tooComplex');
+    }
+}
 
 export function assertScoreFileSize(sizeBytes: number): void {
     if (sizeBytes > MAX_SCORE_FILE_BYTES) {

@@ -1,15 +1,16 @@
 import { scaleProgress } from '../slicedTask';
 import type { SlicedTask } from '../slicedTask';
+import { UnreadableScoreError } from './UnreadableScoreError';
 import { extractScore } from './archive';
 import { decodeText } from './decodeText';
 import {
     assertScoreFileSize,
+    assertWithinLimit,
     MAX_MEASURE_COUNT,
     MAX_MEASURE_LENGTH,
     MAX_PART_COUNT,
     MAX_PART_MEASURE_COUNT,
 } from './limits';
-import { UnreadableScoreError } from './UnreadableScoreError';
 import { createXmlParser, listChildren, parseXml } from './xml';
 import type { XmlElement } from './xml';
 
@@ -37,6 +38,8 @@ const ROOT_NAMES = ['score-partwise', 'score-timewise'];
 const UNZIP_PROGRESS = 0.7;
 // Indentation is half of a typical file, and the parser builds a node for each run of it.
 const INDENTATION = />\n\s*</g;
+// Most attributes in a file are page coordinates of notes, which reflow has no use for.
+const NOTE_COORDINATES = /<note(?: default-[xy]="[^"<>]*")+/g;
 const END_MARKER = '<end/>';
 
 const documentParser = createXmlParser(['score-partwise.part.measure', 'score-timewise.measure.part']);
@@ -116,13 +119,9 @@ function assertScoreSize(partCount: number, measureCount: number): void {
     if (partCount === 0 || measureCount === 0) {
         throw new UnreadableScoreError('noMeasures');
     }
-    if (
-        partCount > MAX_PART_COUNT ||
-        measureCount > MAX_MEASURE_COUNT ||
-        partCount * measureCount > MAX_PART_MEASURE_COUNT
-    ) {
-        throw new UnreadableScoreError('tooComplex');
-    }
+    assertWithinLimit(partCount, MAX_PART_COUNT);
+    assertWithinLimit(measureCount, MAX_MEASURE_COUNT);
+    assertWithinLimit(partCount * measureCount, MAX_PART_MEASURE_COUNT);
 }
 
 export function* readScoreDocument(bytes: Uint8Array): SlicedTask<ScoreDocument> {
@@ -131,8 +130,8 @@ export function* readScoreDocument(bytes: Uint8Array): SlicedTask<ScoreDocument>
     const parts = allParts.filter((part) => part.measures.length > 0);
     const measureCount = parts.reduce((count, part) => Math.max(count, part.measures.length), 0);
     assertScoreSize(parts.length, measureCount);
-    if (parts.some((part) => part.measures.some((measure) => measure.xml.length > MAX_MEASURE_LENGTH))) {
-        throw new UnreadableScoreError('tooComplex');
+    for (const part of parts) {
+        part.measures.forEach((measure) => assertWithinLimit(measure.xml.length, MAX_MEASURE_LENGTH));
     }
     return { root, parts };
 }
@@ -140,7 +139,8 @@ export function* readScoreDocument(bytes: Uint8Array): SlicedTask<ScoreDocument>
 /** Parses several measures in one call, since the parser has a fixed cost per call. */
 export function parseMeasures(measures: readonly UnparsedMeasure[]): XmlElement[] {
     const xml = measures.map((measure) => `<measure>${measure.xml}</measure>`).join('');
-    const elements = parseXml(measureParser, xml.replace(INDENTATION, '><') + END_MARKER);
+    const compactXml = xml.replace(INDENTATION, '><').replace(NOTE_COORDINATES, '<note');
+    const elements = parseXml(measureParser, compactXml + END_MARKER);
     // An unbalanced tag would silently hide the notes after it.
     if (elements.length !== measures.length + 1) {
         throw new UnreadableScoreError('malformed');

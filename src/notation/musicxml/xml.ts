@@ -1,6 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
-import { MAX_ELEMENT_DEPTH } from './limits';
 import { UnreadableScoreError } from './UnreadableScoreError';
+import { MAX_ELEMENT_DEPTH } from './limits';
 
 export interface XmlElement {
     readonly name: string;
@@ -10,12 +10,13 @@ export interface XmlElement {
     readonly text: string;
 }
 
-/** fast-xml-parser's `preserveOrder` form: the first key is the element name, or `#text`. */
+/** fast-xml-parser's `preserveOrder` form: one key is the element name or `#text`, and another may hold attributes. */
 type OrderedNode = Readonly<Record<string, unknown>>;
 
 const TEXT_KEY = '#text';
 const ATTRIBUTES_KEY = ':@';
 const NO_ATTRIBUTES: XmlElement['attributes'] = {};
+const NO_CHILDREN: XmlElement['children'] = [];
 const WHITESPACE = /\s+/g;
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\ufffe\uffff]/g;
 
@@ -37,18 +38,33 @@ export function createXmlParser(stopNodes: string[] = []): XMLParser {
 }
 
 function convertElement(name: string, content: readonly OrderedNode[], attributes: unknown): XmlElement {
-    const children: XmlElement[] = [];
+    let children: XmlElement[] | undefined;
     let text = '';
     for (const node of content) {
-        const nodeText = node[TEXT_KEY];
-        if (typeof nodeText === 'string') {
-            text += nodeText;
+        // Visiting the keys avoids looking up absent ones, which is slow across nodes of so many shapes.
+        let childName = '';
+        let childContent: unknown;
+        let childAttributes: unknown;
+        for (const key in node) {
+            if (key === ATTRIBUTES_KEY) {
+                childAttributes = node[key];
+            } else {
+                childName = key;
+                childContent = node[key];
+            }
+        }
+        if (childName === TEXT_KEY) {
+            text += childContent;
         } else {
-            const childName = Object.keys(node)[0];
-            children.push(convertElement(childName, node[childName] as OrderedNode[], node[ATTRIBUTES_KEY]));
+            (children ??= []).push(convertElement(childName, childContent as OrderedNode[], childAttributes));
         }
     }
-    return { name, attributes: (attributes as XmlElement['attributes'] | undefined) ?? NO_ATTRIBUTES, children, text };
+    return {
+        name,
+        attributes: (attributes as XmlElement['attributes'] | undefined) ?? NO_ATTRIBUTES,
+        children: children ?? NO_CHILDREN,
+        text,
+    };
 }
 
 /** Returns the top-level elements of `xml`. */

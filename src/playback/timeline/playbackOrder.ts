@@ -12,6 +12,8 @@ export interface PlaybackStep {
 interface Player {
     readonly measures: readonly MeasureSummary[];
     readonly structure: RepeatStructure;
+    readonly segnoIndices: readonly number[];
+    readonly codaIndices: readonly number[];
     /** The pass under way in each repeat that has returned at least once. */
     readonly passes: Map<Repeat, number>;
     /** The indices of the jumps already taken; each is taken once. */
@@ -76,10 +78,9 @@ function takeRepeat(player: Player, index: number): number | undefined {
     return repeat.startIndex;
 }
 
-/** The sign called `name` among `indices`, or else the first sign of its kind. */
+/** The sign called `name` among `indices`, or else the first of them. */
 function findSign(player: Player, kind: 'segno' | 'coda', name: string, indices: number[]): number | undefined {
-    const signs = indices.filter((index) => player.measures[index].navigation?.[kind] !== undefined);
-    return signs.find((index) => player.measures[index].navigation?.[kind] === name) ?? signs[0];
+    return indices.find((index) => player.measures[index].navigation?.[kind] === name) ?? indices[0];
 }
 
 function takeJump(player: Player, index: number): number | undefined {
@@ -93,13 +94,13 @@ function takeJump(player: Player, index: number): number | undefined {
     }
     if (index <= replayEndIndex && navigation.toCoda !== undefined) {
         // A coda without a sign starts right after the jump.
-        const laterIndices = [...measures.keys()].slice(replayEndIndex + 1);
+        const laterIndices = player.codaIndices.filter((codaIndex) => codaIndex > replayEndIndex);
         return findSign(player, 'coda', navigation.toCoda, laterIndices) ?? replayEndIndex + 1;
     }
     if (player.takenJumps.has(index) || (!navigation.daCapo && navigation.dalSegno === undefined)) {
         return undefined;
     }
-    const earlierIndices = [...measures.keys()].slice(0, index + 1).reverse();
+    const earlierIndices = player.segnoIndices.filter((segnoIndex) => segnoIndex <= index).reverse();
     const target =
         navigation.dalSegno === undefined ? 0 : findSign(player, 'segno', navigation.dalSegno, earlierIndices);
     if (target !== undefined) {
@@ -115,6 +116,8 @@ function expandMovement(measures: readonly MeasureSummary[]): number[] {
     const player: Player = {
         measures,
         structure: findRepeats(measures),
+        segnoIndices: [...measures.keys()].filter((index) => measures[index].navigation?.segno !== undefined),
+        codaIndices: [...measures.keys()].filter((index) => measures[index].navigation?.coda !== undefined),
         passes: new Map(),
         takenJumps: new Set(),
         replayEndIndex: -1,

@@ -70,9 +70,12 @@ const SPANNER_READERS = new Map([
 
 /** The starts and stops in a child of `direction-type`; undefined when it is not a spanner. */
 export function readDirectionSpanner(element: XmlElement, location: DirectionLocation): SpannerMark[] | undefined {
-    return SPANNER_READERS.get(element.name)?.(element).map((mark) => ({
-        ...mark,
-        ...location,
+    return SPANNER_READERS.get(element.name)?.(element).map(({ type, shape }) => ({
+        type,
+        shape,
+        onset: location.onset,
+        staffIndex: location.staffIndex,
+        placement: location.placement,
         key: readSpannerKey(element),
         isHidden: isHidden(element),
     }));

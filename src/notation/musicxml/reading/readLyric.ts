@@ -1,4 +1,5 @@
 import type { Lyric } from '../../model';
+import { assertWithinLimit, MAX_ITEMS_PER_CHORD } from '../limits';
 import { findChild, isHidden, listChildren, normalizeLine, parseKeyword } from '../xml';
 import type { XmlElement } from '../xml';
 import type { ChordDraft, PartDraft } from './drafts';
@@ -41,6 +42,7 @@ export function readLyric(element: XmlElement, chordDraft: ChordDraft, part: Par
     const { number, name, placement } = element.attributes;
     const extendElement = findChild(element, 'extend');
     const lyricDrafts = (chordDraft.lyricDrafts ??= []);
+    assertWithinLimit(lyricDrafts.length, MAX_ITEMS_PER_CHORD);
     const lineKey = normalizeLine(number ?? '') || normalizeLine(name ?? '') || '1';
     const isLineOccupied = lyricDrafts.some((draft) => draft.verseKey === lineKey && draft.lyric);
     lyricDrafts.push({

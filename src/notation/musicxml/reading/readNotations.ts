@@ -1,5 +1,6 @@
 import type { Chord, Fingering, NoteMark, SpannerShape } from '../../model';
 import type { Draft } from '../../model/draft';
+import { assertWithinLimit, MAX_ITEMS_PER_CHORD } from '../limits';
 import { findChild, getChildText, isHidden, normalizeLine, parseInteger, parseKeyword } from '../xml';
 import type { XmlElement } from '../xml';
 import { readDynamics } from './directionItems';
@@ -43,6 +44,7 @@ const UNDRAWN_MARKS = new Map([
 /** Exporters repeat a chord's marks on each of its notes; one is kept. */
 function addMark(chord: Draft<Chord>, mark: Draft<NoteMark>): void {
     chord.marks ??= [];
+    assertWithinLimit(chord.marks.length, MAX_ITEMS_PER_CHORD);
     const isDuplicate = chord.marks.some(
         (other) => other.name === mark.name && other.text === mark.text && other.placement === mark.placement,
     );

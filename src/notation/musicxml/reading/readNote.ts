@@ -1,9 +1,12 @@
 import type { Accidental, BeatUnit, Chord, Note, Notehead } from '../../model';
 import type { Draft } from '../../model/draft';
 import { getWrittenDuration, snapTime } from '../../model/time';
+import { assertWithinLimit, MAX_VOICES_PER_MEASURE } from '../limits';
 import { getChildText, isHidden, parseInteger, parseKeyword } from '../xml';
 import type { XmlElement } from '../xml';
 import type { ChordDraft, MeasureDraft, NoteDraft, ReadContext, TimeModification, VoiceDraft } from './drafts';
+import { collectNoteFields } from './noteFields';
+import type { NoteFields } from './noteFields';
 import { readLyric } from './readLyric';
 import { readNotations } from './readNotations';
 import {
@@ -23,24 +26,6 @@ export interface NoteContext extends ReadContext {
     exactTime: number;
     noteIndex: number;
     previousChord: ChordDraft | undefined;
-}
-
-/** The children of a `note` that occur at most once. */
-interface NoteFields {
-    pitch?: XmlElement;
-    unpitched?: XmlElement;
-    rest?: XmlElement;
-    chord?: XmlElement;
-    grace?: XmlElement;
-    cue?: XmlElement;
-    duration?: XmlElement;
-    voice?: XmlElement;
-    type?: XmlElement;
-    accidental?: XmlElement;
-    'time-modification'?: XmlElement;
-    stem?: XmlElement;
-    notehead?: XmlElement;
-    staff?: XmlElement;
 }
 
 interface Rhythm extends BeatUnit {
@@ -69,9 +54,10 @@ function readTimeModification(element: XmlElement | undefined): TimeModification
     return actualCount && normalCount ? { actualCount, normalCount } : undefined;
 }
 
-function readRhythm(fields: NoteFields, dotCount: number, context: NoteContext): Rhythm {
+function readRhythm(fields: NoteFields, context: NoteContext): Rhythm {
+    const dotCount = Math.min(fields.dotCount, MAX_DOT_COUNT);
     const value = fields.type && parseNoteValue(fields.type.text);
-    const timeModification = readTimeModification(fields['time-modification']);
+    const timeModification = readTimeModification(fields.timeModification);
     if (fields.grace) {
         return { value: value ?? DEFAULT_GRACE_VALUE, dotCount, duration: 0, fileDuration: 0, timeModification };
     }
@@ -80,7 +66,7 @@ function readRhythm(fields: NoteFields, dotCount: number, context: NoteContext):
     const fileDuration = parseDuration(fields.duration?.text, context.part) ?? writtenDuration;
     if (value === undefined) {
         const unit = deriveBeatUnit(snapTime(fileDuration / ratio) || 1);
-        return { ...unit, duration: fileDuration, fileDuration, timeModification };
+        return { value: unit.value, dotCount: unit.dotCount, duration: fileDuration, fileDuration, timeModification };
     }
     const error = Math.abs(writtenDuration - fileDuration);
     const isRounded = error * context.part.divisions < TUPLET_ROUNDING_DIVISIONS && error < writtenDuration / 4;
@@ -123,6 +109,7 @@ function findFreeVoice(measure: MeasureDraft, voiceId: string, onset: number): V
     }
     const voice = { id: occupiedCount === 0 ? voiceId : `${voiceId}.${occupiedCount}`, chordDrafts: [] };
     measure.voices.push(voice);
+    assertWithinLimit(measure.voices.length, MAX_VOICES_PER_MEASURE);
     return voice;
 }
 
@@ -219,21 +206,8 @@ function readRepeatedChild(
 }
 
 export function readNote(element: XmlElement, context: NoteContext): void {
-    const fields: NoteFields & Record<string, XmlElement | undefined> = {};
-    const repeatedChildren: XmlElement[] = [];
-    let dotCount = 0;
-    for (const child of element.children) {
-        const { name } = child;
-        if (name === 'beam' || name === 'notations' || name === 'lyric' || name === 'tie') {
-            repeatedChildren.push(child);
-        } else if (name === 'dot') {
-            dotCount = Math.min(dotCount + 1, MAX_DOT_COUNT);
-        } else {
-            fields[name] = child;
-        }
-    }
-
-    const rhythm = readRhythm(fields, dotCount, context);
+    const fields = collectNoteFields(element);
+    const rhythm = readRhythm(fields, context);
     const { previousChord } = context;
     const joinsChord =
         fields.chord !== undefined &&
@@ -251,7 +225,7 @@ export function readNote(element: XmlElement, context: NoteContext): void {
         chordDraft.noteDrafts.push(noteDraft);
         chordDraft.chord.notes.push(noteDraft.note);
     }
-    for (const child of repeatedChildren) {
+    for (const child of fields.repeatedChildren) {
         readRepeatedChild(child, chordDraft, noteDraft, context);
     }
 }

@@ -1,4 +1,5 @@
 import type { GroupSymbol, Part, PartGroup } from '../../model';
+import { assertWithinLimit, MAX_PART_COUNT } from '../limits';
 import type { UnparsedPart } from '../scoreDocument';
 import { findChild, getChildText, isHidden, listChildren, normalizeLine, normalizeLines, parseKeyword } from '../xml';
 import type { XmlElement } from '../xml';
@@ -73,6 +74,7 @@ function createGroup(element: XmlElement, firstPartIndex: number, lastPartIndex:
 export function readPartList(root: XmlElement, sources: readonly UnparsedPart[]): PartList {
     const partListElement = findChild(root, 'part-list');
     const scoreParts = listChildren(partListElement, 'score-part');
+    assertWithinLimit(scoreParts.length, MAX_PART_COUNT);
     const listedIds = new Set(scoreParts.map((element) => element.attributes.id));
     const unlistedSources = [...sources];
     const parts: ListedPart[] = [];

@@ -15,12 +15,13 @@ export interface SpannerTracker {
     readonly openStarts: Map<string, LocatedMark[]>;
 }
 
-const MAX_OPEN_STARTS_PER_KEY = 16;
+// Bounds the search for a partner in a file full of unpaired marks.
+const MAX_PENDING_MARKS = 16;
 
 function canPair(start: LocatedMark, stop: LocatedMark): boolean {
     const order = compareTimes(start.point, stop.point);
-    if (order !== 0 || start.mark.key !== stop.mark.key) {
-        return order < 0 && start.mark.key === stop.mark.key;
+    if (order !== 0) {
+        return order < 0;
     }
     // A grace note shares the onset of its main note.
     return (start.point.noteIndex ?? 0) < (stop.point.noteIndex ?? 0) && start.mark.voiceId === stop.mark.voiceId;
@@ -100,7 +101,7 @@ function closeSpanner(tracker: SpannerTracker, stop: LocatedMark): boolean {
 
 function openSpanner(tracker: SpannerTracker, start: LocatedMark): void {
     const starts = [...(tracker.openStarts.get(start.mark.key) ?? []), start];
-    starts.splice(0, starts.length - MAX_OPEN_STARTS_PER_KEY).forEach((oldest) => addUnpaired(tracker, oldest));
+    starts.splice(0, starts.length - MAX_PENDING_MARKS).forEach((oldest) => addUnpaired(tracker, oldest));
     tracker.openStarts.set(start.mark.key, starts);
 }
 
@@ -114,10 +115,13 @@ export function pairSpannerMarks(tracker: SpannerTracker, marks: readonly Spanne
         if (mark.type === 'stop') {
             if (!closeSpanner(tracker, located)) {
                 earlyStops.push(located);
+                earlyStops
+                    .splice(0, earlyStops.length - MAX_PENDING_MARKS)
+                    .forEach((stop) => addUnpaired(tracker, stop));
             }
             continue;
         }
-        const stopIndex = earlyStops.findIndex((stop) => canPair(located, stop));
+        const stopIndex = earlyStops.findIndex((stop) => stop.mark.key === mark.key && canPair(located, stop));
         if (stopIndex >= 0) {
             addPair(tracker, located, earlyStops.splice(stopIndex, 1)[0]);
         } else {

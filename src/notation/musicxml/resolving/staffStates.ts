@@ -115,6 +115,9 @@ export function resolveStaffStates(
     position: number,
     duration: number,
 ): Pick<Draft<PartMeasure>, 'staves' | 'changes' | 'styles'> {
+    if (attributeChanges.length === 0 && tracker.deferredChanges.length === 0) {
+        return { staves: tracker.states, styles: omitIfEmpty(listStyles(tracker, position)) };
+    }
     const changesByOnset = new Map<number, AttributeChange[]>();
     const pendingChanges = [...tracker.deferredChanges, ...attributeChanges];
     tracker.deferredChanges = [];

@@ -37,13 +37,13 @@ function findOpenTie(tracker: TieTracker, chordDraft: ChordDraft, noteDraft: Not
             tie.endTime <= time + ADJACENCY_TOLERANCE &&
             isSamePitch(tie.noteDraft, noteDraft),
     );
-    const isAdjacent = (tie: OpenTie): boolean => time - tie.endTime <= ADJACENCY_TOLERANCE;
-    const isSameVoice = (tie: OpenTie): boolean => tie.chordDraft.voiceId === chordDraft.voiceId;
-    const nextInVoice = candidates.find((tie) => isAdjacent(tie) && isSameVoice(tie));
+    const adjacentTies = candidates.filter((tie) => time - tie.endTime <= ADJACENCY_TOLERANCE);
+    const nextInVoice = adjacentTies.find((tie) => tie.chordDraft.voiceId === chordDraft.voiceId);
     if (!noteDraft.stopsTie) {
         return chordDraft.chord.grace ? undefined : nextInVoice;
     }
-    return nextInVoice ?? candidates.find(isAdjacent) ?? candidates.findLast(isSameVoice) ?? candidates.at(-1);
+    const earlierInVoice = candidates.findLast((tie) => tie.chordDraft.voiceId === chordDraft.voiceId);
+    return nextInVoice ?? adjacentTies[0] ?? earlierInVoice ?? candidates.at(-1);
 }
 
 function connectNote(tracker: TieTracker, chordDraft: ChordDraft, noteDraft: NoteDraft, position: number): void {

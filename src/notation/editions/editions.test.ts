@@ -1,0 +1,61 @@
+import { parseSource, parseVoice } from '../../../test/fixtures/scores';
+import { alignEditions } from './alignEditions';
+import { mapMeasure, mapMeasureOrNearest, mapPartId } from './measureMappings';
+
+const [A, B, C, D] = ['C4:4 D4 E4 F4', 'G4:2 A4', 'B4:4 A4 G4 D4', 'C5:1'];
+const INSERTED = 'F5:2. E5:4';
+
+function parseEdition(measures, fifths = 0) {
+    return parseVoice(measures.join(' | '), { fifths });
+}
+
+describe('alignEditions', () => {
+    test.each([
+        ['two inserted measures', [A, INSERTED, INSERTED, B, C, D], [1, 4, 5, 6]],
+        ['a removed measure', [A, C, D], [1, null, 2, 3]],
+        ['a rewritten measure', [A, INSERTED, C, D], [1, 2, 3, 4]],
+        ['a corrected note beside an insertion', [A, B, INSERTED, C.replace('D4', 'E4'), D], [1, 2, 4, 5]],
+        ['added dynamics', [`!f ${A}`, INSERTED, `!p ${B}`, C, D], [1, 3, 4, 5]],
+    ])('follows %s', async (_, measures, expected) => {
+        expect((await alignEditions(parseEdition([A, B, C, D]), parseEdition(measures))).measures).toEqual(expected);
+    });
+
+    test('matches an edition in another key', async () => {
+        const transposed = parseEdition(['R', 'D4:4 E4 F#4 G4', 'A4:2 B4'], 2);
+        expect((await alignEditions(parseEdition([A, B]), transposed)).measures).toEqual([2, 3]);
+    });
+
+    test('matches an edition whose key signature alone was corrected', async () => {
+        expect((await alignEditions(parseEdition([A, B]), parseEdition(['R', A, B], -1))).measures).toEqual([2, 3]);
+    });
+
+    test('follows a part by name when ids shift, and detaches a removed one', async () => {
+        const parseParts = (...names) =>
+            parseSource({ parts: names.map((name) => ({ name, staves: [{ voices: [A] }] })) });
+        const { parts } = await alignEditions(parseParts('Flute', 'Oboe'), parseParts('Oboe'));
+        expect(parts).toEqual({ P1: 'P1-removed', P2: 'P1' });
+    });
+});
+
+describe('measure mappings', () => {
+    const mappings = [
+        { fromVersion: 2, measures: [1, 2, null, 3], parts: { P2: 'P3' } },
+        { fromVersion: 1, measures: [2, 3, 4, null], parts: { P1: 'P2' } },
+    ];
+
+    test('applies every mapping since the version, in order', () => {
+        expect([1, 2, 3].map((version) => mapMeasure(mappings, version, 1))).toEqual([2, 1, 1]);
+    });
+
+    test('gives null for a measure that a later version removed', () => {
+        expect(mapMeasure(mappings, 1, 2)).toBeNull();
+    });
+
+    test('falls back to the next measure that remains, or the last', () => {
+        expect([mapMeasureOrNearest(mappings, 1, 2), mapMeasureOrNearest(mappings, 1, 4)]).toEqual([3, 3]);
+    });
+
+    test('follows a part id through several versions', () => {
+        expect([mapPartId(mappings, 1, 'P1'), mapPartId(mappings, 1, 'constructor')]).toEqual(['P3', 'constructor']);
+    });
+});
