@@ -52,6 +52,7 @@ function createContext({ selection, slots, frame, width, overlays }: SystemReque
         measures: horizontalLayout.measures,
         firstMeasure: slots[0].firstMeasure,
         lastMeasure: slots[slots.length - 1].lastMeasure,
+        selection,
         frame,
         parts,
         staves: parts.flatMap((part) => part.staves),
@@ -84,15 +85,11 @@ function drawPart(context: SystemContext, part: PlacedPart, crossStaffStems: Cro
 }
 
 /** What needs the distances between staves. */
-function drawAcrossStaves(
-    context: SystemContext,
-    request: SystemRequest,
-    stems: readonly CrossStaffStem[],
-): SystemCanvases {
+function drawAcrossStaves(context: SystemContext, stems: readonly CrossStaffStem[]): SystemCanvases {
     const createCanvas = (): Canvas => new Canvas(new Skyline(0, 0, 0));
     const canvases = { staffLines: createCanvas(), notation: createCanvas() };
     drawStaffLines(context, canvases.staffLines);
-    drawBarlines(context, request.selection.score.header, canvases.notation);
+    drawBarlines(context, canvases.notation);
     drawGroupSymbols(context, canvases.notation);
     drawPartNamesInMargin(context, canvases.notation);
     drawCrossStaffStems(stems, canvases.notation);
@@ -106,20 +103,19 @@ function drawAcrossStaves(
 
 /** Draws one system. Every staff is drawn in its own coordinates first, and then moved below the previous one. */
 export function engraveSystem(request: SystemRequest): EngravedSystem {
-    const { header } = request.selection.score;
     const context = createContext(request);
     const crossStaffStems: CrossStaffStem[] = [];
 
-    drawSignatures(context, request.selection);
+    drawSignatures(context);
     drawMeasureNumber(context);
     for (const part of context.parts) {
         drawPart(context, part, crossStaffStems);
     }
-    drawBarlineMarks(context, header);
+    drawBarlineMarks(context);
     drawEndings(context);
     drawSystemDirections(context);
     placeAttachments(context, request.overlays.attachments ?? []);
 
     stackStaves(context.staves);
-    return finishSystem(context, drawAcrossStaves(context, request, crossStaffStems), request, header);
+    return finishSystem(context, drawAcrossStaves(context, crossStaffStems), request);
 }

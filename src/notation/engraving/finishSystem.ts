@@ -8,7 +8,7 @@ import type { SystemContext } from './systemContext';
 import { createTextRuns } from './textRuns';
 
 // Above and below the ink. Systems of several staves stand further apart than their own staves do.
-const SINGLE_STAFF_MARGIN = 0.7;
+const SINGLE_STAFF_MARGIN = 0.9;
 const MULTI_STAFF_MARGIN = 1.3;
 const MIN_ROOM_OUTSIDE_STAFF = 2;
 
@@ -90,12 +90,7 @@ function addLazyIndexes(
 }
 
 /** Adds the margins and turns the canvases into a display list. */
-export function finishSystem(
-    context: SystemContext,
-    canvases: SystemCanvases,
-    viewport: Viewport,
-    header: ScoreHeader,
-): EngravedSystem {
+export function finishSystem(context: SystemContext, canvases: SystemCanvases, viewport: Viewport): EngravedSystem {
     const { staves, width, firstMeasure, lastMeasure } = context;
     const [firstStaff, lastStaff] = [staves[0], staves[staves.length - 1]];
     const margin = staves.length > 1 ? MULTI_STAFF_MARGIN : SINGLE_STAFF_MARGIN;
@@ -123,5 +118,5 @@ export function finishSystem(
         attachmentBoxes: collectAttachmentBoxes(records),
     };
     const measures = context.measures.map((measure, index) => createMeasureBounds(measure, index === 0));
-    return addLazyIndexes(system, records, measures, header);
+    return addLazyIndexes(system, records, measures, context.selection.score.header);
 }

@@ -1,4 +1,5 @@
 import type { ChordLayout, HeadLayout, MeasureSpacing, PartLayout, SelectedPart } from '../layout/measureLayout';
+import type { PartSelection } from '../layout/partSelection';
 import type { SystemFrame } from '../layout/systemFrame';
 import type { MeasureSummary, Spanner, SpannerPoint } from '../model';
 import type { MeasureRange } from './engravedSystem';
@@ -53,6 +54,7 @@ export interface PlacedPart {
 }
 
 export interface SystemContext extends MeasureRange {
+    readonly selection: PartSelection;
     readonly frame: SystemFrame;
     readonly width: number;
     readonly staffRight: number;
@@ -105,6 +107,20 @@ export function findChord(part: PlacedPart, { position, noteIndex }: SpannerPoin
     }
     partMeasure.chordsByNoteIndex ??= indexChordsByNote(partMeasure.chords);
     return partMeasure.chordsByNoteIndex[noteIndex];
+}
+
+/** Unlike `findChord`, also finds a chord on another system. */
+export function findChordLayout(
+    { selection }: SystemContext,
+    part: PlacedPart,
+    { position, noteIndex }: SpannerPoint,
+): ChordLayout | undefined {
+    // An excerpt of a score may hold only one end of a spanner.
+    if (position > selection.score.header.measures.length) {
+        return undefined;
+    }
+    const { chords } = selection.getSpacing(position).parts[selection.parts.indexOf(part.selected)];
+    return chords.find(({ heads }) => heads.some(({ note }) => note.noteIndex === noteIndex));
 }
 
 export function findHead(chord: PlacedChord | undefined, point: SpannerPoint): HeadLayout | undefined {

@@ -1,8 +1,8 @@
 import type { Glyph } from '../fonts/glyphs';
 import type { Chord, InnerBarline, Note, Part, PartMeasure, Voice } from '../model';
+import type { Side, StaffGeometry } from './staffGeometry';
 import type { GlyphGroup } from './symbols/glyphGroup';
 import type { InlineText } from './symbols/inlineText';
-import type { Side, StaffGeometry } from './staffGeometry';
 
 // What is known about a measure before the viewport is. Lengths are in staff spaces; y is from the staff's top line.
 // Fields without `readonly` are filled in by the passes of computeMeasureSpacing and never change afterwards.

@@ -1,8 +1,8 @@
 import type { PartMeasure } from '../model';
 import { collectColumns, type Columns, createLane, createSprings, type Lane, separateLanes } from './columns';
 import type { MeasureSpacing, PartLayout } from './measureLayout';
-import { createChords } from './passes/chords';
 import { layOutChordSymbols } from './passes/chordSymbols';
+import { createChords } from './passes/chords';
 import { reserveConnectorRoom } from './passes/connectorRoom';
 import { reserveDynamics } from './passes/dynamics';
 import { layOutInnerBarlines, layOutInnerSigns } from './passes/innerSigns';

@@ -1,6 +1,6 @@
 import type { Drawing } from '../engraving/displayList';
-import type { EngravedSystem, MeasureRange, SystemOverlays } from '../engraving/engravedSystem';
 import { engraveSystem } from '../engraving/engraveSystem';
+import type { EngravedSystem, MeasureRange, SystemOverlays } from '../engraving/engravedSystem';
 import { engraveTitleBlock, type ScoreTitles } from '../engraving/titleBlock';
 import type { Score } from '../model';
 import { breakSystems } from './breakSystems';

@@ -12,7 +12,7 @@ import {
     STROKE_WIDTHS,
 } from '../../layout/symbols/barlines';
 import { setText } from '../../layout/symbols/inlineText';
-import type { ScoreHeader } from '../../model';
+
 import { type Canvas, getTextExtent } from '../canvas';
 import type { StaffCanvas } from '../staffCanvas';
 import type { SystemContext } from '../systemContext';
@@ -85,7 +85,8 @@ function drawShape(canvas: Canvas, shape: BarlineShape, left: number, runs: read
     }
 }
 
-export function drawBarlines(context: SystemContext, header: ScoreHeader, canvas: Canvas): void {
+export function drawBarlines(context: SystemContext, canvas: Canvas): void {
+    const { header } = context.selection.score;
     const runs = listStaffRuns(context);
     if (context.staves.length > 1) {
         drawStroke(canvas, 'thin', context.frame.staffLeft, context.staves);
@@ -115,7 +116,8 @@ export function drawBarlines(context: SystemContext, header: ScoreHeader, canvas
 }
 
 /** Fermatas on barlines, and the count of a section that is played more than twice. */
-export function drawBarlineMarks(context: SystemContext, header: ScoreHeader): void {
+export function drawBarlineMarks(context: SystemContext): void {
+    const { header } = context.selection.score;
     const [staff] = context.staves;
     for (const { lastMeasure, right } of context.measures) {
         const { hasBarlineFermata, repeatCount = 0, ending } = header.measures[lastMeasure - 1];

@@ -1,7 +1,7 @@
 import { NOTEHEAD_WIDTH } from '../../layout/passes/chords';
 import { ABOVE, BELOW, getOppositeSide, type Side, SIDES } from '../../layout/staffGeometry';
 import { isDynamic, setDirectionText } from '../../layout/symbols/directionText';
-import type { Direction, DirectionItem, Placement, Spanner } from '../../model';
+import type { Direction, Placement, Spanner } from '../../model';
 import { drawRows, type RowItem, type RowStyle } from '../rows';
 import type { StaffCanvas } from '../staffCanvas';
 import { clampLeft, findOnsetX, type PlacedMeasure, type PlacedPart, type SystemContext } from '../systemContext';
@@ -16,6 +16,7 @@ const WORD_GAP = 0.5;
 const MAX_WORD_SHIFT = 4.5;
 // Directions of one moment share a line up to this width.
 const MAX_LINE_WIDTH = 32;
+const MIN_WRAP_WIDTH = 16;
 const TEXT_MARGIN = 3;
 
 interface PlacedDirection {
@@ -23,20 +24,20 @@ interface PlacedDirection {
     readonly measure: PlacedMeasure;
 }
 
-function hasItem({ items }: Direction, test: (item: DirectionItem) => boolean | undefined): boolean {
-    return items.some(test);
-}
-
 function isSectionSign(direction: Direction): boolean {
     return (
         direction.onset === 0 &&
-        hasItem(direction, ({ kind }) => kind === 'rehearsal' || kind === 'segno' || kind === 'coda')
+        direction.items.some(({ kind }) => kind === 'rehearsal' || kind === 'segno' || kind === 'coda')
     );
+}
+
+function isRightAligned({ role, onset }: Direction, measure: PlacedMeasure): boolean {
+    return role === 'jump' || onset >= measure.summary.duration;
 }
 
 function findPreferredLeft(context: SystemContext, { direction, measure }: PlacedDirection, width: number): number {
     const x = findOnsetX(measure, direction.onset);
-    if (direction.role === 'jump' || direction.onset >= measure.summary.duration) {
+    if (isRightAligned(direction, measure)) {
         return measure.right - width;
     }
     if (isSectionSign(direction)) {
@@ -45,7 +46,14 @@ function findPreferredLeft(context: SystemContext, { direction, measure }: Place
     if (direction.role === 'tempo' && direction.onset === 0) {
         return Math.max(measure.left, measure.signsRight - (measure.summary.time ? 2 : 0)) + WORD_GAP / 2;
     }
-    return isDynamic(direction) ? x + (NOTEHEAD_WIDTH - width) / 2 : x - WORD_GAP / 2;
+    const left = isDynamic(direction) ? x + (NOTEHEAD_WIDTH - width) / 2 : x - WORD_GAP / 2;
+    return Math.max(left, measure.left + WORD_GAP / 2);
+}
+
+/** Words near the end of a system wrap rather than move back to an earlier beat. */
+function findMaxWidth({ width }: SystemContext, { direction, measure }: PlacedDirection): number {
+    const room = isRightAligned(direction, measure) ? Infinity : width - findOnsetX(measure, direction.onset);
+    return Math.min(width - TEXT_MARGIN, Math.max(MIN_WRAP_WIDTH, room));
 }
 
 function drawEnclosure(staff: StaffCanvas, x: number, y: number, width: number, height: number): void {
@@ -63,12 +71,11 @@ function createTextItem(
     isSimultaneous: boolean,
 ): RowItem | undefined {
     const { direction, measure } = placed;
-    const text = setDirectionText(direction, context.width - TEXT_MARGIN);
+    const text = setDirectionText(direction, findMaxWidth(context, placed));
     if (text.width === 0) {
         return undefined;
     }
-    const isEnclosed = hasItem(
-        direction,
+    const isEnclosed = direction.items.some(
         (item) => item.kind === 'rehearsal' || (item.kind === 'words' && item.isEnclosed),
     );
     const padding = isEnclosed ? ENCLOSURE_PADDING : 0;

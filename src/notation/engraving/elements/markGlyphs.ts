@@ -49,6 +49,13 @@ export const OUTER_MARK_GLYPHS = new Map<string, GlyphPair>([
     ['heel', repeatGlyph('keyboardPedalHeel1')],
     ['toe', repeatGlyph('keyboardPedalToe1')],
     ['fingernails', repeatGlyph('pluckedWithFingernails')],
+    ['half-muted', repeatGlyph('brassMuteHalfClosed')],
+    ['harmon-mute', repeatGlyph('brassHarmonMuteClosed')],
+    ['brass-bend', repeatGlyph('brassBend')],
+    ['flip', repeatGlyph('brassFlip')],
+    ['smear', repeatGlyph('brassSmear')],
+    ['golpe', repeatGlyph('guitarGolpe')],
+    ['tap', repeatGlyph('guitarRightHandTapping')],
     ['breath-mark', repeatGlyph('breathMarkComma')],
 ]);
 

@@ -1,5 +1,5 @@
 import type { SignColumn } from '../../layout/measureSignatures';
-import type { PartSelection } from '../../layout/partSelection';
+
 import type { GlyphGroup } from '../../layout/symbols/glyphGroup';
 import type { StaffCanvas } from '../staffCanvas';
 import type { SystemContext } from '../systemContext';
@@ -29,7 +29,8 @@ function drawColumns(context: SystemContext, columns: readonly SignColumn[], lef
 }
 
 /** Clefs, key signatures and time signatures at barlines, with the courtesy signs for the next system. */
-export function drawSignatures(context: SystemContext, selection: PartSelection): void {
+export function drawSignatures(context: SystemContext): void {
+    const { selection } = context;
     drawColumns(
         context,
         selection.getSignatures(context.firstMeasure).opening,

@@ -7,6 +7,7 @@ import {
     containsMeasure,
     extendChord,
     findChord,
+    findChordLayout,
     getBreakX,
     getChordCenterX,
     getResumeX,
@@ -38,12 +39,20 @@ interface SlurSegment {
     readonly start: PlacedChord | undefined;
     readonly end: PlacedChord | undefined;
     readonly staff: StaffCanvas;
+    /** Set when the file or the two ends decide the side. */
+    readonly side: Side | undefined;
     readonly left: number;
     readonly right: number;
 }
 
 /** The offset of a staff's coordinates from those that the slur is drawn in. */
 type StaffLocator = (staff: StaffCanvas) => number;
+
+/** Looks at the two ends only, so that every system that the slur passes through agrees. */
+function findBrokenSlurSide(context: SystemContext, part: PlacedPart, slur: SpannerOfKind<'slur'>): Side {
+    const [start, end] = [findChordLayout(context, part, slur.start), findChordLayout(context, part, slur.end)];
+    return start?.voiceSide ?? (start?.stemSide === ABOVE && end?.stemSide === ABOVE ? BELOW : ABOVE);
+}
 
 function listSegments(context: SystemContext, part: PlacedPart): SlurSegment[] {
     const segments: SlurSegment[] = [];
@@ -61,6 +70,9 @@ function listSegments(context: SystemContext, part: PlacedPart): SlurSegment[] {
                 start,
                 end,
                 staff: (start ?? end)?.staff ?? part.staves[slur.start.staffIndex],
+                side:
+                    toSide(slur.placement) ??
+                    (start && end ? start.layout.voiceSide : findBrokenSlurSide(context, part, slur)),
                 left,
                 right,
             });
@@ -75,8 +87,10 @@ function isCrossStaff({ start, end }: SlurSegment): boolean {
 }
 
 /** The chords between the ends, except those of a voice that keeps to the other side of the staff. */
-function listSpannedChords(part: PlacedPart, { slur, start, end, staff, left, right }: SlurSegment): PlacedChord[] {
-    const likelySide = toSide(slur.placement) ?? (start ?? end)?.layout.voiceSide ?? ABOVE;
+function listSpannedChords(
+    part: PlacedPart,
+    { side: likelySide = ABOVE, start, end, staff, left, right }: SlurSegment,
+): PlacedChord[] {
     const spanned: PlacedChord[] = [];
     for (const { measure, chords } of part.measures) {
         if (measure.right < left || measure.left > right) {
@@ -99,14 +113,12 @@ function listSpannedChords(part: PlacedPart, { slur, start, end, staff, left, ri
     return spanned;
 }
 
-function findSlurSide({ slur, start, end }: SlurSegment, spanned: readonly PlacedChord[]): Side {
-    const anchor = (start ?? end)?.layout;
-    const chosenSide = toSide(slur.placement) ?? anchor?.voiceSide;
-    if (chosenSide || !anchor) {
-        return chosenSide ?? ABOVE;
+function findSlurSide({ side, start, end }: SlurSegment, spanned: readonly PlacedChord[]): Side {
+    if (side) {
+        return side;
     }
-    if (anchor.chord.grace) {
-        return getOppositeSide(anchor.stemSide);
+    if (start?.layout.chord.grace) {
+        return getOppositeSide(start.layout.stemSide);
     }
     const hasDownStem = [start, end, ...spanned].some(
         (chord) => chord && chord.layout.heads.length > 0 && chord.layout.stemSide === BELOW,

@@ -1,0 +1,55 @@
+import {
+    engraveFirst,
+    listElements,
+    listGlyphs,
+    listRectangles,
+    listStems,
+    listTexts,
+} from '../../../../test/engraving';
+import { parseMeasures, parseVoice, writeNote } from '../../../../test/fixtures/scores';
+
+test('puts each pitch on its line or space', () => {
+    const heads = listElements(engraveFirst(parseVoice('F5:4 B4 A4 C4')), 'notehead');
+    expect(heads.map(({ centerY }) => Number(centerY.toFixed(2)))).toEqual([0, 2, 2.5, 5]);
+});
+
+test.each([
+    ['C5:1', 'noteheadWhole'],
+    ['C5:2', 'noteheadHalf'],
+    ['C5:4', 'noteheadBlack'],
+    ['G4:8', 'flag8thUp'],
+    ['C5:32', 'flag32ndDown'],
+    ['r:4', 'restQuarter'],
+    ['r:16', 'rest16th'],
+])('draws %s with %s', (voice, glyphName) => {
+    expect(listGlyphs(engraveFirst(parseVoice(voice)), glyphName)).toHaveLength(1);
+});
+
+test('draws a ledger line for each line between the staff and the note', () => {
+    const ledgerLines = listRectangles(engraveFirst(parseVoice('D6:2 A3'))).filter(({ height }) => height === 0.16);
+    expect(ledgerLines.map(({ y }) => Math.round(y))).toEqual([-1, -2, 5, 6]);
+});
+
+test('extends the stem of a far note to the middle line', () => {
+    expect(listStems(engraveFirst(parseVoice('E3:2')))[0].y).toBeCloseTo(2, 1);
+});
+
+test('draws the notehead shape that the file names', () => {
+    const system = engraveFirst(parseMeasures(writeNote('C5', 12, '<notehead>x</notehead>')));
+    expect(listGlyphs(system, 'noteheadXBlack')).toHaveLength(1);
+});
+
+test('draws nothing for a hidden note', () => {
+    const system = engraveFirst(parseMeasures(writeNote('C5', 12).replace('<note>', '<note print-object="no">')));
+    expect([...listElements(system, 'notehead'), ...listStems(system)]).toEqual([]);
+});
+
+test('interrupts the string of a tablature for the fret number', () => {
+    const staff =
+        '<attributes><clef><sign>TAB</sign></clef><staff-details><staff-lines>6</staff-lines></staff-details></attributes>';
+    const fret = '<notations><technical><string>2</string><fret>12</fret></technical></notations>';
+    const system = engraveFirst(parseMeasures(staff + writeNote('B4', 48, fret)));
+    expect(listTexts(system)).toEqual(['12']);
+    expect(listElements(system, 'notehead')[0].centerY).toBeCloseTo(1.4);
+    expect(listRectangles(system, 'staffLines')).toHaveLength(7);
+});
