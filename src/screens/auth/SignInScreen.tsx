@@ -69,7 +69,14 @@ export function SignInScreen(): ReactElement {
             <View style={styles.column}>
                 <Wordmark />
                 {expiredUser && (
-                    <Banner message="Your session has ended. Your scores and changes are safe on this device." />
+                    <>
+                        <Banner message="Your session has ended. Your scores and changes are safe on this device." />
+                        <Button
+                            label="Keep reading offline"
+                            variant="secondary"
+                            onPress={() => session.continueOffline()}
+                        />
+                    </>
                 )}
                 <SegmentedControl label="Account" options={MODES} value={mode} onChange={changeMode} />
                 {isSignUp && (
@@ -100,13 +107,6 @@ export function SignInScreen(): ReactElement {
                     onSubmitEditing={submission.submit}
                 />
                 <FormSubmit label={isSignUp ? 'Create account' : 'Sign in'} {...submission} />
-                {expiredUser && (
-                    <Button
-                        label="Keep reading offline"
-                        variant="secondary"
-                        onPress={() => session.continueOffline()}
-                    />
-                )}
                 {!isSignUp && (
                     <Button
                         label="Forgot password?"

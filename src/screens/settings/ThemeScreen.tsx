@@ -20,7 +20,8 @@ function ThemeOption({ preference }: { readonly preference: ThemePreference }): 
     const { files } = useDeviceServices();
     const isSelected = useThemePreference() === preference;
     const { name, description } = THEME_LABELS[preference];
-    const previewThemes = preference === 'system' ? [themes.light, themes.stage] : [themes[preference]];
+    const [leftTheme, rightTheme] =
+        preference === 'system' ? [themes.light, themes.stage] : [themes[preference], themes[preference]];
 
     function selectTheme(): void {
         playHaptic('selection');
@@ -39,12 +40,8 @@ function ThemeOption({ preference }: { readonly preference: ThemePreference }): 
             onPress={selectTheme}
             style={[styles.option, isSelected && styles.selected]}
         >
-            <View style={styles.previews}>
-                {previewThemes.map((theme) => (
-                    <View key={theme.name} style={styles.fill}>
-                        <ThemePreview theme={theme} />
-                    </View>
-                ))}
+            <View style={styles.preview}>
+                <ThemePreview leftTheme={leftTheme} rightTheme={rightTheme} />
             </View>
             <View style={styles.labels}>
                 <View style={styles.nameRow}>
@@ -90,7 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
         backgroundColor: colors.surface,
     },
     selected: { borderColor: colors.primary },
-    previews: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+    preview: { borderBottomWidth: 1, borderColor: colors.border },
     labels: { padding: spacing.md },
     nameRow: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Icon, Text } from '../../components/ui';
 import { TONE_COLORS } from '../../components/ui/tones';
+import { useIsSessionExpired } from '../../hooks/account/useIsSessionExpired';
 import { useAccount } from '../../hooks/useAccount';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { radii, spacing, useTheme } from '../../theme';
-import { useIsSessionExpired, useSyncSummary } from './useSyncSummary';
+import { useSyncSummary } from './useSyncSummary';
 
 const BADGE_SIZE = 64;
 
