@@ -1,6 +1,6 @@
 import type { StaffCanvas } from './staffCanvas';
 
-const INK_CLEARANCE = 0.8;
+const INK_CLEARANCE = 1;
 const MIN_STAFF_GAP = 4.5;
 
 /** The least distance between the top lines of two staves that their skylines allow. */

@@ -67,7 +67,7 @@ export interface SystemContext extends MeasureRange {
 export type SpannerOfKind<Kind extends Spanner['kind']> = Extract<Spanner, { kind: Kind }>;
 
 /** Text stays this far from the edges of the system. */
-export const EDGE_CLEARANCE = 0.3;
+const EDGE_CLEARANCE = 0.3;
 // A spanner that is broken by the system stops this far before the last barline, and resumes this far after the signs.
 const BREAK_CLEARANCE = 0.3;
 

@@ -6,7 +6,7 @@ import type { PartSelection } from './partSelection';
 export const SIDE_MARGIN = 1;
 export const PART_NAME_FONT_SIZE = 1.6;
 export const PART_NAME_GAP = 0.5;
-export const GROUP_SYMBOL_WIDTHS: Readonly<Record<GroupSymbol, number>> = {
+const GROUP_SYMBOL_WIDTHS: Readonly<Record<GroupSymbol, number>> = {
     brace: 1.2,
     bracket: 0.8,
     square: 0.7,

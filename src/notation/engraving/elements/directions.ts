@@ -17,6 +17,8 @@ const MAX_WORD_SHIFT = 4.5;
 // Directions of one moment share a line up to this width.
 const MAX_LINE_WIDTH = 32;
 const MIN_WRAP_WIDTH = 16;
+// A tempo mark starts over the time signature.
+const TIME_SIGNATURE_WIDTH = 2;
 const TEXT_MARGIN = 3;
 
 interface PlacedDirection {
@@ -44,7 +46,10 @@ function findPreferredLeft(context: SystemContext, { direction, measure }: Place
         return measure === context.measures[0] ? measure.signsRight - width / 2 : measure.left - width / 2;
     }
     if (direction.role === 'tempo' && direction.onset === 0) {
-        return Math.max(measure.left, measure.signsRight - (measure.summary.time ? 2 : 0)) + WORD_GAP / 2;
+        return (
+            Math.max(measure.left, measure.signsRight - (measure.summary.time ? TIME_SIGNATURE_WIDTH : 0)) +
+            WORD_GAP / 2
+        );
     }
     const left = isDynamic(direction) ? x + (NOTEHEAD_WIDTH - width) / 2 : x - WORD_GAP / 2;
     return Math.max(left, measure.left + WORD_GAP / 2);

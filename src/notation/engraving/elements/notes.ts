@@ -11,6 +11,8 @@ const DIGIT_HEIGHT = 0.72;
 const FRET_PADDING = 0.12;
 const PARENTHESIS_GAP = 0.05;
 
+type Size = Pick<Glyph, 'right' | 'top' | 'bottom'>;
+
 function recordNote(
     chord: PlacedChord,
     kind: 'notehead' | 'rest',
@@ -30,8 +32,6 @@ function recordNote(
         height: size.bottom - size.top,
     });
 }
-
-type Size = Pick<Glyph, 'right' | 'top' | 'bottom'>;
 
 function drawDots({ staff, x, layout }: PlacedChord, y: number): void {
     const dot = getGlyph('augmentationDot', layout.scale);

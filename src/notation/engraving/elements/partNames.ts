@@ -9,7 +9,7 @@ const LINE_HEIGHT = PART_NAME_FONT_SIZE * 1.1;
 const CAP_HALF_HEIGHT = PART_NAME_FONT_SIZE * 0.33;
 const ABOVE_STAFF_FONT_SIZE = 1.35;
 // Clears the top of a G clef.
-const ABOVE_STAFF_INDENT = 3.3;
+const ABOVE_STAFF_INDENT = 3.7;
 const ABOVE_STAFF_PADDING = 0.1;
 
 /** On a narrow screen a name stands over the start of its staff, where it takes no width from the music. */

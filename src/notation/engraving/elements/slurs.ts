@@ -184,7 +184,7 @@ function listObstacles(
     return obstacles;
 }
 
-/** The y of an end that is on another system: outside the staff or the nearest note, whichever is nearer the notes. */
+/** The y of an end that is on another system: outside the nearest note and the other end, else the staff. */
 function findBrokenEndY(
     staff: StaffCanvas,
     side: Side,

@@ -8,14 +8,16 @@ import type { Canvas } from '../canvas';
 import type { StaffCanvas } from '../staffCanvas';
 import { extendChord, type PlacedChord, type PlacedPartMeasure } from '../systemContext';
 
-export const STEM_LENGTH = 3.5;
+const STEM_LENGTH = 3.5;
 export const TREMOLO_STROKE_SPACING = 0.7;
 // A stem that points away from the staff is shortened, down to this length.
 const MIN_STEM_LENGTH = 2.75;
 const SHORTENING_PER_SPACE = 0.35;
 const TABLATURE_STEM_GAP = 0.9;
 const FLAG_OVERLAP = 0.1;
-const GRACE_SLASH_THICKNESS = 0.11;
+const TABLATURE_DOT_OFFSET = 0.35;
+// The ends, sideways from the stem and inwards from its tip.
+const GRACE_SLASH = { left: -0.45, leftInset: 1.55, right: 0.85, rightInset: 0.5, thickness: 0.11 };
 
 /** A stem whose ends are on different staves, so that its length is known only when the staves are stacked. */
 export interface CrossStaffStem {
@@ -48,7 +50,9 @@ export function getTremoloExtension({ chord: { tremolo, value } }: ChordLayout):
     if (tremolo?.type !== 'single' && tremolo?.type !== 'unmeasured') {
         return 0;
     }
-    return Math.max(0, tremolo.strokeCount - (value >= 8 ? 0.7 : 2)) * TREMOLO_STROKE_SPACING;
+    // A flag or beam leaves room for less than one stroke, a bare stem for two.
+    const fittingStrokeCount = value >= 8 ? 0.7 : 2;
+    return Math.max(0, tremolo.strokeCount - fittingStrokeCount) * TREMOLO_STROKE_SPACING;
 }
 
 export function setStemTip(chord: PlacedChord, tipY: number): void {
@@ -63,18 +67,20 @@ export function drawStem(chord: PlacedChord, tipY: number): void {
     const isTablatureHalf = layout.geometry.isTablature && layout.chord.value === 2;
     staff.drawVerticalLine(stemX, isTablatureHalf ? (rootY + tipY) / 2 : rootY, tipY, STEM_THICKNESS);
     setStemTip(chord, tipY);
-    for (let dot = 1; layout.geometry.isTablature && dot <= (layout.chord.dotCount ?? 0); dot++) {
-        staff.drawGlyph(getGlyph('augmentationDot'), stemX + (dot - 0.3) * DOT_SPACING, rootY + layout.stemSide * 0.3);
+    for (let dot = 0; layout.geometry.isTablature && dot < (layout.chord.dotCount ?? 0); dot++) {
+        const x = stemX + TABLATURE_DOT_OFFSET + dot * DOT_SPACING;
+        staff.drawGlyph(getGlyph('augmentationDot'), x, rootY + layout.stemSide * TABLATURE_DOT_OFFSET);
     }
 }
 
 export function drawGraceSlash({ staff, stemX, stemTipY, layout: { stemSide } }: PlacedChord): void {
+    const { left, leftInset, right, rightInset, thickness } = GRACE_SLASH;
     staff.drawLine(
-        stemX - 0.45,
-        stemTipY - stemSide * 1.55,
-        stemX + 0.85,
-        stemTipY - stemSide * 0.5,
-        GRACE_SLASH_THICKNESS,
+        stemX + left,
+        stemTipY - stemSide * leftInset,
+        stemX + right,
+        stemTipY - stemSide * rightInset,
+        thickness,
     );
 }
 

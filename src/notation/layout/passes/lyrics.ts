@@ -8,7 +8,7 @@ import { ABOVE, BELOW } from '../staffGeometry';
 export const ELISION = '\u203f';
 export const ELISION_WIDTH = 0.7;
 /** Added to a line number for each further voice that sings the same verse at the same time. */
-export const LINES_PER_VOICE = 1000;
+const LINES_PER_VOICE = 1000;
 const WORD_GAP = 0.55;
 const HYPHEN_ROOM = 0.35;
 

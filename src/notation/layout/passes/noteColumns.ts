@@ -10,9 +10,7 @@ import { alignHeads, FRET_GAP, getHeadsRight, getLedgerLineOverhang, separateVoi
 
 export const ARPEGGIO_WIDTH = 1.1;
 const FLAG_WIDTH = 0.9;
-
 const OPEN_TIE_ROOM = 0.9;
-
 const GRACE_GAP = 0.45;
 const SIDE_MARK_WIDTH = 1.5;
 const MARKS_BEFORE = new Set(['scoop', 'plop']);
@@ -27,11 +25,21 @@ function hasMarkAmong(marks: readonly NoteMark[] | undefined, names: ReadonlySet
     return marks !== undefined && marks.some((mark) => names.has(mark.name));
 }
 
+/** The room that whatever precedes a chord needs before its accidentals. */
+function measureLeadingRoom({ chord }: ChordLayout): number {
+    if (hasMarkAmong(chord.marks, MARKS_BEFORE)) {
+        return SIDE_MARK_WIDTH;
+    }
+    if (chord.arpeggio) {
+        return ARPEGGIO_WIDTH;
+    }
+    return chord.notes.some((note) => note.openTie === 'before') ? OPEN_TIE_ROOM : 0;
+}
+
 /** The room that whatever trails a chord needs after its noteheads. */
 function measureTrailingRoom(layout: ChordLayout): number {
     const { chord, hasStem, stemSide, scale, geometry, connectorRoom } = layout;
     const hasFlagOnRight = hasStem && stemSide === ABOVE && chord.value >= 8 && !chord.beams;
-
     const room = Math.max(
         connectorRoom,
         hasFlagOnRight ? FLAG_WIDTH * scale : 0,
@@ -47,25 +55,19 @@ function arrangeChords(chords: readonly ChordLayout[]): Extent {
     if (chords.length > 1) {
         separateVoices(chords);
     }
-    let left = stackAccidentals(chords);
+    const left = stackAccidentals(chords);
     let headsRight = 0;
     let right = 0;
     let leadingRoom = 0;
     for (const layout of chords) {
-        let chordRight = getHeadsRight(layout);
-        for (const { note, glyph } of layout.heads) {
-            chordRight += glyph && note.notehead?.hasParentheses ? PARENTHESIS_WIDTH / layout.heads.length : 0;
-            leadingRoom = note.openTie === 'before' ? Math.max(leadingRoom, OPEN_TIE_ROOM) : leadingRoom;
-        }
+        const hasParentheses = layout.heads.some(({ note, glyph }) => glyph && note.notehead?.hasParentheses);
+        const chordRight = getHeadsRight(layout) + (hasParentheses ? PARENTHESIS_WIDTH : 0);
         headsRight = Math.max(headsRight, chordRight);
         right = Math.max(right, chordRight + measureTrailingRoom(layout));
-        if (layout.chord.arpeggio || hasMarkAmong(layout.chord.marks, MARKS_BEFORE)) {
-            layout.arpeggioX = left - ARPEGGIO_WIDTH - layout.offsetX;
-            leadingRoom = layout.chord.arpeggio ? ARPEGGIO_WIDTH : SIDE_MARK_WIDTH;
-        }
+        leadingRoom = Math.max(leadingRoom, measureLeadingRoom(layout));
+        layout.arpeggioX = left - ARPEGGIO_WIDTH - layout.offsetX;
     }
-    left -= leadingRoom;
-    return { left, right: Math.max(right, positionDots(chords, headsRight)) };
+    return { left: left - leadingRoom, right: Math.max(right, positionDots(chords, headsRight)) };
 }
 
 /** Packs each voice's grace notes leftwards from `mainLeft`, and returns the left edge of them all. */
@@ -89,40 +91,29 @@ function packGraceNotes(graceChords: readonly ChordLayout[], mainLeft: number): 
 /** True for the commonest column by far: one ordinary note or rest with nothing beside it. */
 function isPlainColumn(chords: readonly ChordLayout[]): boolean {
     const { chord, heads, geometry } = chords[0];
-    if (
-        chords.length > 1 ||
-        heads.length > 1 ||
-        chord.grace ||
-        chord.dotCount ||
-        chord.arpeggio ||
-        geometry.isTablature
-    ) {
+    if (chords.length > 1 || heads.length > 1 || chord.grace || chord.dotCount || geometry.isTablature) {
         return false;
     }
     const note = heads[0]?.note;
-    return !note?.accidental && !note?.notehead && !note?.openTie && !hasMarkAmong(chord.marks, MARKS_BEFORE);
+    return (
+        !note?.accidental &&
+        !note?.notehead &&
+        !note?.openTie &&
+        !chord.arpeggio &&
+        !hasMarkAmong(chord.marks, MARKS_BEFORE)
+    );
 }
 
 function arrangeColumn(chords: readonly ChordLayout[], lane: Lane): void {
+    const first = chords[0];
     if (isPlainColumn(chords)) {
-        occupyLane(
-            lane,
-            chords[0].column,
-            getLedgerLineOverhang(chords[0]),
-            chords[0].width + measureTrailingRoom(chords[0]),
-        );
+        occupyLane(lane, first.column, getLedgerLineOverhang(first), first.width + measureTrailingRoom(first));
         return;
     }
-    const hasGraceNotes = chords.some(({ chord }) => chord.grace);
-    const mainChords = hasGraceNotes ? chords.filter(({ chord }) => !chord.grace) : chords;
+    const graceChords = chords.filter(({ chord }) => chord.grace);
+    const mainChords = graceChords.length > 0 ? chords.filter(({ chord }) => !chord.grace) : chords;
     const { left, right } = mainChords.length > 0 ? arrangeChords(mainChords) : { left: 0, right: 0 };
-    const graceLeft = hasGraceNotes
-        ? packGraceNotes(
-              chords.filter(({ chord }) => chord.grace),
-              left,
-          )
-        : left;
-    occupyLane(lane, chords[0].column, -graceLeft, right);
+    occupyLane(lane, first.column, -packGraceNotes(graceChords, left), right);
 }
 
 /** Positions everything within each column of a part, and records the extents in the lane of each staff. */

@@ -6,7 +6,7 @@ import { type InlineText, InlineTextBuilder } from './inlineText';
 
 type ItemOfKind<Kind> = Extract<DirectionItem, { kind: Kind }>;
 
-export const WORDS_FONT_SIZE = 1.8;
+const WORDS_FONT_SIZE = 1.8;
 export const PEDAL_SCALE = 0.75;
 const TEMPO_FONT_SIZE = 1.95;
 const DYNAMIC_SCALE = 0.88;
