@@ -1,5 +1,5 @@
 import { getDiatonicNumber, getMidiNoteNumber, STEPS_PER_OCTAVE } from '../../model';
-import type { ClefSign, PartMeasure, Pitch } from '../../model';
+import type { ClefSign, PartMeasure, Pitch, Spanner } from '../../model';
 import { omitIfEmpty } from '../../model/draft';
 import { findFretPosition } from '../../model/tablature';
 import { getClefAt } from '../../model/traversal';
@@ -7,11 +7,15 @@ import type { ChordDraft, MeasureDraft, NoteDraft, PartDraft } from '../reading/
 import { DEFAULT_LINE_COUNT } from './staffStates';
 
 /** One measure of a part whose spanners and staff states are resolved. */
-interface PositionContext {
+interface MeasureLocation {
     readonly measure: PartMeasure;
     readonly position: number;
     /** The diatonic number that sits on the line of a one-line percussion staff. */
     readonly singleLineNumber: number;
+}
+
+interface PositionContext extends MeasureLocation {
+    readonly octaveShifts: readonly Extract<Spanner, { kind: 'octaveShift' }>[];
 }
 
 const TREBLE_NUMBER = getDiatonicNumber({ step: 'G', octave: 4 });
@@ -37,15 +41,14 @@ export function findSingleLineNumber(part: PartDraft): number {
     return numbers.size > 0 ? Math.floor((Math.min(...numbers) + Math.max(...numbers)) / 2) : TREBLE_NUMBER;
 }
 
-function getOctaveShift({ measure, position }: PositionContext, staffIndex: number, onset: number): number {
-    const shift = measure.spanners?.findLast(
-        ({ kind, start, end }) =>
-            kind === 'octaveShift' &&
+function getOctaveShift({ octaveShifts, position }: PositionContext, staffIndex: number, onset: number): number {
+    const shift = octaveShifts.findLast(
+        ({ start, end }) =>
             start.staffIndex === staffIndex &&
             (start.position < position || start.onset <= onset) &&
             (end.position > position || end.onset > onset),
     );
-    return shift?.kind === 'octaveShift' ? shift.octaves : 0;
+    return shift?.octaves ?? 0;
 }
 
 /** Percussion and absent clefs place notes as the treble clef does. */
@@ -95,7 +98,12 @@ function placeNote(noteDraft: NoteDraft, chordDraft: ChordDraft, context: Positi
     }
 }
 
-export function resolveStaffPositions(draft: MeasureDraft, context: PositionContext): void {
+export function resolveStaffPositions(
+    draft: MeasureDraft,
+    { measure, position, singleLineNumber }: MeasureLocation,
+): void {
+    const octaveShifts = measure.spanners?.filter((spanner) => spanner.kind === 'octaveShift') ?? [];
+    const context = { measure, position, singleLineNumber, octaveShifts };
     for (const voice of draft.voices) {
         for (const chordDraft of voice.chordDrafts) {
             const { chord, restDisplayPitch } = chordDraft;
