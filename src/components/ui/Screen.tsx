@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { IconButton } from './IconButton';
+import { ScreenFooter } from './ScreenFooter';
 import { Text } from './Text';
 import { useIsWideLayout } from './useIsWideLayout';
 
@@ -98,9 +99,9 @@ export function Screen({
                     </View>
                 )}
                 {footer && (
-                    <View style={styles.footer}>
-                        <View style={[styles.footerContent, column]}>{footer}</View>
-                    </View>
+                    <ScreenFooter>
+                        <View style={[styles.footer, column]}>{footer}</View>
+                    </ScreenFooter>
                 )}
             </KeyboardAvoidingView>
         </View>
@@ -151,6 +152,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
         paddingTop: spacing.xs,
         paddingBottom: spacing.xl,
     },
-    footer: { borderTopWidth: sizes.border, borderTopColor: colors.border, backgroundColor: colors.surface },
-    footerContent: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.md },
+    footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.md },
 }));

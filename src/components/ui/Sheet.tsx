@@ -4,7 +4,7 @@ import {
     type BottomSheetBackdropProps,
     type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
@@ -18,7 +18,8 @@ import { useHardwareBack } from './useHardwareBack';
 import { useStableCallback } from './useStableCallback';
 
 const ANIMATION_CONFIG = { duration: 220 };
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+/** The handle, a header with a subtitle, and a footer with one row of buttons. */
+const LIST_CHROME_HEIGHT = 164;
 
 interface SheetProps {
     /** Unmounting the sheet closes it too, with the same animation. */
@@ -30,6 +31,8 @@ interface SheetProps {
     readonly hasUnsavedChanges?: boolean;
     /** `content` fits and scrolls its children. `list` is full height, for a child such as BottomSheetFlatList. */
     readonly layout?: 'content' | 'list';
+    /** In the `list` layout, the height that the list needs. The sheet is no taller than that takes. */
+    readonly listHeight?: number;
     /** After the children; pinned to the bottom in the `list` layout. */
     readonly footer?: ReactNode;
     readonly children: ReactNode;
@@ -46,12 +49,13 @@ function OpenSheet({
     subtitle,
     hasUnsavedChanges = false,
     layout = 'content',
+    listHeight = Infinity,
     footer,
     children,
 }: SheetProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const { width } = useWindowDimensions();
+    const { width, height } = useWindowDimensions();
     const modalRef = useRef<BottomSheetModal>(null);
 
     useEffect(() => {
@@ -78,6 +82,9 @@ function OpenSheet({
     );
 
     const isList = layout === 'list';
+    const topInset = insets.top + spacing.xl;
+    const listSheetHeight = Math.min(height - topInset, listHeight + LIST_CHROME_HEIGHT + insets.bottom);
+    const snapPoints = useMemo(() => [listSheetHeight], [listSheetHeight]);
     const body = (
         <View
             role="dialog"
@@ -109,11 +116,13 @@ function OpenSheet({
             accessibilityLabel={null}
             stackBehavior="push"
             enableDynamicSizing={!isList}
-            snapPoints={isList ? FULL_HEIGHT_SNAP_POINTS : undefined}
+            snapPoints={isList ? snapPoints : undefined}
             enablePanDownToClose={!hasUnsavedChanges}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             enableBlurKeyboardOnGesture
             keyboardBlurBehavior="restore"
-            topInset={insets.top + spacing.xl}
+            topInset={topInset}
             animationConfigs={ANIMATION_CONFIG}
             backdropComponent={renderBackdrop}
             backgroundComponent={SheetBackground}

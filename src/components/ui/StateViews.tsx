@@ -2,9 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { Button } from './Button';
+import { FadeInView } from './FadeInView';
 import { Icon, type IconName } from './Icon';
 import { StaffIllustration } from './StaffIllustration';
 import { Text } from './Text';
+
+/** Most local reads finish sooner, and a spinner would only flash. */
+const LOADING_DELAY_MS = 200;
 
 interface StateAction {
     readonly label: string;
@@ -68,12 +72,12 @@ export function LoadingState({ label = 'Loading' }: { readonly label?: string })
     const styles = useStyles();
     const { colors } = useTheme();
     return (
-        <View style={styles.container}>
+        <FadeInView delayMs={LOADING_DELAY_MS} style={styles.container}>
             <ActivityIndicator size="large" color={colors.primary} aria-label={label} />
             <Text variant="secondary" align="center" aria-hidden>
                 {label}…
             </Text>
-        </View>
+        </FadeInView>
     );
 }
 

@@ -10,8 +10,8 @@ import { useOverlayStore, type ToastMessage } from './overlayStore';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
-/** Clears the tab bar and the viewer's toolbar. */
-const BOTTOM_OFFSET = 76;
+const TAB_BAR_CLEARANCE = 68;
+const VIEWER_TOOLBAR_CLEARANCE = 108;
 
 /** Replaces the visible toast. */
 export function showToast(message: string, action?: ToastMessage['action']): void {
@@ -34,7 +34,13 @@ function hideToast(): void {
 export function Toast({ toast }: { readonly toast: ToastMessage }): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const { dialogs, openSheetCount, footerHeight } = useOverlayStore();
     const { message, action, isError } = toast;
+    // A sheet or a dialog has its buttons where the toast would be.
+    const position =
+        dialogs.length + openSheetCount > 0
+            ? { top: insets.top + spacing.sm }
+            : { bottom: insets.bottom + Math.max(VIEWER_TOOLBAR_CLEARANCE, TAB_BAR_CLEARANCE + footerHeight) };
 
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(toast.message);
@@ -43,7 +49,7 @@ export function Toast({ toast }: { readonly toast: ToastMessage }): ReactElement
     }, [toast]);
 
     return (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View style={[styles.container, position]}>
             <View role={isError ? 'alert' : 'status'} style={styles.toast}>
                 <View style={styles.message}>
                     {isError && <Icon name="alert-circle" size={20} color="onInverseSurface" />}

@@ -17,6 +17,8 @@ interface OverlayState {
     readonly dialogs: readonly Overlay[];
     readonly actionSheets: readonly Overlay[];
     readonly openSheetCount: number;
+    /** The height of the focused screen's footer, which a toast must not cover. */
+    readonly footerHeight: number;
     readonly toast: ToastMessage | null;
 }
 
@@ -24,6 +26,7 @@ export const useOverlayStore = create<OverlayState>(() => ({
     dialogs: [],
     actionSheets: [],
     openSheetCount: 0,
+    footerHeight: 0,
     toast: null,
 }));
 

@@ -5,10 +5,12 @@ import { Button, ButtonRow, ChoiceRow, Icon, RowGroup, Sheet } from '../../compo
 import { useFolderTree } from '../../hooks/library/useLibraryQueries';
 import { useAccount } from '../../hooks/useAccount';
 import { groupFoldersByParent, type Folder, type FolderTree } from '../../storage/library/folderTree';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { promptNewFolder } from './libraryDialogs';
 
 const MAX_INDENTED_DEPTH = 6;
+/** The root's row, and room that shows the list can grow. */
+const SPARE_ROW_COUNT = 2;
 
 interface FolderPickerSheetProps {
     readonly title: string;
@@ -38,6 +40,8 @@ export function FolderPickerSheet({
     const chosenFolder = tree.get(chosenId ?? '');
     const selectedId = chosenFolder?.id ?? null;
 
+    const indentedFolders = flattenTree(tree, excludedFolderIds);
+
     async function addFolder(): Promise<void> {
         setChosenId((await promptNewFolder(account, selectedId)) ?? selectedId);
     }
@@ -47,6 +51,7 @@ export function FolderPickerSheet({
             title={title}
             subtitle={subtitle}
             layout="list"
+            listHeight={(indentedFolders.length + SPARE_ROW_COUNT) * (sizes.row + sizes.border)}
             onClose={onClose}
             footer={
                 <ButtonRow>
@@ -67,7 +72,7 @@ export function FolderPickerSheet({
                         isSelected={selectedId === null}
                         onPress={() => setChosenId(null)}
                     />
-                    {flattenTree(tree, excludedFolderIds).map(({ folder, depth }) => (
+                    {indentedFolders.map(({ folder, depth }) => (
                         <ChoiceRow
                             key={folder.id}
                             kind="radio"

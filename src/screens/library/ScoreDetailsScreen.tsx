@@ -9,6 +9,7 @@ import type { RootStackParamList } from '../../navigation/routes';
 import { updateScoreMetadata } from '../../services/library/libraryEdits';
 import { canEditScore } from '../../services/permissions';
 import { ScoreMetadataSheet } from './ScoreMetadataSheet';
+import { spacing } from '../../theme';
 import { FileSection } from './details/FileSection';
 import { LibrarySection } from './details/LibrarySection';
 import { RecordingSection } from './details/RecordingSection';
@@ -59,10 +60,11 @@ function LoadedDetails({ details }: { readonly details: ScoreDetails }): ReactEl
                 isOwner && (
                     <Button
                         label="Edit"
-                        icon="pencil-outline"
+                        icon="create-outline"
                         variant="secondary"
                         isPill
                         onPress={() => setIsEditing(true)}
+                        style={{ marginRight: spacing.sm }}
                     />
                 )
             }

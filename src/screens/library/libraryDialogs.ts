@@ -122,10 +122,10 @@ async function askAboutContents(account: Account, items: LibraryItems): Promise<
     if (subfolderCount + subtree.scoreIds.length === 0) {
         return 'delete';
     }
-    const subject = items.folderIds.length === 1 ? 'The folder holds' : 'The folders hold';
+    const subject = items.folderIds.length === 1 ? 'Inside the folder' : 'Inside the folders';
     return showChoiceDialog({
         title: `Delete ${describeItems(account, items)}?`,
-        message: `${subject} ${formatContents(subfolderCount, subtree.scoreIds.length, ' and ')}.`,
+        message: `${subject}: ${formatContents(subfolderCount, subtree.scoreIds.length, ' and ')}.`,
         choices: [
             { value: 'keep', label: 'Move contents to Library' },
             { value: 'delete', label: 'Delete contents too', variant: 'dangerSecondary' },

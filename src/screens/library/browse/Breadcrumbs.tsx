@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         alignItems: 'center',
         columnGap: 6,
-        marginBottom: -spacing.md,
+        marginVertical: -spacing.xs,
     },
     crumb: { justifyContent: 'center', minHeight: sizes.touchTarget, maxWidth: 180 },
 });

@@ -92,7 +92,10 @@ export function LibraryBrowser({ location }: { readonly location: LibraryLocatio
         }
         const actions = (
             <>
-                {hasContent && <Button label="Import" icon="add" isPill onPress={startImport} />}
+                {hasContent && isRoot && <Button label="Import" icon="add" isPill onPress={startImport} />}
+                {hasContent && !isRoot && (
+                    <IconButton icon="add-circle" label="Import" color="primary" iconSize={32} onPress={startImport} />
+                )}
                 <IconButton
                     icon="ellipsis-horizontal"
                     label={isRoot ? 'Library options' : 'Folder options'}
@@ -155,13 +158,16 @@ export function LibraryBrowser({ location }: { readonly location: LibraryLocatio
             isScrollable={!hasContent}
             {...(selection.items ? getSelectionBar(selection.items) : getBrowsingBar())}
         >
-            {hasContent && !selection.items && (
+            {hasContent && (
                 <View style={styles.search}>
                     <SearchField
                         label="Search library"
                         placeholder="Title, composer, tag or lyric"
                         value={query}
-                        onChangeText={setQuery}
+                        onChangeText={(text) => {
+                            endSelection();
+                            setQuery(text);
+                        }}
                     />
                 </View>
             )}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FolderCard } from '../../../components/library/FolderCard';
 import { ScoreCard } from '../../../components/library/ScoreCard';
@@ -11,6 +11,7 @@ import { usePreference } from '../../../hooks/usePreference';
 import type { FolderSummary, LibraryListing, LibraryLocation } from '../../../services/library/libraryListing';
 import type { ScoreSummary } from '../../../storage/library/scoreLists';
 import { spacing, useTheme } from '../../../theme';
+import { CardRow } from '../CardRow';
 import { promptNewFolder, runReportingErrors } from '../libraryDialogs';
 import type { LibraryNavigation } from '../routes';
 import { buildLibraryRows, SHARED_FOLDER, type LibraryRow } from './libraryRows';
@@ -170,27 +171,7 @@ function useColumnCounts(): { folderColumnCount: number; scoreColumnCount: numbe
     return { folderColumnCount: width / fontScale < MIN_TWO_FOLDER_WIDTH ? 1 : 2, scoreColumnCount: 1 };
 }
 
-function CardRow({
-    columnCount,
-    cards,
-}: {
-    readonly columnCount: number;
-    readonly cards: readonly ReactNode[];
-}): ReactElement {
-    return (
-        <View style={styles.cardRow}>
-            {Array.from({ length: columnCount }, (_, column) => (
-                <View key={column} style={styles.cell}>
-                    {cards.at(column)}
-                </View>
-            ))}
-        </View>
-    );
-}
-
 const styles = StyleSheet.create({
     content: { paddingHorizontal: spacing.page, paddingBottom: spacing.lg },
     sectionHeader: { paddingBottom: spacing.md },
-    cardRow: { flexDirection: 'row', gap: spacing.cardGap, paddingBottom: spacing.cardGap },
-    cell: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import type { FolderSummary, LibraryListing } from '../../../services/library/libraryListing';
 import type { ScoreSummary } from '../../../storage/library/scoreLists';
+import { splitIntoRows } from '../CardRow';
 
 export const SHARED_FOLDER = 'shared';
 
@@ -19,12 +20,6 @@ interface RowOptions {
     readonly showsSharedFolder: boolean;
     readonly folderColumnCount: number;
     readonly scoreColumnCount: number;
-}
-
-function splitIntoRows<Item>(items: readonly Item[], columnCount: number): Item[][] {
-    return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
-        items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-    );
 }
 
 export function buildLibraryRows(listing: LibraryListing, options: RowOptions): LibraryRow[] {

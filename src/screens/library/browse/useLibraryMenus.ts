@@ -37,7 +37,7 @@ export function useLibraryMenus(location: LibraryLocation, selection: Selection,
                 isOwner && { label: 'Share', icon: 'people-outline', onPress: () => sheets.openShareSheet([score.id]) },
                 isOwner && {
                     label: 'Rename',
-                    icon: 'pencil-outline',
+                    icon: 'create-outline',
                     onPress: () => promptRenameScore(account, score),
                 },
                 isOwner && {
@@ -59,7 +59,7 @@ export function useLibraryMenus(location: LibraryLocation, selection: Selection,
     function listFolderActions(folder: Folder): SheetAction[] {
         const items = { folderIds: [folder.id], scoreIds: [] };
         return [
-            { label: 'Rename folder', icon: 'pencil-outline', onPress: () => promptRenameFolder(account, folder) },
+            { label: 'Rename folder', icon: 'create-outline', onPress: () => promptRenameFolder(account, folder) },
             {
                 label: 'Move folder',
                 icon: 'folder-open-outline',

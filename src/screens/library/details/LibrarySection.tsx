@@ -54,14 +54,18 @@ export function LibrarySection({ details, isOwner }: LibrarySectionProps): React
                 ) : (
                     <Row icon="people-outline" title="Shared with you" value={workspaceNames} />
                 )}
-                <SwitchRow
-                    icon="cloud-download-outline"
-                    title="Keep offline"
-                    subtitle={keepsAllOffline ? 'On for all scores in Settings' : undefined}
-                    value={keepsAllOffline || keepOffline}
-                    isDisabled={keepsAllOffline}
-                    onValueChange={(isKept) => runReportingErrors(() => setKeepOffline(account, [score.id], isKept))}
-                />
+                {keepsAllOffline ? (
+                    <Row icon="cloud-download-outline" title="Keep offline" subtitle="On for all scores in Settings" />
+                ) : (
+                    <SwitchRow
+                        icon="cloud-download-outline"
+                        title="Keep offline"
+                        value={keepOffline}
+                        onValueChange={(isKept) =>
+                            runReportingErrors(() => setKeepOffline(account, [score.id], isKept))
+                        }
+                    />
+                )}
                 {badge && (
                     <Row
                         icon="phone-portrait-outline"

@@ -36,7 +36,7 @@ export const ImportItemCard = memo(function ImportItemCard({ item, index, onEdit
                     {status === 'skipped' && <Chip label="Skipped" tone="neutral" />}
                     {status === 'ready' && (
                         <IconButton
-                            icon="pencil-outline"
+                            icon="create-outline"
                             label={`Edit ${title}`}
                             color="primary"
                             iconSize={20}

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { formatCount } from '../../../components/library/libraryText';
-import { EmptyState, ErrorState, LoadingState, Text } from '../../../components/ui';
+import { EmptyState, ErrorState, LoadingState, Text, useIsWideLayout } from '../../../components/ui';
 import { useSearchResults } from '../../../hooks/library/useLibraryQueries';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLocalMutation } from '../../../hooks/useLocalMutation';
-import { locateLyric } from '../../../services/library/searchLibrary';
+import { locateLyric, type SearchResult } from '../../../services/library/searchLibrary';
 import { spacing } from '../../../theme';
+import { CardRow, splitIntoRows } from '../CardRow';
 import { useGrowingLimit } from '../useGrowingLimit';
 import { SearchResultCard } from './SearchResultCard';
 
@@ -23,6 +24,12 @@ export function SearchResultList({ query, onClear }: SearchResultListProps): Rea
     const [limit, growLimit] = useGrowingLimit();
     const { data, isError, refetch } = useSearchResults(query, limit);
     const lyricLookup = useLocalMutation(locateLyric);
+    const columnCount = useIsWideLayout() ? 2 : 1;
+    const listRef = useRef<FlashListRef<SearchResult[]>>(null);
+
+    useEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [query]);
 
     function openScore(scoreId: string, startMeasure?: number): void {
         Keyboard.dismiss();
@@ -57,19 +64,24 @@ export function SearchResultList({ query, onClear }: SearchResultListProps): Rea
     const { results, hasMore } = data;
     return (
         <FlashList
-            data={results}
-            keyExtractor={(result) => result.id}
-            renderItem={({ item: result }) => (
-                <View style={styles.result}>
-                    <SearchResultCard
-                        result={result}
-                        query={data.query}
-                        isShared={result.ownerId !== userId}
-                        isOpening={lyricLookup.isPending && lyricLookup.variables.scoreId === result.id}
-                        onOpen={() => openScore(result.id)}
-                        onOpenLyric={(text) => openLyric(result.id, text)}
-                    />
-                </View>
+            ref={listRef}
+            data={splitIntoRows(results, columnCount)}
+            keyExtractor={(row) => row[0].id}
+            renderItem={({ item: row }) => (
+                <CardRow
+                    columnCount={columnCount}
+                    cards={row.map((result) => (
+                        <SearchResultCard
+                            key={result.id}
+                            result={result}
+                            query={data.query}
+                            isShared={result.ownerId !== userId}
+                            isOpening={lyricLookup.isPending && lyricLookup.variables.scoreId === result.id}
+                            onOpen={() => openScore(result.id)}
+                            onOpenLyric={(text) => openLyric(result.id, text)}
+                        />
+                    ))}
+                />
             )}
             ListHeaderComponent={
                 <Text variant="secondary" aria-live="polite" style={styles.count}>
@@ -90,5 +102,4 @@ const styles = StyleSheet.create({
     content: { paddingHorizontal: spacing.page, paddingBottom: spacing.lg },
     placeholder: { flexGrow: 1 },
     count: { paddingTop: spacing.xs, paddingBottom: spacing.cardGap },
-    result: { paddingBottom: spacing.cardGap },
 });
