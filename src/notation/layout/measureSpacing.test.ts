@@ -115,6 +115,14 @@ describe('dots and rests', () => {
         expect(listElements(system, 'rest')[0].bottom).toBeLessThan(listElements(system, 'notehead').at(-1).y);
     });
 
+    test('keeps a rest off the stem of the other voice', () => {
+        const rest = writeNote('rest', 24, '<voice>2</voice>');
+        const note = writeNote('E4', 24, '<voice>1</voice><stem>down</stem>');
+        const nextNote = writeNote('G4', 24, '<voice>2</voice><stem>down</stem>');
+        const system = engraveFirst(parseMeasures(`${note}<backup><duration>24</duration></backup>${rest}${nextNote}`));
+        expect(listElements(system, 'rest')[0].bottom).toBeLessThan(listElements(system, 'notehead')[0].y);
+    });
+
     test('centres a whole-measure rest', () => {
         const system = engraveVoices('C5:1 | R');
         const { left, right } = system.bounds.measures[1];

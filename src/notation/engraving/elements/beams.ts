@@ -73,7 +73,7 @@ function drawBeamedStem(beam: Beam, chord: PlacedChord, crossStaffStems: CrossSt
     }
     const crossedBeamCount = layout.stemSide === beam.side ? 0 : countBeams(chord) - 1;
     const toY = insetY - beam.side * crossedBeamCount * BEAM_SPACING * beam.scale;
-    crossStaffStems.push({ x: stemX, fromStaff: staff, fromY: getStemRootY(layout), toStaff: beam.staff, toY });
+    crossStaffStems.push({ chord, fromY: getStemRootY(layout), toStaff: beam.staff, toY });
     setStemTip(chord, getStemBaseY(layout) + layout.stemSide * CROSS_STAFF_STEM_ROOM);
     staff.addCrossing(beam.staff, stemX);
     staff.skyline.add(stemX, stemX + STEM_THICKNESS, chord.top, chord.bottom);

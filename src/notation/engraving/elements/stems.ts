@@ -21,8 +21,7 @@ const GRACE_SLASH = { left: -0.45, leftInset: 1.55, right: 0.85, rightInset: 0.5
 
 /** A stem whose ends are on different staves, so that its length is known only when the staves are stacked. */
 export interface CrossStaffStem {
-    readonly x: number;
-    readonly fromStaff: StaffCanvas;
+    readonly chord: PlacedChord;
     readonly fromY: number;
     readonly toStaff: StaffCanvas;
     readonly toY: number;
@@ -118,7 +117,7 @@ function joinToOwner(chord: PlacedChord, owner: PlacedChord, crossStaffStems: Cr
     const toY = heads[staffIndex < owner.layout.staffIndex ? 0 : heads.length - 1].y;
     const fromY = getStemRootY(owner.layout);
     chord.staff.addCrossing(owner.staff, owner.stemX);
-    crossStaffStems.push({ x: owner.stemX, fromStaff: owner.staff, fromY, toStaff: chord.staff, toY });
+    crossStaffStems.push({ chord: owner, fromY, toStaff: chord.staff, toY });
 }
 
 /** Stems and flags of the chords that have no beam. */
@@ -137,7 +136,8 @@ export function drawStems({ chords }: PlacedPartMeasure, crossStaffStems: CrossS
 }
 
 export function drawCrossStaffStems(stems: readonly CrossStaffStem[], canvas: Canvas): void {
-    for (const { x, fromStaff, fromY, toStaff, toY } of stems) {
-        canvas.drawVerticalLine(x, fromStaff.y + fromY, toStaff.y + toY, STEM_THICKNESS);
+    for (const { chord, fromY, toStaff, toY } of stems) {
+        canvas.drawVerticalLine(chord.stemX, chord.staff.y + fromY, toStaff.y + toY, STEM_THICKNESS);
+        extendChord(chord, toStaff.y + toY - chord.staff.y);
     }
 }

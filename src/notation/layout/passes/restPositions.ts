@@ -1,9 +1,10 @@
 import type { Glyph } from '../../fonts/glyphs';
 import type { ChordLayout } from '../measureLayout';
-import { ABOVE, BELOW, getOutermost, type Side } from '../staffGeometry';
+import { ABOVE, BELOW, getOppositeSide, type Side } from '../staffGeometry';
 
 const REST_CLEARANCE = 0.3;
 const HEAD_HALF_HEIGHT = 0.5;
+const STEM_REACH = 3;
 const OVERLAP_TOLERANCE = 1e-6;
 
 /** A whole rest hangs from the line above the middle one. */
@@ -21,23 +22,45 @@ function isSimultaneous({ chord: rest }: ChordLayout, { chord: other }: ChordLay
     return hasStarted && other.onset + other.duration > rest.onset + OVERLAP_TOLERANCE;
 }
 
-/** Moves a rest towards `side` by whole spaces until it clears the other voices. */
-function clearOtherVoices(layout: ChordLayout, glyph: Glyph, side: Side, chords: readonly ChordLayout[]): void {
-    let limit = -side * Infinity;
-    for (const other of chords) {
-        if (other.voice === layout.voice || other.staffIndex !== layout.staffIndex || !isSimultaneous(layout, other)) {
-            continue;
-        }
-        if (other.heads.length > 0) {
-            const headY = other.heads[side === ABOVE ? 0 : other.heads.length - 1].y;
-            const isInTheWay = other.column === layout.column || other.stemSide !== side;
-            limit = isInTheWay ? getOutermost(side, limit, headY + side * HEAD_HALF_HEIGHT) : limit;
-        } else if (other.rest && other.index < layout.index && other.column === layout.column) {
-            limit = getOutermost(side, limit, other.restY + (side === ABOVE ? other.rest.top : other.rest.bottom));
-        }
+/** A rest leaves the side of its voice when the only other notes at its onset have their stems there. */
+function findRestSide(layout: ChordLayout, preferredSide: Side, others: readonly ChordLayout[]): Side {
+    const stemmed = others.filter((other) => other.column === layout.column && other.hasStem);
+    const isBlocked = stemmed.length > 0 && stemmed.every((other) => other.stemSide === preferredSide);
+    return isBlocked ? getOppositeSide(preferredSide) : preferredSide;
+}
+
+/** The y towards `side` up to which `other` is in the way of a rest, if at all. */
+function findObstacleY(layout: ChordLayout, other: ChordLayout, side: Side): number | undefined {
+    const isInColumn = other.column === layout.column;
+    if (other.heads.length === 0) {
+        const isPlaced = other.rest && other.index < layout.index && isInColumn;
+        return isPlaced ? other.restY + (side === ABOVE ? other.rest.top : other.rest.bottom) : undefined;
     }
-    const innerEdge = layout.restY + (side === ABOVE ? glyph.bottom : glyph.top);
-    layout.restY += side * Math.max(0, Math.ceil(side * (limit - innerEdge) + REST_CLEARANCE));
+    const hasStemOnSide = other.hasStem && other.stemSide === side;
+    const headY = other.heads[side === ABOVE ? 0 : other.heads.length - 1].y;
+    return hasStemOnSide && !isInColumn ? undefined : headY + side * (hasStemOnSide ? STEM_REACH : HEAD_HALF_HEIGHT);
+}
+
+/** Moves a rest towards the side of its voice, by whole spaces, until it clears the other voices. */
+function displaceRest(layout: ChordLayout, glyph: Glyph, voiceSide: Side, chords: readonly ChordLayout[]): void {
+    const { geometry, voice, staffIndex } = layout;
+    const others = chords.filter(
+        (other) => other.voice !== voice && other.staffIndex === staffIndex && isSimultaneous(layout, other),
+    );
+    const isPlacedByFile = getWrittenPosition(layout) !== undefined;
+    const writtenSide = layout.restY < geometry.middle ? ABOVE : BELOW;
+    const isFarFromMiddle = isPlacedByFile && Math.abs(layout.restY - geometry.middle) > 1;
+    const side = findRestSide(layout, isFarFromMiddle ? writtenSide : voiceSide, others);
+    layout.restY += isPlacedByFile ? 0 : side * geometry.lineSpacing;
+    for (const other of others) {
+        const obstacleY = findObstacleY(layout, other, side) ?? -side * Infinity;
+        const innerEdge = layout.restY + (side === ABOVE ? glyph.bottom : glyph.top);
+        layout.restY += side * Math.max(0, Math.ceil(side * (obstacleY - innerEdge) + REST_CLEARANCE));
+    }
+}
+
+function getWrittenPosition({ chord, geometry }: ChordLayout): number | undefined {
+    return geometry.isTablature ? undefined : chord.rest?.staffPosition;
 }
 
 export function positionRests(chords: readonly ChordLayout[]): void {
@@ -45,19 +68,15 @@ export function positionRests(chords: readonly ChordLayout[]): void {
         if (!layout.rest) {
             continue;
         }
-        const { voiceSide, geometry } = layout;
-        const writtenPosition = geometry.isTablature ? undefined : layout.chord.rest?.staffPosition;
-        const defaultY = getDefaultY(layout);
+        const writtenPosition = getWrittenPosition(layout);
         if (writtenPosition === undefined) {
-            layout.restY = defaultY + (voiceSide ?? 0) * geometry.lineSpacing;
+            layout.restY = getDefaultY(layout);
         } else {
             // Half and whole rests have to touch a line.
             layout.restY = layout.chord.value <= 2 ? Math.floor(writtenPosition / 2) : writtenPosition / 2;
         }
-        if (voiceSide) {
-            const isPlacedByFile = writtenPosition !== undefined && Math.abs(layout.restY - geometry.middle) > 1;
-            const writtenSide = layout.restY < geometry.middle ? ABOVE : BELOW;
-            clearOtherVoices(layout, layout.rest, isPlacedByFile ? writtenSide : voiceSide, chords);
+        if (layout.voiceSide) {
+            displaceRest(layout, layout.rest, layout.voiceSide, chords);
         }
     }
 }
