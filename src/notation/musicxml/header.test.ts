@@ -84,6 +84,22 @@ describe('measure summaries', () => {
         expect(ranges).toEqual(['1-2', '3-4', '5-6', '8-9']);
     });
 
+    test("keeps the file's own division of a long rest", () => {
+        const rest = writeNote('rest', 48);
+        const style = '<attributes><measure-style><multiple-rest>3</multiple-rest></measure-style></attributes>';
+        expect(parseMeasures(style + rest, rest, rest, rest, rest).header.parts[0].restRanges).toEqual([
+            { first: 1, last: 3 },
+            { first: 4, last: 5 },
+        ]);
+    });
+
+    test('numbers endings that the file leaves blank', () => {
+        const writeEnding = (type) => `<barline><ending number=" " type="${type}"/></barline>`;
+        const measure = writeEnding('start') + NOTE + writeEnding('stop');
+        const { measures } = parseMeasures(measure, measure).header;
+        expect(measures.map(({ ending }) => ending.text)).toEqual(['1.', '2.']);
+    });
+
     test('reads a metronome mark that was typed as words', () => {
         const direction = '<direction><direction-type><words>Lento ♩. = 40</words></direction-type></direction>';
         expect(parseMeasures(direction + NOTE).header.writtenTempoBpm).toBe(60);

@@ -24,20 +24,17 @@ interface EndingSpan {
     readonly passes: readonly number[];
 }
 
-/** The consecutive endings from `index` on. One without a number is played on the pass after the previous ending's. */
+/** The consecutive endings from `index` on. */
 function listEndingSpans(measures: readonly MeasureSummary[], index: number): EndingSpan[] {
     const spans: EndingSpan[] = [];
     let firstIndex = index;
-    let lastPass = 0;
     for (let ending = measures[index].ending; ending; ending = measures[firstIndex]?.ending) {
         // Another first ending belongs to the next repeat.
         if (spans.length > 0 && ending.numbers.includes(1) && spans[0].passes.includes(1)) {
             break;
         }
-        const passes = ending.numbers.length > 0 ? ending.numbers : [lastPass + 1];
         const lastIndex = Math.min(firstIndex + ending.last - ending.first, measures.length - 1);
-        spans.push({ firstIndex, lastIndex, passes });
-        lastPass = Math.max(lastPass, ...passes);
+        spans.push({ firstIndex, lastIndex, passes: ending.numbers });
         firstIndex = lastIndex + 1;
     }
     return spans;

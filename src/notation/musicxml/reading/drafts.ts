@@ -107,7 +107,8 @@ export interface AttributeChange {
 export interface EndingMark {
     readonly type: 'start' | 'stop' | 'discontinue';
     readonly numbers: readonly number[];
-    readonly text: string;
+    /** Absent when the file leaves it to the numbers; empty for a hidden bracket. */
+    readonly text: string | undefined;
 }
 
 export interface BarlineDraft {
@@ -126,6 +127,8 @@ export interface MeasureDraft {
     readonly voices: VoiceDraft[];
     /** The latest time that a `forward` element reaches. */
     forwardEnd: number;
+    /** The length of the multi-measure rest that the file starts here. */
+    multipleRestCount?: number;
     readonly attributeChanges: AttributeChange[];
     readonly directions: Draft<Direction>[];
     readonly systemDirections: Draft<Direction>[];

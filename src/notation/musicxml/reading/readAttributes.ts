@@ -3,6 +3,7 @@ import type { Clef, ClefSign, Interval, KeyAlteration, KeySignature, TimeFractio
 import { getAccidentalName } from '../../model/accidentals';
 import type { Draft } from '../../model/draft';
 import { omitIfEmpty } from '../../model/draft';
+import { MAX_MEASURE_COUNT } from '../limits';
 import { findChild, getChildText, isHidden, listChildren, parseInteger, parseKeyword, parseNumber } from '../xml';
 import type { XmlElement } from '../xml';
 import type { AttributeChange, ReadContext } from './drafts';
@@ -97,7 +98,7 @@ function readStaffDetails(element: XmlElement): AttributeValues {
     };
 }
 
-/** A beat repeat is left as the notes that it stands for, and multi-measure rests are computed from the music. */
+/** A beat repeat is left as the notes that it stands for. */
 function readMeasureStyle(element: XmlElement): AttributeValues | undefined {
     const measureRepeat = findChild(element, 'measure-repeat');
     const slash = findChild(element, 'slash');
@@ -144,6 +145,8 @@ export function readAttributes(element: XmlElement, { part, measure, onset }: Re
         } else if (child.name === 'divisions') {
             const divisions = parseNumber(child.text) ?? 0;
             part.divisions = divisions > 0 ? divisions : part.divisions;
+        } else if (child.name === 'measure-style') {
+            measure.multipleRestCount ??= parseInteger(getChildText(child, 'multiple-rest'), 2, MAX_MEASURE_COUNT);
         } else if (child.name === 'staves') {
             registerStaff(child.text, part);
         } else if (child.name === 'part-symbol') {

@@ -39,8 +39,7 @@ function readEnding(element: XmlElement | undefined): EndingMark | undefined {
     const printedText = normalizeLine(element.text);
     const listedNumbers = parsePassNumbers(element.attributes.number ?? '');
     const numbers = listedNumbers.length > 0 ? listedNumbers : parsePassNumbers(printedText);
-    const defaultText = numbers.length > 0 ? `${numbers.join(', ')}.` : '';
-    return { type, numbers, text: isHidden(element) ? '' : printedText || defaultText };
+    return { type, numbers, text: isHidden(element) ? '' : printedText || undefined };
 }
 
 export function readBarline(element: XmlElement, { measure, onset }: ReadContext): void {

@@ -47,6 +47,11 @@ function readField(text: string): string {
     return isPlaceholder(line) && !PAGE_LABELS.has(line.toLowerCase()) ? '' : line;
 }
 
+/** A run with a position of its own starts a line; one without only changes the font, possibly inside a word. */
+function readCreditRun({ attributes, text }: XmlElement): string {
+    return attributes['default-y'] === undefined ? text : `\n${text}`;
+}
+
 function listFirstPageCredits(root: XmlElement): PageCredit[] {
     return listChildren(root, 'credit')
         .filter((credit) => (credit.attributes.page ?? '1') === '1')
@@ -55,7 +60,7 @@ function listFirstPageCredits(root: XmlElement): PageCredit[] {
             const attributes = words[0]?.attributes ?? {};
             return {
                 types: listChildren(credit, 'credit-type').map((type) => type.text.trim()),
-                text: normalizeLines(words.map((element) => element.text).join(' ')),
+                text: normalizeLines(words.map(readCreditRun).join('')),
                 fontSize: parseNumber(attributes['font-size']) ?? 0,
                 isRightAligned: (attributes.halign ?? attributes.justify) === 'right',
             };

@@ -22,7 +22,7 @@ const BARE_NUMBER = /^[\d\s.=]+$/;
 const TEMPO_TERMS =
     'grave|larg(o|hetto|amente)|lento|adagi(o|etto)|andant(e|ino)|moderato|allegr(o|etto)|vivace|vivo|presto|' +
     'prestissimo|tempo|rit|riten|ritenuto|ritard|ritardando|rall|rallentando|accel|accelerando|stringendo|' +
-    'allargando|mosso|langsam|schnell|lebhaft';
+    'allargando|mosso|langsam|schnell|lebhaft|m[aä](ss|ß)ig|bewegt|lent|vif|slowly|moderately|rubato';
 const TEMPO_WORDS = new RegExp(`^((a|in|un|poco|molto|pi[uù]|meno|sehr|etwas) )*(${TEMPO_TERMS})\\b`, 'i');
 
 const UNDRAWN_DIRECTIONS = new Map([
@@ -142,6 +142,15 @@ function readPlayback(
     }
 }
 
+/**
+ * A stop placed slightly after a note's onset includes that note, so its offset always counts. An octave shift that is
+ * drawn back over earlier notes still applies only from where it is written.
+ */
+function chooseSpannerOnset(element: XmlElement, writtenOnset: number, onset: number, offsetOnset: number): number {
+    const latestOnset = element.attributes.type === 'stop' ? Math.max(onset, offsetOnset) : onset;
+    return element.name === 'octave-shift' ? Math.max(latestOnset, writtenOnset) : latestOnset;
+}
+
 export function readDirection(element: XmlElement, context: ReadContext): void {
     const { part, measure } = context;
     const offsetOnset = readOffsetOnset(element, context);
@@ -154,8 +163,7 @@ export function readDirection(element: XmlElement, context: ReadContext): void {
 
     for (const child of listChildren(element, 'direction-type').flatMap((type) => type.children)) {
         const childPlacement = filePlacement ?? inferPlacement(child);
-        // A stop placed slightly after a note's onset includes that note, so its offset always counts.
-        const spannerOnset = child.attributes.type === 'stop' && offsetOnset > onset ? offsetOnset : onset;
+        const spannerOnset = chooseSpannerOnset(child, context.onset, onset, offsetOnset);
         const marks = readDirectionSpanner(child, { onset: spannerOnset, staffIndex, placement: childPlacement });
         const childItems = marks ? [] : readItems(child, part);
         measure.spannerMarks.push(...(marks ?? []));

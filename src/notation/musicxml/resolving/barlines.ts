@@ -1,6 +1,6 @@
 import type { Ending, MeasureSummary } from '../../model';
 import type { Draft } from '../../model/draft';
-import type { BarlineDraft, PartDraft } from '../reading/drafts';
+import type { BarlineDraft, EndingMark, PartDraft } from '../reading/drafts';
 
 type Summary = Draft<MeasureSummary>;
 
@@ -33,6 +33,13 @@ function closeUnfinishedEnding(ending: Draft<Ending>, summaries: readonly Summar
     ending.isClosed = repeatOffset >= 0;
 }
 
+/** An ending without a number is the first, or the one after the ending that it directly follows. */
+function createEnding(mark: EndingMark, position: number, previous: Ending | undefined): Draft<Ending> {
+    const previousPass = previous?.last === position - 1 ? Math.max(...previous.numbers) : 0;
+    const numbers = mark.numbers.length > 0 ? [...mark.numbers] : [previousPass + 1];
+    return { first: position, last: position, numbers, text: mark.text ?? `${numbers.join(', ')}.`, isClosed: false };
+}
+
 function listEndings(part: PartDraft, summaries: readonly Summary[]): Draft<Ending>[] {
     const endings: Draft<Ending>[] = [];
     let openEnding: Draft<Ending> | undefined;
@@ -47,8 +54,7 @@ function listEndings(part: PartDraft, summaries: readonly Summary[]): Draft<Endi
                 if (openEnding) {
                     closeUnfinishedEnding(openEnding, summaries, position - 1);
                 }
-                const { numbers, text } = mark;
-                openEnding = { first: position, last: position, numbers: [...numbers], text, isClosed: false };
+                openEnding = createEnding(mark, position, endings.at(-1));
                 endings.push(openEnding);
             }
             if (openEnding && mark.type !== 'start') {

@@ -103,7 +103,7 @@ export function* resolvePart(identity: PartIdentity, part: PartDraft, facts: Sco
             isPercussion: (part.hasUnpitchedNotes && !part.hasPitchedNotes) || undefined,
             transpositionSemitones: measures[0].staves[0].transposition?.semitones ?? 0,
             verses: lyricTracker.verses,
-            restRanges: findRestRanges(measures, summaries),
+            restRanges: findRestRanges(drafts, measures, summaries),
         },
         measures,
     };

@@ -1,5 +1,6 @@
 import type { MeasureRange, MeasureSummary, PartMeasure, Voice } from '../../model';
 import { getMeterDuration } from '../../model/time';
+import type { MeasureDraft } from '../reading/drafts';
 
 /** Rests that are written out one by one show a rhythm to count, so they stay as they are. */
 function isPlainRest({ chords }: Voice): boolean {
@@ -27,12 +28,28 @@ function continuesRest(measure: PartMeasure, summary: MeasureSummary, previous: 
     );
 }
 
-export function findRestRanges(measures: readonly PartMeasure[], summaries: readonly MeasureSummary[]): MeasureRange[] {
+/** The measure indices at which the file's own multi-measure rests start or have ended. They show the phrases. */
+function listFileBreaks(drafts: readonly MeasureDraft[]): Set<number> {
+    return new Set(
+        drafts.flatMap(({ multipleRestCount }, index) => (multipleRestCount ? [index, index + multipleRestCount] : [])),
+    );
+}
+
+export function findRestRanges(
+    drafts: readonly MeasureDraft[],
+    measures: readonly PartMeasure[],
+    summaries: readonly MeasureSummary[],
+): MeasureRange[] {
+    const fileBreaks = listFileBreaks(drafts);
     const ranges: { first: number; last: number }[] = [];
     measures.forEach((measure, index) => {
         if (isSilent(measure, summaries[index])) {
             const range = ranges.at(-1);
-            if (range?.last === index && continuesRest(measure, summaries[index], summaries[index - 1])) {
+            if (
+                range?.last === index &&
+                !fileBreaks.has(index) &&
+                continuesRest(measure, summaries[index], summaries[index - 1])
+            ) {
                 range.last++;
             } else {
                 ranges.push({ first: index + 1, last: index + 1 });

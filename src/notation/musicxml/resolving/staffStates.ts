@@ -32,11 +32,12 @@ export function createStaffTracker(staffCount: number): StaffTracker {
 
 function applyChange(state: StaffState, change: AttributeChange): StaffState {
     const transposition = change.transposition ?? state.transposition;
+    const leavesTablature = state.clef.sign === 'TAB' && (change.clef?.sign ?? 'TAB') !== 'TAB';
     return {
         clef: change.clef ?? state.clef,
         key: change.key ?? state.key,
         time: change.time ?? state.time,
-        lineCount: change.lineCount ?? state.lineCount,
+        lineCount: change.lineCount ?? (leavesTablature ? undefined : state.lineCount),
         tuning: change.tuning ?? state.tuning,
         transposition: transposition?.semitones || transposition?.steps ? transposition : undefined,
     };
