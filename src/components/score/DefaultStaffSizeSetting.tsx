@@ -5,5 +5,5 @@ import { StaffSizeRow } from './StaffSizeRow';
 
 export function DefaultStaffSizeSetting(): ReactElement {
     const [percent, setPercent] = usePreference(DEFAULT_STAFF_SIZE_PERCENT);
-    return <StaffSizeRow subtitle="Unless a score has its own" percent={percent} onChange={setPercent} />;
+    return <StaffSizeRow icon="resize-outline" percent={percent} onChange={setPercent} />;
 }

@@ -80,7 +80,7 @@ function VirtualizedScore(props: ScoreViewProps): ReactElement {
     const { score, annotations, scroll, insets, topPadding = insets.top, isScrollEnabled = true, gesture } = props;
     const { record, partIds, displaySource } = score;
     const { ref, hiddenAnnotationIds, renderSystemUnderlay, renderSystemOverlay, renderFloatingViews } = props;
-    const { scrollRef, offset, viewportHeight } = scroll;
+    const { scrollRef, offset } = scroll;
     const styles = useStyles();
     const safeArea = useSafeAreaInsets();
     const containerRef = useRef<View>(null);
@@ -139,7 +139,6 @@ function VirtualizedScore(props: ScoreViewProps): ReactElement {
         // A screen that another one covers can report a size of zero.
         if (width > 0 && height > 0) {
             setSize({ width, height });
-            viewportHeight.set(height);
             containerRef.current?.measureInWindow((x, y) => {
                 windowOriginRef.current = { x, y };
             });

@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
 import { STAFF_SIZE_PERCENT } from '../../services/annotations/viewerPreferences';
-import { Row, Stepper } from '../ui';
+import { Row, Stepper, type IconName } from '../ui';
 
 interface StaffSizeRowProps {
-    readonly subtitle: string;
+    readonly subtitle?: string;
+    readonly icon?: IconName;
     readonly percent: number;
     readonly onChange: (percent: number) => void;
 }
 
-export function StaffSizeRow({ subtitle, percent, onChange }: StaffSizeRowProps): ReactElement {
+export function StaffSizeRow({ subtitle, icon, percent, onChange }: StaffSizeRowProps): ReactElement {
     return (
         <Row
             title="Staff size"
             subtitle={subtitle}
+            icon={icon}
             trailing={
                 <Stepper
                     label="staff size"

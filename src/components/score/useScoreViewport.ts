@@ -40,7 +40,7 @@ function areSnapshotsEqual(first: ViewportSnapshot, second: ViewportSnapshot): b
 export function useScoreViewport(
     options: ViewportOptions | null,
     initialMeasure: number | undefined,
-    { scrollRef, offset }: ScoreScroll,
+    { scrollRef, offset, viewportHeight }: ScoreScroll,
 ): ViewportBinding {
     const { showBoundary } = useErrorBoundary();
     const [snapshot, setSnapshot] = useState<ViewportSnapshot | null>(null);
@@ -69,6 +69,7 @@ export function useScoreViewport(
     });
 
     const applyOptions = useStableCallback((newOptions: ViewportOptions) => {
+        viewportHeight.set(newOptions.height);
         const viewport = viewportRef.current;
         if (viewport?.layout === newOptions.layout) {
             updateViewport(() => viewport.setOptions(newOptions));
@@ -114,8 +115,12 @@ export function useScoreViewport(
     }, [layout, updateViewport]);
 
     const reportedOffset = useSharedValue(0);
-    const scrollHandler = useAnimatedScrollHandler(({ contentOffset: { y } }) => {
+    const scrollHandler = useAnimatedScrollHandler(({ contentOffset: { y }, layoutMeasurement }) => {
         offset.set(y);
+        // A view that grows on rotation clamps its offset before the reflow, which is not the reader moving.
+        if (Math.abs(layoutMeasurement.height - viewportHeight.get()) > 1) {
+            return;
+        }
         const hasReachedTop = y <= 0 && reportedOffset.get() > 0;
         if (hasReachedTop || Math.abs(y - reportedOffset.get()) >= OFFSET_REPORT_DISTANCE_PX) {
             reportedOffset.set(y);

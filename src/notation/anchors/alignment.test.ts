@@ -84,9 +84,8 @@ function createAnnotations(systems, first, last, { symbol, text }) {
 }
 
 function expectAligned(description, actual, expected) {
-    expect({ description, isAligned: Math.abs(actual - expected) <= MAX_ERROR, actual, expected }).toMatchObject({
-        isAligned: true,
-    });
+    const error = Math.abs(actual - expected);
+    expect(error <= MAX_ERROR ? 'aligned' : `${description} is off by ${error}`).toBe('aligned');
 }
 
 function doBoxesOverlap(first, second) {

@@ -17,10 +17,10 @@ import type { AnnotationEditor } from './useAnnotationEditor';
 import type { TextDraft } from './useTextTool';
 
 const PANEL_TOOLS: readonly AnnotationTool[] = ['text', 'symbol', 'fingering', 'highlight', 'ink', 'erase'];
-/** From this window width the panel has two rows of two instead of three rows. */
+/** From this window width the panel has two columns, which saves height in landscape. */
 const TWO_COLUMN_MIN_WIDTH = 640;
 /** Below this window width the Private and Shared segments have no room for icons. */
-const SEGMENT_ICON_MIN_WIDTH = 390;
+const SEGMENT_ICON_MIN_WIDTH = 408;
 const MAX_PANEL_WIDTH = 860;
 
 interface EditorProps {
@@ -44,9 +44,8 @@ export function AnnotationPanel({ editor }: EditorProps): ReactElement {
             ) : (
                 <View style={[styles.content, isTwoColumn && styles.columns]}>
                     <View style={[styles.rows, isTwoColumn && styles.fill]}>
-                        {!isTwoColumn && <OptionsRow editor={editor} />}
+                        <OptionsRow editor={editor} />
                         <ToolRow editor={editor} />
-                        {isTwoColumn && <OptionsRow editor={editor} />}
                     </View>
                     <StyleControls editor={editor} />
                 </View>

@@ -1,0 +1,93 @@
+import { DEMO_SCORES } from '../../dev/demo/scores';
+import { parseScore } from '../../src/notation/musicxml/parseScore';
+import { test } from '../support/fixtures';
+import { createFile, importScore, openScore } from '../support/library';
+import { captureScreen } from '../support/screenshots';
+import { createUser } from '../support/users';
+import {
+    closeSheet,
+    createCircle,
+    dragThrough,
+    finishAnnotating,
+    getButton,
+    getMarks,
+    goToMeasure,
+    locateMeasure,
+    selectAudience,
+    selectTool,
+    showOnlyPart,
+    tapMark,
+    tapPoint,
+    waitForScore,
+    waitForSheetToClose,
+} from '../support/viewer';
+
+const { fileName, bytes } = DEMO_SCORES.shenandoah;
+const score = parseScore(bytes);
+
+test('viewer', async ({ openDevice }) => {
+    const page = await openDevice(await createUser());
+    const locateNote = async (measure: number, index: number) =>
+        (await locateMeasure(page, score, measure)).notes[index];
+    await importScore(page, createFile(fileName, bytes));
+    await openScore(page, 'Shenandoah');
+    await waitForScore(page);
+    await captureScreen(page, 'viewer');
+
+    await getButton(page, 'View options').click();
+    await captureScreen(page, 'viewer-options');
+    await getButton(page, 'Marks and layers').click();
+    await captureScreen(page, 'viewer-layers-empty');
+    await closeSheet(page);
+    await page.getByRole('button', { name: /^Parts:/ }).click();
+    await captureScreen(page, 'viewer-parts');
+    await closeSheet(page);
+    await page.getByRole('button', { name: /Go to a measure$/ }).click();
+    await page.getByRole('textbox').fill('99');
+    await getButton(page, 'Go').click();
+    await captureScreen(page, 'viewer-go-to');
+    await closeSheet(page);
+
+    await goToMeasure(page, '5');
+    await tapPoint(page, await locateNote(5, 2));
+    await captureScreen(page, 'viewer-tap-menu');
+    await getButton(page, 'Text').click();
+    await page.getByRole('textbox').fill('warm, not loud');
+    await captureScreen(page, 'annotate-text');
+    await getButton(page, 'Save').click();
+
+    await selectTool(page, 'Highlight');
+    await dragThrough(page, [await locateNote(6, 0), await locateNote(6, 2)], 4);
+    await selectTool(page, 'Pen');
+    await dragThrough(page, createCircle(await locateNote(7, 0), 14));
+    await captureScreen(page, 'annotate-pen');
+    await selectTool(page, 'Symbol');
+    await tapPoint(page, await locateNote(6, 2));
+    await captureScreen(page, 'annotate-symbol');
+    await getButton(page, 'All symbols').click();
+    await captureScreen(page, 'annotate-symbols');
+    await closeSheet(page);
+    await selectTool(page, 'Fingering');
+    await tapPoint(page, await locateNote(7, 2));
+    await getButton(page, 'Finger 3').click();
+    await getButton(page, 'Finger 4').click();
+    await captureScreen(page, 'annotate-fingering');
+
+    await getButton(page, 'Select marks').click();
+    await tapMark(getMarks(page, 'text').first());
+    await captureScreen(page, 'annotate-selection');
+    await page.getByRole('radio', { name: 'Other colour' }).click();
+    await captureScreen(page, 'annotate-colour');
+    await closeSheet(page);
+    await selectAudience(page, 'Shared');
+    await captureScreen(page, 'annotate-needs-workspace');
+    await getButton(page, 'Not now').click();
+    await getButton(page, 'Marks and layers').click();
+    await captureScreen(page, 'viewer-layers');
+    await closeSheet(page);
+    await finishAnnotating(page);
+
+    await showOnlyPart(page, 'Voice');
+    await waitForSheetToClose(page);
+    await captureScreen(page, 'viewer-one-part');
+});
