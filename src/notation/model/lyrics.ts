@@ -61,35 +61,48 @@ export function listLyricWords(score: Score, partIndex: number): LyricWord[][] {
     return verses.map((verse) => verse.words);
 }
 
-function normalizeForSearch(text: string): string {
-    return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase().replace(NON_WORD_CHARACTERS, ' ').trim();
+/** Splits text into the normalized terms that a search compares. */
+export type TermSplitter = (text: string) => string[];
+
+function splitPlainTerms(text: string): string[] {
+    return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase().split(NON_WORD_CHARACTERS).filter(Boolean);
+}
+
+/** Each term gets a leading space, so that a match starts at the start of a term. */
+function joinTerms(terms: readonly string[]): string {
+    return terms.map((term) => ` ${term}`).join('');
 }
 
 function findPhrase(words: readonly LyricWord[], phrase: string): number | null {
-    const texts = words.map((word) => normalizeForSearch(word.text)).map((text) => (text ? ` ${text}` : ''));
-    const matchIndex = texts.join('').indexOf(` ${phrase}`);
+    const matchIndex = words
+        .map((word) => word.text)
+        .join('')
+        .indexOf(phrase);
     let endIndex = 0;
-    for (let index = 0; matchIndex >= 0 && index < words.length; index++) {
-        endIndex += texts[index].length;
+    for (const word of matchIndex >= 0 ? words : []) {
+        endIndex += word.text.length;
         if (endIndex > matchIndex) {
-            return words[index].position;
+            return word.position;
         }
     }
     return null;
 }
 
 /**
- * The position of the measure where the lyrics first have `query` at the start of a word, ignoring case, accents and
- * punctuation. When the whole phrase does not occur, the first of its words that does is used.
+ * The position of the measure where the lyrics first have `query` at the start of a word. When the whole phrase does
+ * not occur, the first of its words that does is used.
  */
-export function findLyricMeasure(score: Score, query: string): number | null {
-    const phrase = normalizeForSearch(query);
-    if (!phrase) {
-        return null;
-    }
-    const verses = score.header.parts.flatMap((_, partIndex) => listLyricWords(score, partIndex));
-    for (const term of new Set([phrase, ...phrase.split(' ')])) {
-        const positions = verses.map((words) => findPhrase(words, term)).filter((position) => position !== null);
+export function findLyricMeasure(
+    score: Score,
+    query: string,
+    splitTerms: TermSplitter = splitPlainTerms,
+): number | null {
+    const verses = score.header.parts
+        .flatMap((_, partIndex) => listLyricWords(score, partIndex))
+        .map((words) => words.map(({ text, position }) => ({ text: joinTerms(splitTerms(text)), position })));
+    const phrases = [query, ...query.split(WORD_SEPARATOR)].map((text) => joinTerms(splitTerms(text))).filter(Boolean);
+    for (const phrase of new Set(phrases)) {
+        const positions = verses.map((words) => findPhrase(words, phrase)).filter((position) => position !== null);
         if (positions.length > 0) {
             return Math.min(...positions);
         }

@@ -43,6 +43,17 @@ describe('slurs and lines', () => {
         ]);
     });
 
+    test('does not give a distant stop to a hairpin whose own stop came just before it', () => {
+        const score = parseVoice('C4:1 !| | !> D4 | E4 | F4 !|');
+        expect(listSpanners(score, 2, 'hairpin')).toMatchObject([{ end: { position: 2 } }]);
+    });
+
+    test('closes a trill line that starts and stops on one note', () => {
+        const lines = '<wavy-line type="start"/><wavy-line type="stop"/>';
+        const trill = writeNote('C4', 48, `<notations><ornaments>${lines}</ornaments></notations>`);
+        expect(listSpanners(parseMeasures(trill, trill), 1, 'trillLine')).toMatchObject([{ end: { position: 1 } }]);
+    });
+
     test('keeps a pedal sign that is never released', () => {
         expect(parseVoice('!ped C4:1').getPartMeasure(0, 1).directions).toMatchObject([{ items: [{ kind: 'pedal' }] }]);
     });

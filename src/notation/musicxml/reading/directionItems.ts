@@ -43,7 +43,7 @@ function createWords(typedText: string, element: XmlElement): DirectionItem[] {
     return [
         {
             kind: 'words',
-            text: `${typedText.startsWith(' ') ? ' ' : ''}${text}${typedText.endsWith(' ') ? ' ' : ''}`,
+            text: `${/^\s/.test(typedText) ? ' ' : ''}${text}${/\s$/.test(typedText) ? ' ' : ''}`,
             isItalic: attributes['font-style'] === 'italic' || undefined,
             isBold: attributes['font-weight'] === 'bold' || undefined,
             isEnclosed: (attributes.enclosure ?? 'none') !== 'none' || undefined,

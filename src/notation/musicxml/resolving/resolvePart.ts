@@ -68,7 +68,7 @@ export function* resolvePart(identity: PartIdentity, part: PartDraft, facts: Sco
     const measures: Draft<PartMeasure>[] = [];
     const list: SpannerList = { measures, nextId: 0 };
     const staffTracker = createStaffTracker(part.staffCount);
-    const spannerTracker: SpannerTracker = { list, summaries, openStarts: new Map() };
+    const spannerTracker: SpannerTracker = { list, summaries, openStarts: new Map(), unpairedStops: new Map() };
     const tieTracker: TieTracker = { list, openTies: [], measureTime: 0 };
     const lyricTracker = createLyricTracker(list, drafts);
 

@@ -2,10 +2,12 @@ import type { MeasureRange, MeasureSummary, PartMeasure, Voice } from '../../mod
 import { getMeterDuration } from '../../model/time';
 import type { MeasureDraft } from '../reading/drafts';
 
-/** Rests that are written out one by one show a rhythm to count, so they stay as they are. */
+// Exporters spell a silent measure with up to this many rests. More show a rhythm, and stay as they are.
+const MAX_FOLDED_REST_COUNT = 3;
+
 function isPlainRest({ chords }: Voice): boolean {
     const isUnmarked = chords.every((chord) => chord.rest && !chord.marks && !chord.lyrics);
-    return isUnmarked && chords.filter((chord) => !chord.rest?.isHidden).length <= 1;
+    return isUnmarked && chords.filter((chord) => !chord.rest?.isHidden).length <= MAX_FOLDED_REST_COUNT;
 }
 
 function isSilent(measure: PartMeasure, summary: MeasureSummary): boolean {

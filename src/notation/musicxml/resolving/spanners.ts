@@ -13,6 +13,8 @@ export interface SpannerTracker {
     readonly summaries: readonly MeasureSummary[];
     /** The starts that await a stop, oldest first, by `SpannerMark.key`. */
     readonly openStarts: Map<string, LocatedMark[]>;
+    /** Where the last stop without a start was, by `SpannerMark.key`. */
+    readonly unpairedStops: Map<string, SpannerPoint>;
 }
 
 // Bounds the search for a partner in a file full of unpaired marks.
@@ -25,6 +27,11 @@ function canPair(start: LocatedMark, stop: LocatedMark): boolean {
     }
     // A grace note shares the onset of its main note.
     return (start.point.noteIndex ?? 0) < (stop.point.noteIndex ?? 0) && start.mark.voiceId === stop.mark.voiceId;
+}
+
+function isOneNoteTrill(start: LocatedMark, stop: LocatedMark): boolean {
+    const isSameNote = start.point.position === stop.point.position && start.point.noteIndex === stop.point.noteIndex;
+    return start.mark.shape.kind === 'trillLine' && isSameNote;
 }
 
 function isSameLine(first: SpannerMark, second: SpannerMark): boolean {
@@ -83,7 +90,10 @@ function addUnpaired(tracker: SpannerTracker, { mark, point }: LocatedMark): voi
 function closeSpanner(tracker: SpannerTracker, stop: LocatedMark): boolean {
     const starts = tracker.openStarts.get(stop.mark.key) ?? [];
     const candidates = starts.filter((start) => canPair(start, stop));
-    const start = candidates.findLast((candidate) => isSameLine(candidate.mark, stop.mark)) ?? candidates.at(-1);
+    const start =
+        candidates.findLast((candidate) => isSameLine(candidate.mark, stop.mark)) ??
+        starts.find((candidate) => isOneNoteTrill(candidate, stop)) ??
+        candidates.at(-1);
     if (!start) {
         return false;
     }
@@ -97,6 +107,20 @@ function closeSpanner(tracker: SpannerTracker, stop: LocatedMark): boolean {
         starts.filter((other) => other !== start && !supersededStarts.includes(other)),
     );
     return true;
+}
+
+/** MuseScore writes the stop of a line that has no length just before its start. Left open, it would take a later stop. */
+function followsOwnStop(tracker: SpannerTracker, { mark, point }: LocatedMark): boolean {
+    const stop = tracker.unpairedStops.get(mark.key);
+    if (
+        !stop ||
+        stop.staffIndex !== point.staffIndex ||
+        (mark.shape.kind !== 'line' && mark.shape.kind !== 'hairpin')
+    ) {
+        return false;
+    }
+    const isAtBarline = stop.onset === tracker.summaries[stop.position - 1].duration && point.onset === 0;
+    return compareTimes(stop, point) === 0 || (isAtBarline && stop.position === point.position - 1);
 }
 
 function openSpanner(tracker: SpannerTracker, start: LocatedMark): void {
@@ -114,6 +138,7 @@ export function pairSpannerMarks(tracker: SpannerTracker, marks: readonly Spanne
         const located = { mark, point: { position, onset: Math.min(mark.onset, duration), staffIndex, noteIndex } };
         if (mark.type === 'stop') {
             if (!closeSpanner(tracker, located)) {
+                tracker.unpairedStops.set(mark.key, located.point);
                 earlyStops.push(located);
                 earlyStops
                     .splice(0, earlyStops.length - MAX_PENDING_MARKS)
@@ -124,6 +149,8 @@ export function pairSpannerMarks(tracker: SpannerTracker, marks: readonly Spanne
         const stopIndex = earlyStops.findIndex((stop) => stop.mark.key === mark.key && canPair(located, stop));
         if (stopIndex >= 0) {
             addPair(tracker, located, earlyStops.splice(stopIndex, 1)[0]);
+        } else if (followsOwnStop(tracker, located)) {
+            addUnpaired(tracker, located);
         } else {
             openSpanner(tracker, located);
         }
