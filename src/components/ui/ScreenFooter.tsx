@@ -1,20 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, sizes } from '../../theme';
-import { useOverlayStore } from './overlayStore';
+import { useToastClearance } from './useToastClearance';
 
 export function ScreenFooter({ children }: { readonly children: ReactNode }): ReactElement {
     const styles = useStyles();
-    const [height, setHeight] = useState(0);
-    useFocusEffect(
-        useCallback(() => {
-            useOverlayStore.setState({ footerHeight: height });
-            return () => useOverlayStore.setState({ footerHeight: 0 });
-        }, [height]),
-    );
+    const handleLayout = useToastClearance();
     return (
-        <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.footer}>
+        <View onLayout={handleLayout} style={styles.footer}>
             {children}
         </View>
     );

@@ -10,8 +10,8 @@ import { useOverlayStore, type ToastMessage } from './overlayStore';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
-const TAB_BAR_CLEARANCE = 68;
-const VIEWER_TOOLBAR_CLEARANCE = 108;
+/** Clears the tab bar and the viewer's toolbar. */
+const MIN_BOTTOM_OFFSET = 108;
 
 /** Replaces the visible toast. */
 export function showToast(message: string, action?: ToastMessage['action']): void {
@@ -34,13 +34,13 @@ function hideToast(): void {
 export function Toast({ toast }: { readonly toast: ToastMessage }): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const { dialogs, openSheetCount, footerHeight } = useOverlayStore();
+    const { dialogs, openSheetCount, toastClearance } = useOverlayStore();
     const { message, action, isError } = toast;
     // A sheet or a dialog has its buttons where the toast would be.
     const position =
         dialogs.length + openSheetCount > 0
             ? { top: insets.top + spacing.sm }
-            : { bottom: insets.bottom + Math.max(VIEWER_TOOLBAR_CLEARANCE, TAB_BAR_CLEARANCE + footerHeight) };
+            : { bottom: insets.bottom + Math.max(MIN_BOTTOM_OFFSET, toastClearance + spacing.md) };
 
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(toast.message);

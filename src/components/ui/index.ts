@@ -39,3 +39,4 @@ export { useDiscardGuard } from './useDiscardGuard';
 export { useHardwareBack } from './useHardwareBack';
 export { useIsWideLayout } from './useIsWideLayout';
 export { useStableCallback } from './useStableCallback';
+export { useToastClearance } from './useToastClearance';

@@ -17,8 +17,8 @@ interface OverlayState {
     readonly dialogs: readonly Overlay[];
     readonly actionSheets: readonly Overlay[];
     readonly openSheetCount: number;
-    /** The height of the focused screen's footer, which a toast must not cover. */
-    readonly footerHeight: number;
+    /** The height of the bars at the bottom of the focused screen, which a toast must not cover. */
+    readonly toastClearance: number;
     readonly toast: ToastMessage | null;
 }
 
@@ -26,7 +26,7 @@ export const useOverlayStore = create<OverlayState>(() => ({
     dialogs: [],
     actionSheets: [],
     openSheetCount: 0,
-    footerHeight: 0,
+    toastClearance: 0,
     toast: null,
 }));
 
