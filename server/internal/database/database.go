@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"net"
 	"strings"
 
@@ -115,7 +116,8 @@ func IsInvalidData(err error) bool {
 func IsUnavailable(err error) bool {
 	_, isNetworkError := errors.AsType[net.Error](err)
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	return isNetworkError || isConnectError || pgerrcode.IsOperatorIntervention(getSQLState(err))
+	isClosed := errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
+	return isNetworkError || isConnectError || isClosed || pgerrcode.IsOperatorIntervention(getSQLState(err))
 }
 
 func getSQLState(err error) string {
