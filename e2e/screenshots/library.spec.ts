@@ -64,11 +64,11 @@ test('shared scores and sync failures', async ({ openDevice }) => {
     ];
     await pushWorkspace(director, { invites: [soprano], scores });
 
+    const member = await openDevice(soprano);
     const owner = await openDevice(director);
     await chooseScoreAction(owner, 'Shenandoah', 'Delete');
     await captureScreen(owner, 'library-delete-shared');
 
-    const member = await openDevice(soprano);
     await openFolder(member, 'Shared with me');
     await captureScreen(member, 'library-shared');
     await chooseScoreAction(member, 'Shenandoah', 'Details');

@@ -42,18 +42,25 @@ export function ScoreCard({
                 onLongPress={onLongPress}
                 style={styles.body}
             >
-                <View style={[styles.header, badge === 'error' && !isSelectable && styles.headerBesideRetry]}>
-                    <View style={styles.titleRow}>
+                <View>
+                    <View style={[styles.titleRow, badge === 'error' && !isSelectable && styles.titleRowBesideRetry]}>
                         {isNew && <NewContentDot />}
-                        <Text variant="scoreTitle" numberOfLines={2} style={styles.title}>
+                        <Text variant="scoreTitle" numberOfLines={2} style={styles.shrinkable}>
                             {score.title}
                         </Text>
                     </View>
-                    <Text variant="secondary" numberOfLines={2}>
-                        <Text variant="composer">{score.composer}</Text>
-                        {score.composer && detail ? ' · ' : ''}
-                        {detail}
-                    </Text>
+                    <View style={styles.byline}>
+                        {score.composer !== '' && (
+                            <Text variant="composer" numberOfLines={1} style={styles.shrinkable}>
+                                {score.composer}
+                            </Text>
+                        )}
+                        {Boolean(detail) && (
+                            <Text variant="secondary" numberOfLines={1} style={styles.detail}>
+                                {score.composer === '' ? detail : `· ${detail}`}
+                            </Text>
+                        )}
+                    </View>
                 </View>
                 <ScoreOpening opening={opening} />
             </Touchable>
@@ -96,13 +103,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
         paddingTop: spacing.md,
         paddingBottom: spacing.xs,
     },
-    header: { paddingRight: 60 },
-    headerBesideRetry: { paddingRight: 116 },
-    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    title: { flexShrink: 1 },
+
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: 60 },
+    titleRowBesideRetry: { paddingRight: 116 },
+    byline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, paddingTop: 2 },
+    shrinkable: { flexShrink: 1 },
+    detail: { flexShrink: 0, maxWidth: '60%', fontSize: 13 },
     accessories: {
         position: 'absolute',
-        top: spacing.md,
+        top: 2,
         right: 2,
         flexDirection: 'row',
         alignItems: 'center',
@@ -110,5 +119,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
         pointerEvents: 'box-none',
     },
     accessoriesWithoutMenu: { right: spacing.card },
-    checkbox: { position: 'absolute', top: spacing.page, right: spacing.card, pointerEvents: 'none' },
+    checkbox: { position: 'absolute', top: spacing.md, right: spacing.card, pointerEvents: 'none' },
 }));

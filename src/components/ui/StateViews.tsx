@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { Button } from './Button';
 import { FadeInView } from './FadeInView';
@@ -9,6 +9,8 @@ import { Text } from './Text';
 
 /** Most local reads finish sooner, and a spinner would only flash. */
 const LOADING_DELAY_MS = 200;
+/** In a lower window, as on a phone in landscape, a picture would push the action off the screen. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 480;
 
 interface StateAction {
     readonly label: string;
@@ -87,9 +89,10 @@ interface StateLayoutProps extends Omit<EmptyStateProps, 'icon'> {
 
 function StateLayout({ picture, title, message, action, secondaryAction, isCompact }: StateLayoutProps): ReactElement {
     const styles = useStyles();
+    const { height } = useWindowDimensions();
     return (
         <View style={styles.container}>
-            {picture}
+            {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && picture}
             <View style={styles.column}>
                 <Text variant={isCompact ? 'scoreTitle' : 'display'} role="heading" align="center">
                     {title}
@@ -119,5 +122,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     column: { width: '100%', maxWidth: 340, gap: spacing.sm },
     actions: { paddingHorizontal: spacing.lg, gap: spacing.xs },
     message: { fontSize: 15, lineHeight: 22 },
-    errorBadge: { padding: spacing.xl, borderRadius: radii.pill, backgroundColor: colors.dangerContainer },
+    errorBadge: {
+        width: 88,
+        height: 88,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        backgroundColor: colors.dangerContainer,
+    },
 }));

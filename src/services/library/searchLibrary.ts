@@ -2,6 +2,7 @@ import { findLyricMeasure } from '../../notation/model/lyrics';
 import { getFolderPath, readFolderTree } from '../../storage/library/folderTree';
 import { findSearchableScores, type SearchableScore } from '../../storage/library/scoreLists';
 import { findMatchingScoreIds, refreshSearchIndex } from '../../storage/search/searchIndex';
+import { listTerms } from '../../storage/search/searchText';
 import type { Account } from '../account/Account';
 import { openScoreModel } from '../account/scoreModel';
 import { findLyricMatch, hasMatch, highlightMatches, type LyricMatch, type TextSegment } from './searchMatches';
@@ -55,5 +56,5 @@ export async function locateLyric(
     account: Account,
     { scoreId, text }: { scoreId: string; text: string },
 ): Promise<number | null> {
-    return findLyricMeasure(await openScoreModel(account, scoreId), text);
+    return findLyricMeasure(await openScoreModel(account, scoreId), text, listTerms);
 }
