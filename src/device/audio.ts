@@ -3,7 +3,7 @@
 export interface AudioGraphParameter {
     value: number;
     setValueAtTime(value: number, startTime: number): unknown;
-    linearRampToValueAtTime(value: number, endTime: number): unknown;
+    cancelScheduledValues(cancelTime: number): unknown;
     setTargetAtTime(target: number, startTime: number, timeConstant: number): unknown;
 }
 

@@ -10,7 +10,7 @@ import { convertTempoToRate, WRITTEN_TEMPO_PCT, type SpeedTrainer } from './temp
 import type { Timeline } from './timeline/timeline';
 
 /** Gives the first notes time to reach the audio thread. */
-const START_DELAY_SECONDS = 0.05;
+export const START_DELAY_SECONDS = 0.05;
 const SECONDS_PER_MINUTE = 60;
 
 /** `starting` lasts from a play request until the player is loaded and prepared. */
@@ -71,6 +71,13 @@ export class Transport {
 
     getPosition(): PlaybackPosition {
         return findPosition(this.timeline, this.getTimeMs());
+    }
+
+    /** The position that playback will reach in `leadMs` of real time, around the loop if need be. */
+    getUpcomingPosition(leadMs: number): PlaybackPosition {
+        const { loopRange, tempoPct } = this.getPlayerSettings();
+        const timeMs = this.getTimeMs() + leadMs * convertTempoToRate(tempoPct);
+        return findPosition(this.timeline, loopRange && timeMs >= loopRange.endMs ? loopRange.startMs : timeMs);
     }
 
     getCountInBeatNumber(): number | null {

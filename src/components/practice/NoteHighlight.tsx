@@ -127,6 +127,6 @@ function Syllable({ lyric, scale }: { readonly lyric: LyricBounds; readonly scal
 }
 
 const styles = StyleSheet.create({
-    halo: { position: 'absolute', opacity: 0.4, pointerEvents: 'none' },
+    halo: { position: 'absolute', opacity: 0.3, pointerEvents: 'none' },
     syllable: { position: 'absolute', pointerEvents: 'none' },
 });

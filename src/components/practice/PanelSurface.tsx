@@ -26,7 +26,7 @@ export function PanelSurface({ label, onLayout, children }: PanelSurfaceProps): 
     const padding = {
         paddingLeft: insets.left + margin,
         paddingRight: insets.right + margin,
-        paddingBottom: Math.max(insets.bottom, spacing.sm),
+        paddingBottom: Math.max(insets.bottom, spacing.md),
     };
     return (
         <View role="region" aria-label={label} onLayout={onLayout} style={[styles.surface, padding]}>

@@ -28,7 +28,7 @@ export function computeBand(system: EngravedSystem, firstMeasure: number, lastMe
     const top = Math.max(0, staves[0].top - BAND_MARGIN);
     const lyricBottoms = lyrics.map((lyric) => lyric.y + lyric.height + LYRIC_MARGIN);
     const bottom = Math.min(system.height, Math.max(lastStaff.top + lastStaff.height + BAND_MARGIN, ...lyricBottoms));
-    const left = first.firstMeasure === system.firstMeasure ? Math.max(0, first.left - LYRIC_MARGIN) : first.left;
+    const { left } = first;
     const scale = system.staffSpacePx;
     return { left: left * scale, top: top * scale, width: (last.right - left) * scale, height: (bottom - top) * scale };
 }

@@ -3,10 +3,13 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Score } from '../../notation/model';
 import type { Transport } from '../../playback/Transport';
+import { READING_LEAD_MS } from '../../playback/scroll/scrollGeometry';
 import { listChordBoundaries } from '../../playback/soundingNotes';
 
 export interface CursorState {
     readonly measure: number;
+    /** The measure that the score must show. During playback it is slightly ahead, as a musician's eye is. */
+    readonly readingMeasure: number;
     readonly pass: number;
     /** The latest note boundary, in quarter notes. Null while nothing sounds. */
     readonly onset: number | null;
@@ -24,11 +27,22 @@ export function useCursor(): Cursor {
     const playhead = useSharedValue(0);
     return useMemo(
         () => ({
-            store: createStore<CursorState>(() => ({ measure: 1, pass: 1, onset: null, countInBeatNumber: null })),
+            store: createStore<CursorState>(() => ({
+                measure: 1,
+                readingMeasure: 1,
+                pass: 1,
+                onset: null,
+                countInBeatNumber: null,
+            })),
             playhead,
         }),
         [playhead],
     );
+}
+
+/** For a position that no sound goes with. */
+export function moveCursor(cursor: Cursor, measure: number): void {
+    cursor.store.setState({ measure, readingMeasure: measure });
 }
 
 /** Moves `cursor` with the transport. `partIds` are the parts whose notes are highlighted. */
@@ -67,6 +81,7 @@ function trackTransport(cursor: Cursor, transport: Transport, score: Score, part
         cursor.playhead.set(entry.position + onset / entry.durationQuarters);
         cursor.store.setState({
             measure: entry.position,
+            readingMeasure: isSounding ? transport.getUpcomingPosition(READING_LEAD_MS).entry.position : entry.position,
             pass: entry.pass,
             onset: isSounding ? findLatestBoundary(entry.position, onset) : null,
             countInBeatNumber,

@@ -1,4 +1,5 @@
 import { useEffect, useRef, type RefObject } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { ScoreInsets, ScoreScroll, ScoreViewHandle, SystemFrame } from '../../components/score/scoreViewTypes';
 import { useStableCallback } from '../../components/ui';
@@ -8,6 +9,8 @@ import type { Cursor } from './useCursor';
 
 /** The user can look elsewhere in the score for this long after a drag before it returns to the cursor. */
 const DRAG_GRACE_MS = 3000;
+/** Lets the score reflow after a rotation before the cursor is looked for. */
+const RESIZE_DELAY_MS = 200;
 const MAX_TOP_FRACTION = 0.2;
 /** A system's own margin may be covered without hiding any music. */
 const VISIBILITY_TOLERANCE_PX = 8;
@@ -46,7 +49,7 @@ export function useCursorFollowing(options: FollowingOptions): CursorFollowing {
     const suspendedUntilRef = useRef(0);
 
     const revealCursor = useStableCallback(() => {
-        const { measure, onset } = cursor.store.getState();
+        const { readingMeasure: measure, onset } = cursor.store.getState();
         const view = scoreViewRef.current;
         const frame = view?.getSystemFrame(measure);
         if (!view || !frame) {
@@ -55,8 +58,8 @@ export function useCursorFollowing(options: FollowingOptions): CursorFollowing {
         const readsAhead = onset !== null && frame.lastMeasure < (loop?.endMeasure ?? measureCount);
         const nextFrame = (readsAhead && view.getSystemFrame(frame.lastMeasure + 1)) || frame;
         if (!isFrameVisible(frame, scroll, insets) || !isFrameVisible(nextFrame, scroll, insets)) {
-            const { height } = computeVisibleArea(scroll.viewportHeight.get(), insets);
-            const spareFraction = Math.max(0, 1 - (frame.height + nextFrame.height) / height);
+            const area = computeVisibleArea(scroll.viewportHeight.get(), insets);
+            const spareFraction = Math.max(0, 1 - (frame.height + nextFrame.height) / area.height);
             const viewportFraction = Math.min(spareFraction / 2, MAX_TOP_FRACTION);
             view.scrollToMeasure(measure, { viewportFraction, animated: !isMotionReduced });
         }
@@ -69,11 +72,17 @@ export function useCursorFollowing(options: FollowingOptions): CursorFollowing {
         return cursor.store.subscribe((state, previous) => {
             const hasStarted = state.onset !== null && previous.onset === null;
             const isSuspended = state.onset !== null && Date.now() < suspendedUntilRef.current;
-            if (hasStarted || (state.measure !== previous.measure && !isSuspended)) {
+            if (hasStarted || (state.readingMeasure !== previous.readingMeasure && !isSuspended)) {
                 revealCursor();
             }
         });
     }, [isEnabled, cursor, revealCursor]);
+
+    const { width, height } = useWindowDimensions();
+    useEffect(() => {
+        const timer = isEnabled ? setTimeout(revealCursor, RESIZE_DELAY_MS) : undefined;
+        return () => clearTimeout(timer);
+    }, [isEnabled, width, height, insets.bottom, revealCursor]);
 
     return {
         onDragStart: () => {

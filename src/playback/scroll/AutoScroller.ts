@@ -96,6 +96,13 @@ export class AutoScroller {
         this.surface.showMeasure(this.store.getState().measure);
     }
 
+    /** Cues a new run at the current measure, after the stored pace has been replaced. */
+    reloadPace(): void {
+        if (this.run) {
+            this.beginRun(this.run.getPoint().measure);
+        }
+    }
+
     resume(): void {
         if (this.run?.isFinished()) {
             this.restart();

@@ -3,6 +3,8 @@ import type { MeasurePoint, ScrollStep } from './ScrollRun';
 
 /** The current measure is kept this far down the uncovered part of the screen. */
 export const READING_LINE_FRACTION = 1 / 3;
+/** A move to another system starts this early, so that it has finished by the downbeat. */
+export const READING_LEAD_MS = 450;
 
 /** A system's measures and its extent in content pixels. */
 export interface SystemExtent {

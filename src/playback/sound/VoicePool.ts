@@ -29,6 +29,12 @@ interface Voice {
     readonly envelope: AudioGraphGain;
 }
 
+/** Implementations disagree about a target that no event precedes, so the fade sets its own starting value. */
+function scheduleFade({ gain }: AudioGraphGain, fromValue: number, startTime: number, timeConstant: number): void {
+    gain.setValueAtTime(fromValue, startTime);
+    gain.setTargetAtTime(0, startTime, timeConstant);
+}
+
 /** Schedules sounds on the audio clock and keeps them until they end, so that they can be cancelled. */
 export class VoicePool {
     private voices: Voice[] = [];
@@ -41,7 +47,7 @@ export class VoicePool {
         source.buffer = sound.buffer;
         source.playbackRate.value = sound.playbackRate;
         envelope.gain.value = sound.gain;
-        envelope.gain.setTargetAtTime(0, sound.endTime, DAMPER_TIME_CONSTANT);
+        scheduleFade(envelope, sound.gain, sound.endTime, DAMPER_TIME_CONSTANT);
         source.connect(envelope);
         envelope.connect(destination);
         source.start(sound.startTime);
@@ -68,10 +74,9 @@ export class VoicePool {
             if (!shouldStop(sound)) {
                 return true;
             }
-            if (sound.startTime > now) {
-                envelope.gain.setValueAtTime(0, now);
-            } else if (sound.endTime > now) {
-                envelope.gain.setTargetAtTime(0, now, CUTOFF_TIME_CONSTANT);
+            if (sound.endTime > now) {
+                envelope.gain.cancelScheduledValues(now);
+                scheduleFade(envelope, sound.startTime > now ? 0 : sound.gain, now, CUTOFF_TIME_CONSTANT);
             }
             source.stop(Math.max(sound.startTime, now + CUTOFF_TIME_CONSTANT * FADE_TIME_CONSTANT_COUNT));
             return false;

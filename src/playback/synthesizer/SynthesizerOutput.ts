@@ -3,8 +3,9 @@ import type { Part } from '../../notation/model';
 import { DEFAULT_VOLUME_PCT, getChannelVolume, listChannelIds, type ChannelVolumes } from './mixer';
 
 const VOLUME_TIME_CONSTANT = 0.02;
-/** The gain of a solo staff. Uncorrelated staves add in power, so it is divided by the root of their count. */
 const SOLO_GAIN = 1.6;
+/** Independent staves add with the exponent 0.5 and unisons with 1. This one keeps an orchestral tutti from clipping. */
+const STAFF_COUNT_EXPONENT = 0.73;
 
 /** One gain node per mixer channel. */
 export class SynthesizerOutput {
@@ -16,7 +17,7 @@ export class SynthesizerOutput {
         parts: readonly Part[],
     ) {
         const channelIds = listChannelIds(parts);
-        this.defaultGain = SOLO_GAIN / Math.sqrt(channelIds.length);
+        this.defaultGain = SOLO_GAIN / channelIds.length ** STAFF_COUNT_EXPONENT;
         for (const channelId of channelIds) {
             const channel = graph.createGain();
             channel.gain.value = this.defaultGain;

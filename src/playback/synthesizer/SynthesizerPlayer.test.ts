@@ -1,6 +1,7 @@
 import { parseSource, parseVoice } from '../../../test/fixtures/scores';
+import { decodePianoSamples } from '../../../test/playback/nodeAudio';
 import { convertMidiToHz, detectMidiNote, detectOnsets, measureAmplitude } from '../../../test/playback/signal';
-import { createTestAudio, decodePianoSamples, SAMPLE_RATE } from '../../../test/playback/testAudio';
+import { createTestAudio, SAMPLE_RATE } from '../../../test/playback/testAudio';
 import type { PianoSample } from '../../device/audio';
 import type { Score } from '../../notation/model';
 import { buildTimeline } from '../timeline/timeline';
@@ -16,7 +17,7 @@ const ALLEGRO = { tempo: { text: 'Allegro', bpm: 120 } };
 let samples: PianoSample[];
 
 beforeAll(async () => {
-    samples = await decodePianoSamples([3, 4, 5]);
+    samples = await decodePianoSamples(SAMPLE_RATE, [3, 4, 5]);
 });
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -38,6 +39,7 @@ function createPlayback(score: Score, durationSeconds: number, initialSettings: 
             frames.slice(Math.round(seconds * SAMPLE_RATE), Math.round((seconds + 0.12) * SAMPLE_RATE));
         const onsets = detectOnsets(frames, SAMPLE_RATE);
         expect(listener.onError).not.toHaveBeenCalled();
+        expect(frames.findIndex((frame) => frame > 1 || frame < -1)).toBe(-1);
         return {
             onsets,
             listNotes: () => onsets.map((onset) => detectMidiNote(getExcerpt(onset), SAMPLE_RATE)),

@@ -7,7 +7,7 @@ import { ScoreView } from '../../components/score/ScoreView';
 import type { ScoreViewHandle } from '../../components/score/scoreViewTypes';
 import { useScoreScroll } from '../../components/score/useScoreScroll';
 import { Button, IconButton, showErrorToast, showToast, Text, useDiscardGuard } from '../../components/ui';
-import { useCursor, useTransportCursor } from '../../hooks/practice/useCursor';
+import { moveCursor, useCursor, useTransportCursor } from '../../hooks/practice/useCursor';
 import { useCursorFollowing } from '../../hooks/practice/useCursorFollowing';
 import { useRecording, useRecordingPlayer } from '../../hooks/practice/useRecording';
 import { useTransport } from '../../hooks/practice/useTransport';
@@ -76,7 +76,7 @@ export function AlignmentEditor({ score, audio, onClose }: AlignmentEditorProps)
     const selectedMeasure = timeline.entries[selectedIndex].position;
     useEffect(() => {
         if (tool === 'tap') {
-            cursor.store.setState({ measure: selectedMeasure });
+            moveCursor(cursor, selectedMeasure);
         }
     }, [tool, cursor, selectedMeasure]);
 

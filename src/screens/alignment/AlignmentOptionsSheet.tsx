@@ -24,7 +24,7 @@ export function AlignmentOptionsSheet(props: AlignmentOptionsSheetProps): ReactE
             <RowGroup>
                 <SwitchRow
                     title="Metronome"
-                    subtitle="Hear whether the beats line up."
+                    subtitle="Check the beats by ear."
                     value={isMetronomeOn}
                     onValueChange={onMetronomeChange}
                 />

@@ -132,7 +132,7 @@ export function CorrectionTool({ draft, transport, durationMs }: ToolProps): Rea
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-    tool: { gap: spacing.xs },
+    tool: { gap: spacing.sm },
     controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: TOOL_HEIGHT },
     fill: { flex: 1 },
     tapButton: {

@@ -34,6 +34,7 @@ function subscribeToInterruptions(listener: () => void): () => void {
 export function createNativeAudio(): AudioServices {
     let context: AudioContext | null = null;
     let isAudioModeSet = false;
+    let lastSessionChange = Promise.resolve();
 
     function getGraph(): AudioContext {
         context ??= new AudioContext();
@@ -60,6 +61,12 @@ export function createNativeAudio(): AudioServices {
         await AudioManager.setAudioSessionActivity(false);
     }
 
+    /** Each change has several steps, and a quick pause and play must not interleave them. */
+    function enqueueSessionChange(change: () => Promise<void>): Promise<void> {
+        lastSessionChange = lastSessionChange.then(change, change);
+        return lastSessionChange;
+    }
+
     return {
         getGraph,
         decodePianoSamples: () =>
@@ -70,8 +77,8 @@ export function createNativeAudio(): AudioServices {
                 })),
             ),
         openTrack: openAudioTrack,
-        activateSession,
-        deactivateSession,
+        activateSession: () => enqueueSessionChange(activateSession),
+        deactivateSession: () => enqueueSessionChange(deactivateSession),
         subscribeToInterruptions,
     };
 }

@@ -32,7 +32,7 @@ function describePassage({ header, settings, trainer }: Practice): string {
         return `of ${getMeasureLabel(header, header.measures.length)}`;
     }
     const loopText = `Looping ${formatLoop(header, settings.loop)}`;
-    return trainer ? `${loopText} at ${formatPercent(settings.tempoPct)}` : loopText;
+    return trainer ? `${loopText}\nTrainer at ${formatPercent(settings.tempoPct)}` : loopText;
 }
 
 export function PlayPanel({ practice, accompaniment, transport, cursor, onClose }: PlayPanelProps): ReactElement {
@@ -79,7 +79,9 @@ export function PlayPanel({ practice, accompaniment, transport, cursor, onClose 
                     isDisabled={accompaniment.isUnavailable}
                     onPress={() => transport.toggle()}
                 />
-                <LoopButton practice={practice} cursor={cursor} />
+                <View style={styles.loop}>
+                    <LoopButton practice={practice} cursor={cursor} />
+                </View>
                 <View style={styles.options}>
                     <IconButton
                         icon="options-outline"
@@ -99,5 +101,6 @@ export function PlayPanel({ practice, accompaniment, transport, cursor, onClose 
 const styles = StyleSheet.create({
     accessory: { flexDirection: 'row', gap: spacing.sm },
     transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    options: { flexGrow: 0.5, alignItems: 'flex-end', marginRight: -spacing.cardGap },
+    loop: { marginLeft: spacing.xs },
+    options: { flexGrow: 2, alignItems: 'flex-end', marginRight: -spacing.cardGap },
 });

@@ -34,6 +34,7 @@ export function PositionLabel({ header, cursor, detail }: PositionLabelProps): R
 }
 
 const styles = StyleSheet.create({
-    label: { flex: 1 },
+    // Wide enough for "Measure 100" before the space around the buttons grows.
+    label: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
     position: { fontSize: 15, lineHeight: 20, fontVariant: ['tabular-nums'] },
 });

@@ -46,15 +46,14 @@ export function PracticePanel(props: PracticePanelProps): ReactElement {
     return (
         <PanelSurface label={title}>
             <View style={[styles.header, isTwoColumn && styles.wideHeader]}>
-                <View style={styles.fill}>
-                    {isTwoColumn ? children : (accessory ?? <Text variant="section">{title}</Text>)}
-                </View>
-                {isTwoColumn && accessory}
+                <View style={!isTwoColumn && styles.fill}>{accessory ?? <Text variant="section">{title}</Text>}</View>
+                {isTwoColumn && <View style={styles.fill}>{children}</View>}
                 {buttons}
             </View>
             <View style={styles.body}>
-                {!isTwoColumn && children}
+                {/* The panel grows upwards, so a notice above the controls does not move them. */}
                 {notice}
+                {!isTwoColumn && children}
                 {details && isExpanded && (
                     <ScrollView
                         bounces={false}
@@ -72,10 +71,10 @@ export function PracticePanel(props: PracticePanelProps): ReactElement {
 
 const useStyles = createThemedStyles(() => ({
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingTop: spacing.xs },
-    wideHeader: { paddingTop: spacing.sm },
+    wideHeader: { gap: spacing.xl, paddingTop: spacing.sm },
     // The icons, not their touch targets, line up with the panel's margin.
     buttons: { flexDirection: 'row', marginRight: -spacing.cardGap },
     body: { gap: spacing.sm },
-    columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl, paddingTop: spacing.sm },
+    columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl, paddingTop: spacing.xs },
     fill: { flex: 1 },
 }));

@@ -41,7 +41,7 @@ export function ScrollPanel({ practice, scroller, cursor, onClose }: ScrollPanel
         // Pausing first stores what the run has observed, which would otherwise be learned on top of the new values.
         scroller.pause();
         updateSettings({ learnedSecPerMeasure });
-        scroller.beginRun(scroller.store.getState().measure);
+        scroller.reloadPace();
     }
 
     function resetLearnedPace(): void {

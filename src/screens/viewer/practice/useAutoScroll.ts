@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect, useMemo } from 'react';
 import { useStableCallback } from '../../../components/ui';
-import type { Cursor } from '../../../hooks/practice/useCursor';
+import { moveCursor, type Cursor } from '../../../hooks/practice/useCursor';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDeviceServices } from '../../../hooks/useDeviceServices';
 import { AutoScroller, type ScrollSurface } from '../../../playback/scroll/AutoScroller';
@@ -42,7 +42,7 @@ export function useAutoScroll(options: AutoScrollOptions): AutoScroller {
         if (!isActive) {
             return undefined;
         }
-        const unsubscribe = scroller.store.subscribe(({ measure }) => cursor.store.setState({ measure }));
+        const unsubscribe = scroller.store.subscribe(({ measure }) => moveCursor(cursor, measure));
         scroller.beginRun(getStartMeasure());
         scroller.resume();
         return () => {

@@ -6,6 +6,7 @@ import type { ScrollSurface } from '../../../playback/scroll/AutoScroller';
 import {
     getReadingLineY,
     interpolateScrollOffset,
+    READING_LEAD_MS,
     READING_LINE_FRACTION,
     type ScrollKeyframe,
 } from '../../../playback/scroll/scrollGeometry';
@@ -31,7 +32,7 @@ export function useScrollSurface(options: PracticeOptions, isActive: boolean): S
                 return;
             }
             const area = computeVisibleArea(viewportHeight.get(), { top: topInset, bottom: bottomInset });
-            const target = interpolateScrollOffset(keyframes.get(), Date.now(), area);
+            const target = interpolateScrollOffset(keyframes.get(), Date.now() + READING_LEAD_MS, area);
             const isInStep = Math.abs(smoothedOffset.get() - offset.get()) <= MAX_OFFSET_LAG_PX;
             const current = isInStep ? smoothedOffset.get() : offset.get();
             const next = target + (current - target) * Math.exp(-(timeSincePreviousFrame ?? 0) / SMOOTHING_MS);

@@ -1,0 +1,79 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { expect } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { buildMusicXml } from '../../dev/demo/scores/builder/buildMusicXml';
+import type { ScoreSource } from '../../dev/demo/scores/builder/scoreSource';
+import { createFile, importScore, openScore, type TestFile } from './library';
+import { callApi, type TestUser } from './users';
+import { getButton, waitForScore, waitUntilStable } from './viewer';
+
+declare global {
+    interface Window {
+        shownPositions: string[];
+    }
+}
+
+/** An mp3 of a 440 Hz tone. */
+export function createToneFile(durationSeconds: number): TestFile {
+    const directory = mkdtempSync(path.join(tmpdir(), 'rastrum-tone-'));
+    const filePath = path.join(directory, 'tone.mp3');
+    const source = `sine=frequency=440:duration=${durationSeconds}`;
+    execFileSync('ffmpeg', ['-nostdin', '-v', 'error', '-f', 'lavfi', '-i', source, filePath]);
+    const bytes = readFileSync(filePath);
+    rmSync(directory, { recursive: true });
+    return createFile('tone.mp3', bytes);
+}
+
+/** A melody in 2/4 with one repeated measure, so that a measure lasts 120 / `bpm` seconds. */
+export function createStudy(measureCount: number, bpm: number, measure = 'A4:16 B4 C5 D5 E5 D5 C5 B4'): ScoreSource {
+    const voice = Array(measureCount).fill(measure).join(' | ');
+    return {
+        title: 'Study',
+        time: '2/4',
+        tempo: { text: 'Steady', bpm },
+        parts: [{ name: 'Flute', staves: [{ voices: [voice] }] }],
+    };
+}
+
+export async function importAndOpen(page: Page, source: ScoreSource, audioFile?: TestFile) {
+    await importScore(page, createFile('score.musicxml', buildMusicXml(source)), { audioFile });
+    await openScore(page, source.title ?? '');
+    await waitForScore(page);
+}
+
+export async function pressRepeatedly(page: Page, name: string, count: number) {
+    await getButton(page, name).click({ clickCount: count });
+}
+
+export async function openSheet(page: Page, buttonName: string) {
+    await getButton(page, buttonName).click();
+    await expect(page.getByRole('dialog').getByRole('heading')).toBeInViewport();
+    await waitUntilStable(page.getByRole('dialog'));
+}
+
+export function getPosition(page: Page) {
+    return page.getByTestId('practice-position');
+}
+
+/** Collects each measure number that the panel shows from now on. */
+export async function recordMeasures(page: Page) {
+    await getPosition(page).evaluate((label) => {
+        window.shownPositions = [label.textContent];
+        const observer = new MutationObserver(() => window.shownPositions.push(label.textContent));
+        observer.observe(label, { characterData: true, childList: true, subtree: true });
+    });
+    return async () => (await page.evaluate(() => window.shownPositions)).map((text) => Number(text.split(' ')[1]));
+}
+
+export function countLoopTurns(measures: number[]) {
+    return measures.filter((measure, index) => measure < measures[index - 1]).length;
+}
+
+/** The server's copy of the user's only record of `entity`. */
+export async function pullRecord(user: TestUser, entity: 'score' | 'practiceState') {
+    const { changes } = await callApi('GET', '/sync/pull', { token: user.token });
+    return changes.find((change: { entity: string }) => change.entity === entity)?.record;
+}
