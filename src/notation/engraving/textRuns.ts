@@ -1,5 +1,5 @@
 import { toDisplayUnits } from '../fonts/glyphs';
-import { getBundledAdvance, measureText } from '../fonts/textMetrics';
+import { getAdvance, getBundledAdvance } from '../fonts/textMetrics';
 import type { TextSpan } from '../layout/symbols/inlineText';
 import type { TextRun } from './displayList';
 
@@ -16,6 +16,10 @@ function canPositionCharacters({ text, font }: TextSpan): boolean {
     return true;
 }
 
+function isOnSameLine(first: TextSpan, second: TextSpan): boolean {
+    return first.y === second.y && first.font === second.font && first.fontSize === second.fontSize;
+}
+
 function createRun({ font, fontSize, y }: TextSpan, text: string, x: number[], offsetY: number): TextRun {
     return { text, x, y: toDisplayUnits(y + offsetY), font, fontSize: toDisplayUnits(fontSize) };
 }
@@ -25,13 +29,14 @@ function mergeSpans(spans: readonly TextSpan[], offsetY: number): TextRun {
     const positions: number[] = [];
     for (const span of spans) {
         let x = span.x;
-        for (const character of span.text) {
+        for (let index = 0; index < span.text.length; index++) {
+            const character = span.text[index];
             // SVG collapses spaces, which would shift the positions.
             if (character !== ' ') {
                 text += character;
                 positions.push(toDisplayUnits(x));
             }
-            x += measureText(character, span.font, span.fontSize);
+            x += getAdvance(span.text.charCodeAt(index), span.font) * span.fontSize;
         }
     }
     return createRun(spans[0], text, positions, offsetY);
@@ -39,14 +44,18 @@ function mergeSpans(spans: readonly TextSpan[], offsetY: number): TextRun {
 
 /** Merges the spans of each baseline and font into one run, since every run costs the view native nodes. */
 export function createTextRuns(spans: readonly TextSpan[], offsetY: number): TextRun[] {
-    const lines = new Map<string | TextSpan, TextSpan[]>();
+    const separateLines: TextSpan[][] = [];
+    const mergeableLines: TextSpan[][] = [];
     for (const span of spans) {
-        const key = canPositionCharacters(span) ? span.font + toDisplayUnits(span.y) + ' ' + span.fontSize : span;
-        const line = lines.get(key) ?? [];
-        line.push(span);
-        lines.set(key, line);
+        const isMergeable = canPositionCharacters(span);
+        const line = isMergeable ? mergeableLines.findLast((other) => isOnSameLine(other[0], span)) : undefined;
+        if (line) {
+            line.push(span);
+        } else {
+            (isMergeable ? mergeableLines : separateLines).push([span]);
+        }
     }
-    return Array.from(lines.values(), (line) =>
+    return [...mergeableLines, ...separateLines].map((line) =>
         line.length > 1
             ? mergeSpans(line, offsetY)
             : createRun(line[0], line[0].text, [toDisplayUnits(line[0].x)], offsetY),

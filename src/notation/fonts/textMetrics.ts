@@ -46,12 +46,16 @@ function getFallbackAdvance(codeUnit: number): number {
     return codeUnit >= FIRST_WIDE_CODE_UNIT ? FALLBACK_WIDE_ADVANCE : FALLBACK_ADVANCE;
 }
 
+/** The advance of a UTF-16 code unit in ems. */
+export function getAdvance(codeUnit: number, font: TextFont): number {
+    return getBundledAdvance(codeUnit, font) || getFallbackAdvance(codeUnit);
+}
+
 /** The width of one line of text, in the unit of `fontSize`. */
 export function measureText(text: string, font: TextFont, fontSize: number): number {
     let width = 0;
     for (let index = 0; index < text.length; index++) {
-        const codeUnit = text.charCodeAt(index);
-        width += getBundledAdvance(codeUnit, font) || getFallbackAdvance(codeUnit);
+        width += getAdvance(text.charCodeAt(index), font);
     }
     return width * fontSize;
 }

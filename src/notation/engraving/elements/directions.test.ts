@@ -38,6 +38,11 @@ test('resumes a crescendo already open on the next system', () => {
     expect(resumed).toBeGreaterThan(0.3);
 });
 
+test('draws a dynamic once when the file repeats it', () => {
+    const forte = writeDirection('<dynamics><f/></dynamics>', 'below');
+    expect(listElements(engraveFirst(parseMeasures(forte + forte + writeNote('G4', 48))), 'dynamic')).toHaveLength(1);
+});
+
 test('wraps long words within the system', () => {
     const words = writeDirection(`<words>${'sempre legato '.repeat(12)}</words>`);
     const system = engraveFirst(parseMeasures(words + writeNote('G4', 48)), { widthPx: 320 });

@@ -119,6 +119,10 @@ function createTextItems(context: SystemContext, staff: StaffCanvas, directions:
         const previous = directions[index - 1];
         const isSimultaneous =
             previous?.measure === placed.measure && previous.direction.onset === placed.direction.onset;
+        // Exporters repeat a dynamic for each voice.
+        if (isSimultaneous && JSON.stringify(previous.direction.items) === JSON.stringify(placed.direction.items)) {
+            return;
+        }
         const item = createTextItem(context, staff, placed, items[items.length - 1], isSimultaneous);
         if (item) {
             items.push(item);

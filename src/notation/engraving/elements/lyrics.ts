@@ -122,23 +122,28 @@ function drawConnector(staff: StaffCanvas, { kind, left, right }: Connector, bas
     }
 }
 
-function drawSyllable(staff: StaffCanvas, { layout, chord, left, right }: PlacedSyllable, baseline: number): void {
+function drawElidedText(staff: StaffCanvas, text: string, left: number, baseline: number): void {
     let x = left;
-    layout.text.split(ELISION).forEach((text, index) => {
+    text.split(ELISION).forEach((piece, index) => {
         if (index > 0) {
-            const y = baseline + DESCENT / 3;
-            const [from, to] = [
-                { x: x - EXTENDER_GAP, y },
-                { x: x + ELISION_WIDTH + EXTENDER_GAP, y },
-            ];
+            const from = { x: x - EXTENDER_GAP, y: baseline + DESCENT / 3 };
+            const to = { x: x + ELISION_WIDTH + EXTENDER_GAP, y: from.y };
             drawCurve(staff, { from, to, side: BELOW, height: DESCENT / 2 });
             x += ELISION_WIDTH;
         }
-        staff.spans.push({ text, font: 'serif', fontSize: LYRIC_FONT_SIZE, x, y: baseline });
-        x += measureSyllable(text);
+        staff.spans.push({ text: piece, font: 'serif', fontSize: LYRIC_FONT_SIZE, x, y: baseline });
+        x += measureSyllable(piece);
     });
+}
+
+function drawSyllable(staff: StaffCanvas, { layout, chord, left }: PlacedSyllable, baseline: number): void {
+    if (layout.text.includes(ELISION)) {
+        drawElidedText(staff, layout.text, left, baseline);
+    } else {
+        staff.spans.push({ text: layout.text, font: 'serif', fontSize: LYRIC_FONT_SIZE, x: left, y: baseline });
+    }
     const { notes, rest, onset } = chord.layout.chord;
-    staff.skyline.add(left, right, baseline - ASCENT, baseline + DESCENT);
+
     staff.elements.push({
         kind: 'lyric',
         measure: chord.measure.firstMeasure,
@@ -178,7 +183,7 @@ function drawLines(lines: LyricLine[], side: Side): void {
         if (syllables.length > 0) {
             staff.skyline.add(
                 syllables[0].left,
-                syllables[syllables.length - 1].right,
+                Math.max(...syllables.map(({ right }) => right)),
                 baseline - ASCENT,
                 baseline + DESCENT,
             );

@@ -25,9 +25,12 @@ export function measureWidestSyllable({ lyrics = [] }: Chord): number {
 
 /** The lanes of a part's lyric lines, by staff, side and line. */
 class LyricLanes {
-    readonly lanes = new Map<string, Lane>();
+    readonly lanes = new Map<number, Lane>();
 
-    constructor(private readonly columns: Columns) {}
+    constructor(
+        private readonly columns: Columns,
+        private readonly staffCount: number,
+    ) {}
 
     isFree(syllable: SyllableLayout): boolean {
         const { column } = syllable.chord;
@@ -42,9 +45,12 @@ class LyricLanes {
     }
 
     private getLane({ chord, side, line }: SyllableLayout): Lane {
-        const key = `${chord.voice.staffIndex} ${side} ${line}`;
-        const lane = this.lanes.get(key) ?? createLane(this.columns, WORD_GAP, WORD_GAP / 2);
-        this.lanes.set(key, lane);
+        const key = side * (line * this.staffCount + chord.voice.staffIndex + 1);
+        let lane = this.lanes.get(key);
+        if (!lane) {
+            lane = createLane(this.columns, WORD_GAP, WORD_GAP / 2);
+            this.lanes.set(key, lane);
+        }
         return lane;
     }
 }
@@ -81,7 +87,7 @@ export function layOutLyrics(voices: readonly VoiceLayout[], columns: Columns, l
     if (singingVoices.length === 0) {
         return syllables;
     }
-    const lyricLanes = new LyricLanes(columns);
+    const lyricLanes = new LyricLanes(columns, Math.max(...singingVoices.map(({ voice }) => voice.staffIndex)) + 1);
     for (const voice of singingVoices) {
         const lineOffset = findLineOffset(voice, lyricLanes);
         for (const chord of voice.chords) {
