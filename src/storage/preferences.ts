@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import type { Database } from './database';
 import type { LocalStore } from './LocalStore';
+import type { Database } from './database';
 import { preferences } from './schema';
 
 /** A JSON value that belongs to one account on one device. */

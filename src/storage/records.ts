@@ -1,7 +1,7 @@
 import { eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import type { LocalStore } from './LocalStore';
 import { inList, type Database } from './database';
 import { ENTITY_TABLES, type EntityName, type RecordOf } from './entities';
-import type { LocalStore } from './LocalStore';
 
 /** Returns the record, also when it is soft-deleted. */
 export function findRecord<Entity extends EntityName>(

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import type { Database } from './database';
 import type { LocalStore } from './LocalStore';
+import type { Database } from './database';
 import { findRecord } from './records';
 import { scoreStates } from './schema';
 import { ignoreDiskFullError } from './storageErrors';

@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { ApiSchemas } from '../api/schemas';
 import { memberships } from '../storage/schema';
-import { getPullCursor } from './pull';
 import type { SyncContext } from './SyncContext';
+import { getPullCursor } from './pull';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 // The server sends a heartbeat every 15 s. Android never reports a dead connection by itself.

@@ -1,11 +1,11 @@
 import { setPreference } from '../storage/preferences';
+import type { SyncContext } from './SyncContext';
 import { settleUploadedFiles } from './files/uploadSettlement';
 import { findNextOpAttemptMs } from './outbox';
 import { createPagePuller } from './pull';
 import { pushOps } from './push';
 import { selectPushBatch } from './pushBatch';
 import { computeRetryDelayMs } from './retryPolicy';
-import type { SyncContext } from './SyncContext';
 import { getErrorCode } from './syncErrors';
 import { LAST_SYNCED_AT, type SyncStatusStore } from './syncStatus';
 
@@ -21,6 +21,7 @@ export class RecordSync {
     private loop: Promise<void> | null = null;
     private isPushRequested = false;
     private isPullRequested = false;
+    private hasMorePages = false;
     private pullFailureCount = 0;
     private pushTimer: ReturnType<typeof setTimeout> | undefined;
     private pullTimer: ReturnType<typeof setTimeout> | undefined;
@@ -35,6 +36,11 @@ export class RecordSync {
 
     get isIdle(): boolean {
         return this.loop === null;
+    }
+
+    /** True between the first and the last page of a long pull. */
+    get isCatchingUp(): boolean {
+        return this.hasMorePages && !this.isIdle;
     }
 
     setConnected(isConnected: boolean): void {
@@ -111,7 +117,8 @@ export class RecordSync {
         clearTimeout(this.pullTimer);
         this.status.setState({ isSyncing: true });
         try {
-            if (await this.pullPage(signal)) {
+            this.hasMorePages = await this.pullPage(signal);
+            if (this.hasMorePages) {
                 this.isPullRequested = true;
             } else {
                 this.completePull();

@@ -1,15 +1,16 @@
 import type { CoreDeviceServices, NetworkState } from '../device/DeviceServices';
 import type { ChangeSet, ChangeTopic } from '../storage/LocalStore';
 import { getPreference } from '../storage/preferences';
-import { AUDIO_ON_WIFI_ONLY, KEEP_ALL_OFFLINE } from './files/filePreferences';
-import { ModelCache } from './files/ModelCache';
-import { deleteRevokedFiles, evictFiles, queueRetainedDownloads, recoverFiles } from './files/retention';
-import { TransferQueue } from './files/TransferQueue';
-import { resetOpRetries } from './outbox';
-import { purgeDeletedRecords } from './purge';
+import { DeferredTask } from './DeferredTask';
 import { RealtimeConnection } from './RealtimeConnection';
 import { POLL_INTERVAL_MS, RecordSync } from './RecordSync';
 import type { SyncContext } from './SyncContext';
+import { ModelCache } from './files/ModelCache';
+import { TransferQueue } from './files/TransferQueue';
+import { AUDIO_ON_WIFI_ONLY, KEEP_ALL_OFFLINE } from './files/filePreferences';
+import { deleteRevokedFiles, evictFiles, queueRetainedDownloads, recoverFiles } from './files/retention';
+import { resetOpRetries } from './outbox';
+import { purgeDeletedRecords } from './purge';
 import { getErrorCode } from './syncErrors';
 import { countQueuedItems, createSyncStatusStore, type SyncStatusStore } from './syncStatus';
 
@@ -19,6 +20,8 @@ export type SyncServices = Pick<CoreDeviceServices, 'network' | 'lifecycle' | 'c
 const RETENTION_TOPICS: readonly ChangeTopic[] = ['scoreState', 'setlist', 'rehearsal'];
 // Reconciling scans the library, so the changes of a bulk import or a first sync share one pass.
 const RECONCILE_DELAY_MS = 250;
+// Counting scans the queues, which change several times for each file of a first sync.
+const COUNT_DELAY_MS = 100;
 
 /** Runs one account's replication: decides when to push, pull and transfer, and publishes the status. */
 export class SyncEngine {
@@ -30,7 +33,13 @@ export class SyncEngine {
     private network: NetworkState = { isOnline: false, isMetered: false };
     private isRunning = false;
     private cleanups: (() => void)[] = [];
-    private reconcileTimer: ReturnType<typeof setTimeout> | null = null;
+    private readonly counting = new DeferredTask(COUNT_DELAY_MS, () =>
+        this.status.setState(countQueuedItems(this.context.db)),
+    );
+    private readonly reconciliation: DeferredTask = new DeferredTask(RECONCILE_DELAY_MS, () =>
+        // Downloading and parsing would slow a long pull down, and the library is usable once its records are here.
+        this.records.isCatchingUp ? this.reconciliation.schedule() : this.reconcileFiles(),
+    );
 
     constructor(
         private readonly context: SyncContext,
@@ -38,7 +47,7 @@ export class SyncEngine {
     ) {
         this.status = createSyncStatusStore(context.db);
         this.models = new ModelCache(context);
-        this.records = new RecordSync(context, this.status, () => this.flushReconciliation());
+        this.records = new RecordSync(context, this.status, () => this.reconciliation.flush());
         this.transfers = new TransferQueue(context, this.status, (direction) =>
             direction === 'upload' ? this.requestExchange() : this.models.prepareDownloadedFiles(),
         );
@@ -73,7 +82,8 @@ export class SyncEngine {
     async stop(): Promise<void> {
         this.isRunning = false;
         this.cleanups.splice(0).forEach((cleanup) => cleanup());
-        this.cancelReconciliation();
+        this.reconciliation.cancel();
+        this.counting.cancel();
         this.refreshConnection();
         await Promise.all([this.records.waitUntilIdle(), this.transfers.waitUntilIdle(), this.models.stop()]);
     }
@@ -100,6 +110,7 @@ export class SyncEngine {
     async syncNow(): Promise<void> {
         this.retryNow();
         await this.records.waitUntilIdle();
+        this.counting.flush();
     }
 
     /** Like `syncNow`, but also waits for file transfers and for the records that wait on them. */
@@ -107,15 +118,16 @@ export class SyncEngine {
         this.retryNow();
         do {
             await this.records.waitUntilIdle();
-            this.flushReconciliation();
+            this.reconciliation.flush();
             await this.transfers.waitUntilIdle();
             await this.models.waitUntilIdle();
         } while (!this.records.isIdle || !this.transfers.isIdle);
+        this.counting.flush();
     }
 
     /** Deletes files that no longer belong on the device and fetches those that do. */
     reconcileFiles(): void {
-        this.cancelReconciliation();
+        this.reconciliation.cancel();
         this.runMaintenance(() => {
             deleteRevokedFiles(this.context);
             queueRetainedDownloads(this.context);
@@ -156,7 +168,7 @@ export class SyncEngine {
 
     private handleChanges(changes: ChangeSet): void {
         if (changes.has('outbox') || changes.has('localFile')) {
-            this.status.setState(countQueuedItems(this.context.db));
+            this.counting.schedule();
         }
         if (changes.has('outbox')) {
             this.records.requestPush();
@@ -170,7 +182,7 @@ export class SyncEngine {
             this.runMaintenance(() => evictFiles(this.context));
             this.reconcileFiles();
         } else if (this.affectsRetention(changes)) {
-            this.reconcileTimer ??= setTimeout(() => this.reconcileFiles(), RECONCILE_DELAY_MS);
+            this.reconciliation.schedule();
         }
     }
 
@@ -181,17 +193,6 @@ export class SyncEngine {
         return (
             RETENTION_TOPICS.some((topic) => changes.has(topic)) && !getPreference(this.context.db, KEEP_ALL_OFFLINE)
         );
-    }
-
-    private flushReconciliation(): void {
-        if (this.reconcileTimer !== null) {
-            this.reconcileFiles();
-        }
-    }
-
-    private cancelReconciliation(): void {
-        clearTimeout(this.reconcileTimer ?? undefined);
-        this.reconcileTimer = null;
     }
 
     /** Background writes fail on a full disk. The library must stay readable, so the failure goes to the status. */

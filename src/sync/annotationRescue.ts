@@ -5,9 +5,9 @@ import type { Database } from '../storage/database';
 import type { AnnotationRecord } from '../storage/entities';
 import { findRecord } from '../storage/records';
 import { outboxOps, shareLinks } from '../storage/schema';
+import type { SyncContext } from './SyncContext';
 import { saveRecord } from './edits';
 import { addNotice } from './notices';
-import type { SyncContext } from './SyncContext';
 
 function hasUsableShareLink(db: Database, scoreId: string, workspaceId: string): boolean {
     const rejectedOps = db

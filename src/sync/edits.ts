@@ -1,7 +1,7 @@
 import type { EntityName, RecordDraft, RecordOf, RecordPatch, ScoreRecord } from '../storage/entities';
 import { findRecords, normalizeRecord, writeRecords } from '../storage/records';
-import { enqueueRecords } from './outbox';
 import type { SyncContext } from './SyncContext';
+import { enqueueRecords } from './outbox';
 
 const RECORDING_FIELDS = [
     'audioBlobKey',

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
+import type { LocalStore } from '../storage/LocalStore';
 import type { Database } from '../storage/database';
 import type { EntityRecord } from '../storage/entities';
-import type { LocalStore } from '../storage/LocalStore';
 import { findRecord } from '../storage/records';
 import { syncNotices } from '../storage/schema';
 import type { SyncErrorCode } from './syncErrors';

@@ -1,11 +1,11 @@
 import { and, eq, gt, min, ne, sql } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
+import type { LocalStore } from '../storage/LocalStore';
 import { inList, type Database } from '../storage/database';
 import { ENTITY_NAMES, type EntityName, type EntityRecord } from '../storage/entities';
-import type { LocalStore } from '../storage/LocalStore';
 import { outboxOps } from '../storage/schema';
-import { countFailure, MAX_TRIES } from './retryPolicy';
 import type { SyncContext } from './SyncContext';
+import { countFailure, MAX_TRIES } from './retryPolicy';
 
 export type OutboxOp = typeof outboxOps.$inferSelect;
 

@@ -1,17 +1,17 @@
 import type { Database } from '../storage/database';
 import { definePreference, getPreference, setPreference } from '../storage/preferences';
+import type { SyncContext } from './SyncContext';
 import { insertLocalFile } from './files/localFiles';
 import { downloadReplacedFiles } from './files/replacedFiles';
 import { applyRemoteChanges } from './remoteChanges';
-import type { SyncContext } from './SyncContext';
 
 const PULL_CURSOR = definePreference('sync.pullCursor', '');
 
-const MIN_PAGE_SIZE = 25;
+const MIN_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 1000;
 const INITIAL_PAGE_SIZE = 100;
 // A page commits in one synchronous transaction, so its size decides how long the interface waits.
-const TARGET_PAGE_DURATION_MS = 25;
+const TARGET_PAGE_DURATION_MS = 30;
 const MAX_PAGE_GROWTH_FACTOR = 2;
 
 export function getPullCursor(db: Database): string {

@@ -1,4 +1,5 @@
 import type { ApiSchemas } from '../api/schemas';
+import type { SyncContext } from './SyncContext';
 import { isRejectedForLostAccess, keepAnnotationPrivate } from './annotationRescue';
 import { requeueUploads } from './files/localFiles';
 import { addNotice } from './notices';
@@ -12,7 +13,6 @@ import {
     type OutboxOp,
 } from './outbox';
 import { applyRemoteChanges, type RemoteChange } from './remoteChanges';
-import type { SyncContext } from './SyncContext';
 import { getErrorCode } from './syncErrors';
 
 type OpResult = ApiSchemas['OpResult'];

@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '../api/schemas';
-import { ENTITY_NAMES } from '../storage/entities';
 import type { LocalStore } from '../storage/LocalStore';
+import { ENTITY_NAMES } from '../storage/entities';
 import { removeRecords, writeRecords } from '../storage/records';
 import { markKnownToServer } from './outbox';
 

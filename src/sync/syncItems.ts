@@ -3,9 +3,9 @@ import { inList, type Database } from '../storage/database';
 import type { EntityName } from '../storage/entities';
 import { removeRecords } from '../storage/records';
 import { localFiles, outboxOps, scores } from '../storage/schema';
+import type { SyncContext } from './SyncContext';
 import { getRecordLabel } from './notices';
 import { getOpRecord, removeOps } from './outbox';
-import type { SyncContext } from './SyncContext';
 
 // The status has the full counts. A longer list would only slow the sync screen down.
 const MAX_LISTED_ITEMS = 100;

@@ -140,7 +140,7 @@ export async function startMemoryServer(): Promise<MemoryServer> {
         }
     }
 
-    const server = createServer(handleRequest);
+    const server = createServer({ keepAliveTimeout: 0 }, handleRequest);
     const socketServer = new WebSocketServer({ server, path: '/ws' });
     socketServer.on('connection', (socket) => {
         socket.on('message', (data) => handleMessage(socket, JSON.parse(String(data))));

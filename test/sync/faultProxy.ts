@@ -106,6 +106,8 @@ export async function startFaultProxy(serverUrl: string): Promise<FaultProxy> {
     const server = createServer((request, response) => {
         completions.push(handleRequest(request, response).catch(() => response.destroy()));
     });
+    // Closing an idle connection could race with a request, which would be a fault that no test asked for.
+    server.keepAliveTimeout = 0;
     server.on('upgrade', openTunnel);
     const proxyPort = await listenOnLoopback(server);
 

@@ -14,8 +14,8 @@ import {
     draftShareLink,
     draftWorkspace,
 } from '../recordDrafts';
-import { pullServerView } from './serverView';
 import { createTestUser, TEST_PASSWORD, type TestServer } from './TestDevice';
+import { pullServerView } from './serverView';
 import { createScoreBytes } from './testScores';
 
 const HOUR_MS = 3_600_000;

@@ -1,7 +1,7 @@
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import NodeWebSocket from 'ws';
-import type { DatabaseProvider, SqlConnection } from '../../../src/device/database';
 import type { CoreDeviceServices, NetworkState } from '../../../src/device/DeviceServices';
+import type { DatabaseProvider, SqlConnection } from '../../../src/device/database';
 import type { ExternalFile } from '../../../src/device/files';
 import { createMemoryFiles } from '../memoryFiles';
 import { createSqliteConnection } from '../sqliteConnection';

@@ -1,11 +1,11 @@
 import { createApiClient } from '../../api/ApiClient';
 import type { User } from '../../api/schemas';
 import type { CoreDeviceServices } from '../../device/DeviceServices';
-import { openDatabase } from '../../storage/database';
 import { createLocalStore } from '../../storage/LocalStore';
-import { createServerClock } from '../../sync/serverClock';
+import { openDatabase } from '../../storage/database';
 import type { ComputeOpening, SyncContext } from '../../sync/SyncContext';
 import { SyncEngine } from '../../sync/SyncEngine';
+import { createServerClock } from '../../sync/serverClock';
 import type { Account } from './Account';
 
 export interface AccountConfig {

@@ -5,9 +5,9 @@ import type { RecordDraft, RecordPatch, ScoreRecord } from '../../storage/entiti
 import { getRecord } from '../../storage/records';
 import { updateScoreState } from '../../storage/scoreStates';
 import { saveRecord, updateRecord } from '../../sync/edits';
+import { tryComputeOpening } from '../../sync/files/ModelCache';
 import { getBlobDirectoryPath, getLocalFilePath, getModelDirectoryPath } from '../../sync/files/filePaths';
 import { registerAddedFile, type FileIdentity } from '../../sync/files/localFiles';
-import { tryComputeOpening } from '../../sync/files/ModelCache';
 import type { Account } from './Account';
 
 type FileFields = Pick<ScoreRecord, 'xmlBlobKey' | 'xmlHash' | 'xmlFileName'>;

@@ -1,8 +1,8 @@
 import { waitUntil } from '../../../dev/launcher/waitUntil';
 import { draftFolder } from '../../../test/recordDrafts';
+import { createTestUser, TEST_PASSWORD } from '../../../test/sync/TestDevice';
 import { pullServerView, readDeviceView } from '../../../test/sync/serverView';
 import { setUpSyncScenario } from '../../../test/sync/syncScenario';
-import { createTestUser, TEST_PASSWORD } from '../../../test/sync/TestDevice';
 import { importTestScore } from '../../../test/sync/testScores';
 import { createApiClient } from '../../api/ApiClient';
 import { saveRecord } from '../../sync/edits';

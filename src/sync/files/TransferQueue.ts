@@ -1,6 +1,6 @@
 import { getPreference } from '../../storage/preferences';
-import { computeRetryDelayMs } from '../retryPolicy';
 import type { SyncContext } from '../SyncContext';
+import { computeRetryDelayMs } from '../retryPolicy';
 import { getErrorCode, SyncError, type SyncErrorCode } from '../syncErrors';
 import type { SyncStatusStore, TransferProgress } from '../syncStatus';
 import { getBlobDirectoryPath, getLocalFilePath } from './filePaths';
@@ -9,7 +9,7 @@ import { findLocalFile, insertLocalFile, resetTransferRetries, type FileIdentity
 import {
     findNextTransfer,
     findNextTransferAttemptMs,
-    TRANSFER_LANES,
+    LANE_CONCURRENCY,
     TRANSFER_RUNNERS,
     type TransferDirection,
 } from './transferLanes';
@@ -69,18 +69,9 @@ export class TransferQueue {
             return;
         }
         const startMs = Date.now();
-        for (const lane of TRANSFER_LANES.filter(({ kind }) => !this.findBlockingReason(kind))) {
-            const laneTransfers = this.listProgress().filter(
-                ({ direction, kind }) => direction === lane.direction && kind === lane.kind,
-            );
-            for (let count = laneTransfers.length; count < lane.concurrency; count += 1) {
-                const file = findNextTransfer(this.context.db, lane, [...this.activeTransfers.keys()]);
-                if (!file) {
-                    break;
-                }
-                // The file's row records the failure.
-                this.startTransfer(lane.direction, file).catch(() => undefined);
-            }
+        for (const kind of ['xml', 'audio'] as const) {
+            this.fillLane('upload', kind);
+            this.fillLane('download', kind);
         }
         clearTimeout(this.retryTimer);
         const nextAttemptMs = findNextTransferAttemptMs(this.context.db, startMs);
@@ -127,6 +118,23 @@ export class TransferQueue {
         return needsWifi ? 'wifi_required' : null;
     }
 
+    private fillLane(direction: TransferDirection, kind: LocalFile['kind']): void {
+        if (this.isBackingOff || this.findBlockingReason(kind)) {
+            return;
+        }
+        const laneTransfers = this.listProgress().filter(
+            (other) => other.direction === direction && other.kind === kind,
+        );
+        for (let count = laneTransfers.length; count < LANE_CONCURRENCY[direction][kind]; count += 1) {
+            const file = findNextTransfer(this.context.db, direction, kind, [...this.activeTransfers.keys()]);
+            if (!file) {
+                return;
+            }
+            // The file's row records the failure.
+            this.startTransfer(direction, file).catch(() => undefined);
+        }
+    }
+
     private listProgress(): TransferProgress[] {
         return [...this.activeTransfers.values()].map((transfer) => transfer.progress);
     }
@@ -143,11 +151,21 @@ export class TransferQueue {
 
     private startTransfer(direction: TransferDirection, file: LocalFile): Promise<void> {
         const controller = new AbortController();
-        const completion = this.runTransfer(direction, file, controller.signal).finally(() => {
+        const finishTransfer = (): void => {
             this.activeTransfers.delete(file.blobKey);
             this.status.setState({ transfers: this.listProgress() });
-            this.startDueTransfers();
-        });
+        };
+        const completion = this.runTransfer(direction, file, controller.signal).then(
+            () => {
+                finishTransfer();
+                this.fillLane(direction, file.kind);
+            },
+            (error: unknown) => {
+                finishTransfer();
+                this.startDueTransfers();
+                throw error;
+            },
+        );
         const progress = { scoreId: file.scoreId, kind: file.kind, direction, fraction: 0 };
         this.activeTransfers.set(file.blobKey, { controller, completion, progress });
         this.status.setState({ transfers: this.listProgress() });

@@ -1,10 +1,10 @@
 import { and, eq, gt, isNotNull, type SQL } from 'drizzle-orm';
+import type { LocalStore } from '../../storage/LocalStore';
 import { inList, type Database } from '../../storage/database';
 import type { ScoreRecord } from '../../storage/entities';
-import type { LocalStore } from '../../storage/LocalStore';
 import { localFiles } from '../../storage/schema';
-import { INITIAL_RETRY_STATE } from '../retryPolicy';
 import type { SyncContext } from '../SyncContext';
+import { INITIAL_RETRY_STATE } from '../retryPolicy';
 import { getBlobDirectoryPath } from './filePaths';
 
 export type LocalFile = typeof localFiles.$inferSelect;

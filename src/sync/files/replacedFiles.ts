@@ -1,7 +1,7 @@
 import type { ApiSchemas } from '../../api/schemas';
 import { findRecords } from '../../storage/records';
-import type { RemoteChange } from '../remoteChanges';
 import type { SyncContext } from '../SyncContext';
+import type { RemoteChange } from '../remoteChanges';
 import { getErrorCode } from '../syncErrors';
 import { downloadToPath } from './blobTransfers';
 import { getLocalFilePath } from './filePaths';

@@ -1,27 +1,19 @@
 import { and, eq, lt, not, or, sql } from 'drizzle-orm';
 import { inList, type Database } from '../../storage/database';
 import { localFiles } from '../../storage/schema';
-import { countFailure, INITIAL_RETRY_STATE, isAttemptDue, MAX_TRIES } from '../retryPolicy';
 import type { SyncContext } from '../SyncContext';
+import { countFailure, INITIAL_RETRY_STATE, isAttemptDue, MAX_TRIES } from '../retryPolicy';
 import { getErrorCode, type SyncErrorCode } from '../syncErrors';
 import { downloadFile, uploadFile, type TransferControl } from './blobTransfers';
 import { updateLocalFile, updateLocalFiles, type LocalFile } from './localFiles';
 
 export type TransferDirection = 'upload' | 'download';
 
-/** Each lane has its own concurrency limit, so that a long recording never delays a score file. */
-export interface TransferLane {
-    readonly direction: TransferDirection;
-    readonly kind: LocalFile['kind'];
-    readonly concurrency: number;
-}
-
-export const TRANSFER_LANES: readonly TransferLane[] = [
-    { direction: 'upload', kind: 'xml', concurrency: 2 },
-    { direction: 'download', kind: 'xml', concurrency: 3 },
-    { direction: 'upload', kind: 'audio', concurrency: 1 },
-    { direction: 'download', kind: 'audio', concurrency: 1 },
-];
+/** Each direction and kind is a lane with its own limit, so that a long recording never delays a score file. */
+export const LANE_CONCURRENCY = {
+    upload: { xml: 3, audio: 1 },
+    download: { xml: 3, audio: 1 },
+};
 
 // Sending the same bytes again cannot fix these.
 const FINAL_UPLOAD_ERROR_CODES: readonly SyncErrorCode[] = [
@@ -34,11 +26,12 @@ const FINAL_UPLOAD_ERROR_CODES: readonly SyncErrorCode[] = [
 
 export function findNextTransfer(
     db: Database,
-    lane: TransferLane,
+    direction: TransferDirection,
+    kind: LocalFile['kind'],
     activeKeys: readonly string[],
 ): LocalFile | undefined {
     const conditions =
-        lane.direction === 'upload'
+        direction === 'upload'
             ? [eq(localFiles.uploadState, 'pending')]
             : [eq(localFiles.state, 'none'), and(eq(localFiles.state, 'error'), lt(localFiles.tries, MAX_TRIES))];
     const isAvailable = and(isAttemptDue(localFiles.nextAttemptAtMs), not(inList(localFiles.blobKey, activeKeys)));
@@ -46,8 +39,9 @@ export function findNextTransfer(
         const file = db
             .select()
             .from(localFiles)
-            .where(and(isWaiting, eq(localFiles.kind, lane.kind), isAvailable))
-            .orderBy(sql`rowid`)
+            .where(and(isWaiting, eq(localFiles.kind, kind), isAvailable))
+            // This is the order of the indexes, and within it the order of queueing.
+            .orderBy(...(direction === 'download' ? [localFiles.isPrepared] : []), sql`rowid`)
             .limit(1)
             .get();
         if (file) {

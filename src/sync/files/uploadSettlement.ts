@@ -1,8 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { localFiles, scores } from '../../storage/schema';
+import type { SyncContext } from '../SyncContext';
 import { updateRecord } from '../edits';
 import { addNotice } from '../notices';
-import type { SyncContext } from '../SyncContext';
 import { updateLocalFile } from './localFiles';
 
 /**

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as waitForTimer } from 'node:timers/promises';
 import { attachAudio, removeAudio } from '../../../src/services/account/scoreAudio';
 import { ENTITY_TABLES, type EntityName, type SetlistRecord } from '../../../src/storage/entities';
 import { deleteRecords, restoreRecords, saveRecord, updateRecord } from '../../../src/sync/edits';
@@ -41,9 +42,10 @@ function createText({ device, random }: EditContext, isPrivate: boolean): string
     return `${isPrivate ? getPrivateMarker(device.account.userId) : 'shared'} ${random.pickInteger(1_000_000)}`;
 }
 
-/** A random record from the device's own, possibly stale, copy. */
+/** A random record from the device's own, possibly stale, copy. Old ones are likelier, so that devices collide. */
 function pickRecord({ device, random }: EditContext, entity: EntityName, isEligible = (record) => !record.deleted) {
-    return random.pickItem(device.account.db.select().from(ENTITY_TABLES[entity]).all().filter(isEligible));
+    const records = device.account.db.select().from(ENTITY_TABLES[entity]).all().filter(isEligible);
+    return random.pickItem(random.isChosen(0.5) ? records.slice(0, 1) : records);
 }
 
 function pickOwnScore(context: EditContext) {
@@ -59,7 +61,11 @@ function findWritableWorkspaceId(context: EditContext) {
 
 function pickAnnotationWorkspaceId(context: EditContext, scoreId: string) {
     const isShared = pickRecord(context, 'shareLink', (link) => !link.deleted && link.scoreId === scoreId);
-    return isShared && context.random.isChosen(0.6) ? findWritableWorkspaceId(context) : null;
+    if (!isShared || context.random.isChosen(0.4)) {
+        return null;
+    }
+    // A viewer writes too, as one does who has not yet pulled the demotion.
+    return context.workspaceId;
 }
 
 function addFolder(context: EditContext) {
@@ -150,6 +156,14 @@ function saveSetlist(context: EditContext) {
     }
 }
 
+async function editSetlistDuringPush(context: EditContext) {
+    const { account } = context.device;
+    const { id } = saveRecord(account, 'setlist', draftSetlist(account.userId, { name: createText(context, true) }));
+    // The push starts on an earlier timer than this one.
+    await waitForTimer();
+    context.log.personalSetlistVersions.push(updateRecord(account, 'setlist', id, { name: createText(context, true) }));
+}
+
 function addRehearsal(context: EditContext) {
     const { account } = context.device;
     const setlist = pickRecord(context, 'setlist');
@@ -211,8 +225,10 @@ export const RANDOM_EDITS: readonly ((context: EditContext) => void | Promise<vo
     editAnnotation,
     saveSetlist,
     saveSetlist,
+    editSetlistDuringPush,
     addRehearsal,
     savePracticeState,
+    toggleDeletion,
     toggleDeletion,
     changeMembership,
     changeMembership,

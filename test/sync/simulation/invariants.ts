@@ -2,8 +2,8 @@ import { listScoresMissingFiles } from '../../../src/services/account/offlineFil
 import { openScoreModel } from '../../../src/services/account/scoreModel';
 import { localFiles, outboxOps, scores } from '../../../src/storage/schema';
 import { getPracticeStateId } from '../../../src/sync/practiceStateId';
-import { pullServerView, readDeviceView } from '../serverView';
 import type { TestDevice, TestUser } from '../TestDevice';
+import { pullServerView, readDeviceView } from '../serverView';
 import { getPrivateMarker, type EditLog } from './edits';
 
 const CLOCK_TOLERANCE_MS = 60_000;
@@ -52,7 +52,7 @@ function wasApplied(device: TestDevice, text: string) {
             return false;
         }
         const opIndex = JSON.parse(String(requestBody)).ops.findIndex((op) => op.body.payload?.text === text);
-        return JSON.parse(String(responseBody)).results[opIndex].status === 'applied';
+        return JSON.parse(String(responseBody)).results?.[opIndex].status === 'applied';
     });
 }
 
