@@ -1,4 +1,12 @@
-import { listChords, parseMeasures, parseVoice, writeNote } from '../../../test/fixtures/scores';
+import {
+    encodeText,
+    listChords,
+    parseMeasures,
+    parseVoice,
+    wrapMeasures,
+    writeNote,
+} from '../../../test/fixtures/scores';
+import { parseScore } from './parseScore';
 
 const TRIPLET = '<time-modification><actual-notes>3</actual-notes><normal-notes>2</normal-notes></time-modification>';
 
@@ -16,6 +24,14 @@ describe('time', () => {
         const note = writeNote('C5', 85, `<type>eighth</type>${TRIPLET}`);
         const score = parseMeasures(`<attributes><divisions>256</divisions></attributes>${note.repeat(4)}`);
         expect(listChords(score).map((chord) => chord.onset)).toEqual([0, 1 / 3, 2 / 3, 1]);
+    });
+
+    test('applies divisions that are declared after the first note', () => {
+        const xml = wrapMeasures([writeNote('C5', 24)]).replace(
+            /(<attributes>.*<\/attributes>)(<note>.*<\/note>)/,
+            '$2$1',
+        );
+        expect(listChords(parseScore(encodeText(xml)))[0].duration).toBe(2);
     });
 
     test('derives a missing note type from the duration', () => {

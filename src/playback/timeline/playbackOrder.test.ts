@@ -50,6 +50,11 @@ test('keeps a D.C. and its Fine within their own movement', () => {
     expect(listPositions(measures)).toEqual([1, 2, 3, 4, 3, 5]);
 });
 
+test('returns from a trio that is numbered afresh to its minuet', () => {
+    const measures = createMeasures({}, { navigation: { fine: true } }, { label: '1', navigation: { daCapo: true } });
+    expect(listPositions(measures)).toEqual([1, 2, 3, 1, 2]);
+});
+
 test('numbers the passes, so that an ending sings the verse that led to it', () => {
     const steps = computePlaybackOrder(parseVoice('R | [1 R :| [2 R | R').header.measures);
     expect(steps.map((step) => step.pass)).toEqual([1, 1, 2, 2, 1]);

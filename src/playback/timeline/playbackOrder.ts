@@ -26,19 +26,20 @@ interface Player {
 const MAX_EXPANSION_FACTOR = 100;
 const MAX_EXPANDED_LENGTH = 50_000;
 
-/** A file may hold several movements, each numbered from 1 after a final barline. Jumps stay within their own. */
+/** A file may hold several movements, each numbered from 1. Repeats and jumps stay within their own. */
 function splitMovements(measures: readonly MeasureSummary[]): MeasureSummary[][] {
     const movements: MeasureSummary[][] = [[]];
+    let awaitsJump = false;
     measures.forEach((measure, index) => {
         const previous = measures[index - 1];
-        const hasEnded = previous?.rightBarline === 'light-heavy' || previous?.navigation?.daCapo;
         const isRenumbered = Number(measure.label) <= 1 && Number(previous?.label) > 1;
-        // A trio may be numbered afresh after the Fine of its minuet.
-        const awaitsJump = previous?.navigation?.fine;
-        if (hasEnded && isRenumbered && !awaitsJump) {
+        // A trio may be numbered afresh, after its minuet's Fine or closing repeat, and still lead back to the minuet.
+        if (isRenumbered && !awaitsJump && (!previous.repeatCount || previous.navigation?.daCapo)) {
             movements.push([]);
         }
         movements[movements.length - 1].push(measure);
+        const { fine, toCoda, daCapo, dalSegno } = measure.navigation ?? {};
+        awaitsJump = (awaitsJump || (fine ?? toCoda) !== undefined) && (daCapo ?? dalSegno) === undefined;
     });
     return movements;
 }

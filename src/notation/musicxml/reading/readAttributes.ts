@@ -6,7 +6,7 @@ import { omitIfEmpty } from '../../model/draft';
 import { MAX_MEASURE_COUNT } from '../limits';
 import { findChild, getChildText, isHidden, listChildren, parseInteger, parseKeyword, parseNumber } from '../xml';
 import type { XmlElement } from '../xml';
-import type { AttributeChange, ReadContext } from './drafts';
+import type { AttributeChange, PartDraft, ReadContext } from './drafts';
 import { parseAlter, parseOctave, parseStep, readPitch, registerStaff } from './values';
 
 type AttributeValues = Omit<AttributeChange, 'onset' | 'staffIndex'>;
@@ -135,6 +135,11 @@ function readStaffValues(element: XmlElement): AttributeValues | undefined {
     }
 }
 
+export function applyDivisions(text: string | undefined, part: PartDraft): void {
+    const divisions = parseNumber(text) ?? 0;
+    part.divisions = divisions > 0 ? divisions : part.divisions;
+}
+
 export function readAttributes(element: XmlElement, { part, measure, onset }: ReadContext): void {
     for (const child of element.children) {
         const values = readStaffValues(child);
@@ -143,8 +148,7 @@ export function readAttributes(element: XmlElement, { part, measure, onset }: Re
             const staffIndex = registerStaff(child.attributes.number, part) ?? defaultStaffIndex;
             measure.attributeChanges.push({ onset, staffIndex, ...values });
         } else if (child.name === 'divisions') {
-            const divisions = parseNumber(child.text) ?? 0;
-            part.divisions = divisions > 0 ? divisions : part.divisions;
+            applyDivisions(child.text, part);
         } else if (child.name === 'measure-style') {
             measure.multipleRestCount ??= parseInteger(getChildText(child, 'multiple-rest'), 2, MAX_MEASURE_COUNT);
         } else if (child.name === 'staves') {

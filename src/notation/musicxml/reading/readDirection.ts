@@ -17,6 +17,7 @@ const DA_CAPO = /^\(?(d\. ?c\b|dc al\b|da capo\b)|\b(d\. ?c\.|da capo)( al (fine
 const DAL_SEGNO = /^\(?(d\. ?s\b|ds al\b|dal segno\b)/i;
 const TO_CODA = /^(to|al|alla) coda\b/i;
 const FINE = /^\(?fine[.)]?$/i;
+const SEGNO_HEADING = /^segno$/i;
 const CODA_HEADING = /^coda\.?$/i;
 const BARE_NUMBER = /^[\d\s.=]+$/;
 const TEMPO_TERMS =
@@ -94,7 +95,7 @@ function addDirection(direction: Draft<Direction>, sound: XmlElement | undefined
     const text = normalizeLine(direction.items.map((item) => (item.kind === 'words' ? item.text : '')).join(' '));
     const { tempo, dacapo, dalsegno, tocoda, fine } = sound?.attributes ?? {};
     const isJump = readJumpWords(text, measure.navigation) || (dacapo ?? dalsegno ?? tocoda ?? fine) !== undefined;
-    const isSegno = !isJump && kinds.includes('segno');
+    const isSegno = !isJump && (kinds.includes('segno') || SEGNO_HEADING.test(text));
     const isCoda = !isJump && (kinds.includes('coda') || CODA_HEADING.test(text));
     const isTempo =
         kinds.includes('metronome') || (!kinds.includes('dynamic') && (tempo !== undefined || TEMPO_WORDS.test(text)));

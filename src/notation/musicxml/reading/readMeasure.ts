@@ -1,9 +1,9 @@
 import { snapTime } from '../../model/time';
-import { getChildText, normalizeLine } from '../xml';
+import { getChildText, listChildren, normalizeLine } from '../xml';
 import type { XmlElement } from '../xml';
 import { createMeasureDraft } from './drafts';
 import type { PartDraft } from './drafts';
-import { readAttributes } from './readAttributes';
+import { applyDivisions, readAttributes } from './readAttributes';
 import { readBarline } from './readBarline';
 import { readDirection } from './readDirection';
 import { readHarmony } from './readHarmony';
@@ -36,6 +36,11 @@ export function readMeasure(element: XmlElement, part: PartDraft): void {
         noteIndex: 0,
         previousChord: undefined,
     };
+    if (part.measures.length === 0) {
+        // Some exporters declare the divisions only after the first notes that use them.
+        const divisions = listChildren(element, 'attributes').flatMap((child) => listChildren(child, 'divisions'));
+        applyDivisions(divisions[0]?.text, part);
+    }
     for (const child of element.children) {
         switch (child.name) {
             case 'note':
