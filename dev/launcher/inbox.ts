@@ -13,6 +13,10 @@ export interface Inbox {
     setOutage(address: string, isUnavailable: boolean): Promise<void>;
 }
 
+export function findCode({ text }: ReceivedMail): string | undefined {
+    return CODE_PATTERN.exec(text)?.[0];
+}
+
 export function createInbox(inboxUrl: string): Inbox {
     const getMailboxUrl = (address: string): string => `${inboxUrl}/${encodeURIComponent(address)}`;
 
@@ -30,12 +34,12 @@ export function createInbox(inboxUrl: string): Inbox {
         getMailbox,
         waitForMail,
         async waitForCode(address, subjectPattern = /verif|confirm/i) {
-            const { text, subject } = await waitForMail(address, subjectPattern);
-            const match = CODE_PATTERN.exec(text);
-            if (!match) {
-                throw new Error(`Mail has no six-digit code: subject=${subject}`);
+            const mail = await waitForMail(address, subjectPattern);
+            const code = findCode(mail);
+            if (!code) {
+                throw new Error(`Mail has no six-digit code: subject=${mail.subject}`);
             }
-            return match[0];
+            return code;
         },
         async setOutage(address, isUnavailable) {
             await fetch(`${getMailboxUrl(address)}/outage`, { method: isUnavailable ? 'PUT' : 'DELETE' });

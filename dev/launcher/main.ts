@@ -7,6 +7,7 @@ import { seedDemoData } from '../demo/seedDemoData';
 import { startBackendWith } from './backend';
 import { DATA_DIRECTORY, PROJECT_DIRECTORY } from './directories';
 import { spawnExpo } from './expo';
+import { findCode } from './inbox';
 import { LOOPBACK_HOST } from './listen';
 import type { ReceivedMail } from './mailServer';
 import { DATABASE_URL } from './postgres';
@@ -27,8 +28,9 @@ async function stopAll(exitCode: number): Promise<void> {
     process.exit(exitCode);
 }
 
-function printMail({ recipient, subject, text }: ReceivedMail): void {
-    console.log(`\nMail to ${recipient}: ${subject}\n${text.trim().replace(/^/gm, '  | ')}\n`);
+function printMail(mail: ReceivedMail): void {
+    const code = findCode(mail);
+    console.log(`Mail to ${mail.recipient}: ${mail.subject}${code ? ` (code ${code})` : ''}`);
 }
 
 function stopWithLauncher(name: string, childProcess: ChildProcess): void {
@@ -44,7 +46,6 @@ function stopWithLauncher(name: string, childProcess: ChildProcess): void {
 async function startAll(): Promise<void> {
     const databaseName = new URL(DATABASE_URL).pathname.slice(1);
     const dataDirectory = path.join(DATA_DIRECTORY, databaseName);
-    let isSeeded = false;
 
     console.log('Building the server. The first build takes a few minutes.');
     const backend = await startBackendWith({
@@ -53,7 +54,7 @@ async function startAll(): Promise<void> {
         redisUrl: REDIS_URL,
         dataDirectory,
         environment: { CORS_ORIGINS: `${PREVIEW_URL},http://${LOOPBACK_HOST}:${PREVIEW_PORT}` },
-        onMail: (mail) => isSeeded && printMail(mail),
+        onMail: printMail,
     });
     cleanups.push(backend.stop);
 
@@ -68,7 +69,6 @@ async function startAll(): Promise<void> {
     );
 
     await seedDemoData(backend);
-    isSeeded = true;
     await waitUntil(`the preview at ${PREVIEW_URL}`, () => isAnswering(PREVIEW_URL), EXPO_START_TIMEOUT_MS);
 
     const emails = Object.values(DEMO_USERS).map(({ email }) => email);
@@ -79,7 +79,7 @@ Rastrum is running. Ctrl-C stops it.
   Server    ${backend.apiUrl} (log: ${path.relative(PROJECT_DIRECTORY, dataDirectory)}/server.log)
   Logins    ${emails.join(', ')}
   Password  ${DEMO_PASSWORD}
-  Mail from the server is printed here.
+  Mail is not delivered. Its subject and code are printed here.
 `);
 }
 
