@@ -53,7 +53,7 @@ export function ProgrammeCard(props: ProgrammeCardProps): ReactElement {
                         </Text>
                     )}
                     {detail !== '' && (
-                        <Text variant="caption" numberOfLines={4} style={styles.detail}>
+                        <Text variant="caption" style={styles.detail}>
                             {detail}
                         </Text>
                     )}

@@ -9,8 +9,8 @@ export const ROLE_LABELS: Record<WorkspaceRole, string> = { owner: 'Owner', edit
 
 export const ROLE_DESCRIPTIONS: Record<WorkspaceRole, string> = {
     owner: 'Manages the members and everything shared',
-    editor: 'Shares scores and marks, edits setlists and rehearsals',
-    viewer: 'Reads what is shared and keeps private marks',
+    editor: 'Shares scores, marks and plans',
+    viewer: 'Reads, and keeps private marks',
 };
 
 export const MISSING_SCORE_TITLE = 'Missing score';

@@ -17,7 +17,6 @@ import {
 import {
     hasNewScores,
     selectSharedScores,
-    selectUnsentMembershipIds,
     type JoinedWorkspace,
     type SharedScore,
 } from '../../storage/workspaces/workspaceRepository';
@@ -77,14 +76,6 @@ export function useHasNewScores(workspaceId: string): UseQueryResult<boolean> {
         key: ['workspaceHasNewScores', workspaceId],
         topics: ['shareLink', 'score', 'scoreState'],
         read: ({ db, userId }) => hasNewScores(db, workspaceId, userId),
-    });
-}
-
-export function useUnsentMembershipIds(): UseQueryResult<string[]> {
-    return useLocalQuery({
-        key: ['unsentMembershipIds'],
-        topics: ['outbox'],
-        read: ({ db }) => selectUnsentMembershipIds(db),
     });
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntryDetail } from '../../components/ensemble/SetlistEntryCard';
 import { AnnotatedScore } from '../../components/score/AnnotatedScore';
@@ -63,17 +63,18 @@ export function PerformanceItem({ ref, entry, isCurrent, onTurn, onSkip }: Perfo
     return (
         <View style={styles.item}>
             {detail !== '' && (
-                <View
-                    style={[
+                <ScrollView
+                    style={styles.noteBand}
+                    contentContainerStyle={[
                         styles.note,
                         { paddingLeft: safeArea.left + spacing.lg, paddingRight: safeArea.right + spacing.lg },
                     ]}
                 >
                     <Icon name="reader-outline" size={16} color="primary" />
-                    <Text variant="label" color="primary" numberOfLines={4} style={styles.noteText}>
+                    <Text variant="label" color="primary" style={styles.noteText}>
                         {detail}
                     </Text>
-                </View>
+                </ScrollView>
             )}
             {score ? (
                 <AnnotatedScore
@@ -100,12 +101,13 @@ export function PerformanceItem({ ref, entry, isCurrent, onTurn, onSkip }: Perfo
 
 const useStyles = createThemedStyles(({ colors }) => ({
     item: { flex: 1, backgroundColor: colors.scoreBackground },
+    // A long note scrolls, so that it cannot crowd out the music.
+    noteBand: { flexGrow: 0, maxHeight: '20%', backgroundColor: colors.primaryContainer },
     note: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.sm,
         paddingVertical: spacing.sm,
-        backgroundColor: colors.primaryContainer,
     },
     noteText: { flex: 1 },
     missing: { flex: 1, paddingHorizontal: spacing.page },

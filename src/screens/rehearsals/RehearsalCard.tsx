@@ -1,6 +1,7 @@
 import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SyncFailureChip } from '../../components/ensemble/SyncFailureNotice';
 import { formatCount } from '../../components/library/libraryText';
 import { Card, Chip, Icon, Text, type IconName } from '../../components/ui';
 import type { Rehearsal } from '../../services/rehearsals/rehearsalQueries';
@@ -38,6 +39,7 @@ export function RehearsalCard({ rehearsal, now, onPress }: RehearsalCardProps): 
                         )}
                     </View>
                 )}
+                <SyncFailureChip recordId={rehearsal.id} />
             </View>
         </Card>
     );

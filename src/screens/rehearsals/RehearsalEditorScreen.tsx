@@ -75,12 +75,12 @@ function RehearsalForm({ rehearsal, onClose }: RehearsalFormProps): ReactElement
             onBack={onClose}
             actions={<Button isPill label="Save" isBusy={formState.isSubmitting} onPress={submitForm} />}
         >
-            <ScheduleFields control={control} canRepeat={rehearsal === null} />
-            <FormTextField control={control} name="location" label="Location" placeholder="Hall, room or address" />
             <LinkFields
                 control={control}
                 canChangeWorkspace={rehearsal === null || rehearsal.ownerId === account.userId}
             />
+            <ScheduleFields control={control} canRepeat={rehearsal === null} />
+            <FormTextField control={control} name="location" label="Location" placeholder="Hall, room or address" />
             <Controller
                 control={control}
                 name="items"

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
+import { SyncFailureBanner } from '../../components/ensemble/SyncFailureNotice';
 import { UnsharedScoresBanner } from '../../components/ensemble/UnsharedScoresBanner';
 import { runEdit } from '../../components/ensemble/editErrors';
 import { formatMinutes, formatSetlistSize, joinDetails } from '../../components/ensemble/ensembleText';
@@ -93,6 +94,7 @@ function RehearsalContent({ rehearsal, navigation }: RehearsalContentProps): Rea
             }
         >
             <OfflineBanner />
+            <SyncFailureBanner recordId={rehearsalId} />
             <RowGroup>
                 <Row
                     icon="time-outline"
@@ -100,7 +102,7 @@ function RehearsalContent({ rehearsal, navigation }: RehearsalContentProps): Rea
                     titleVariant="bodyStrong"
                     subtitle={joinDetails(formatTimeRange(rehearsal), formatMinutes(durationMin))}
                 />
-                {location !== '' && <Row icon="location-outline" title={location} />}
+                {location !== '' && <Row icon="location-outline" title="Location" subtitle={location} />}
                 {setlist && (
                     <Row
                         icon="list-outline"

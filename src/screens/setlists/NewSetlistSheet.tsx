@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { describeEditError } from '../../components/ensemble/editErrors';
-import { Button, ChoiceRow, FormTextField, RowGroup, Sheet } from '../../components/ui';
+import { Button, ChoiceRow, FormTextField, RowGroup, Sheet, Text } from '../../components/ui';
 import { useWorkspaces } from '../../hooks/ensemble/useWorkspaces';
 import { useAccount } from '../../hooks/useAccount';
 import { hasPermission } from '../../services/permissions';
 import { createSetlist, setlistNameSchema } from '../../services/setlists/setlistEdits';
+import { spacing } from '../../theme';
 
 const formSchema = z.object({ name: setlistNameSchema, workspaceId: z.string().nullable() });
 
@@ -53,21 +55,30 @@ export function NewSetlistSheet({ onCreated, onClose }: NewSetlistSheetProps): R
                     control={control}
                     name="workspaceId"
                     render={({ field }) => (
-                        <RowGroup>
-                            {[{ id: null, name: 'Just me' }, ...workspaces].map(({ id, name }) => (
-                                <ChoiceRow
-                                    key={id ?? 'personal'}
-                                    kind="radio"
-                                    icon={id === null ? 'person-outline' : 'people-outline'}
-                                    title={name}
-                                    isSelected={field.value === id}
-                                    onPress={() => field.onChange(id)}
-                                />
-                            ))}
-                        </RowGroup>
+                        <View style={styles.field}>
+                            <Text variant="label" color="textSecondary">
+                                Who sees it
+                            </Text>
+                            <RowGroup>
+                                {[{ id: null, name: 'Just me' }, ...workspaces].map(({ id, name }) => (
+                                    <ChoiceRow
+                                        key={id ?? 'personal'}
+                                        kind="radio"
+                                        icon={id === null ? 'person-outline' : 'people-outline'}
+                                        title={name}
+                                        isSelected={field.value === id}
+                                        onPress={() => field.onChange(id)}
+                                    />
+                                ))}
+                            </RowGroup>
+                        </View>
                     )}
                 />
             )}
         </Sheet>
     );
 }
+
+const styles = StyleSheet.create({
+    field: { gap: spacing.sm },
+});

@@ -10,7 +10,7 @@ import { spacing } from '../../theme';
 /** Says whether the setlist can be performed without a connection, and fetches the files that it lacks. */
 export function ReadinessLine({ entries }: { readonly entries: readonly SetlistEntry[] }): ReactElement | null {
     const readiness = useFileReadiness(entries.map((entry) => entry.scoreId));
-    if (!readiness || entries.length === 0) {
+    if (!readiness) {
         return null;
     }
 
@@ -28,13 +28,31 @@ export function ReadinessLine({ entries }: { readonly entries: readonly SetlistE
         return <Banner tone="primary" icon="cloud-download-outline" message={`${progress} Fetching the rest…`} />;
     }
     if (missingCount > 0) {
-        return <Banner message={`${progress} ${missingCount === 1 ? 'One is' : `${missingCount} are`} missing.`} />;
+        return (
+            <StatusLine
+                isReady={false}
+                text={`${progress} ${missingCount === 1 ? 'One is' : `${missingCount} are`} missing.`}
+            />
+        );
     }
     return (
+        <StatusLine
+            isReady
+            text={`${entries.length === 1 ? 'The score is' : `All ${entries.length} scores are`} on this device`}
+        />
+    );
+}
+
+function StatusLine({ isReady, text }: { readonly isReady: boolean; readonly text: string }): ReactElement {
+    return (
         <View role="status" style={styles.line}>
-            <Icon name="checkmark-circle" size={16} color="success" />
-            <Text variant="caption" style={styles.text}>
-                {entries.length === 1 ? 'The score is' : `All ${entries.length} scores are`} on this device
+            <Icon
+                name={isReady ? 'checkmark-circle' : 'alert-circle'}
+                size={16}
+                color={isReady ? 'success' : 'warning'}
+            />
+            <Text variant="caption" color={isReady ? 'textSecondary' : 'warning'} style={styles.text}>
+                {text}
             </Text>
         </View>
     );

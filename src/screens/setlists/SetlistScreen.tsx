@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
+import { SyncFailureBanner } from '../../components/ensemble/SyncFailureNotice';
 import { UnsharedScoresBanner } from '../../components/ensemble/UnsharedScoresBanner';
 import { runEdit } from '../../components/ensemble/editErrors';
 import { MISSING_SCORE_TITLE } from '../../components/ensemble/ensembleText';
@@ -32,6 +34,8 @@ import { useRunningOrder } from './useRunningOrder';
 
 // The dragged card stays opaque, so that the cards under it do not show through.
 const CELL_ANIMATIONS = { opacity: 1 };
+// Only a vertical movement starts a drag, which leaves the back swipe of iOS working.
+const DRAG_ACTIVATION_DISTANCE_PX = 4;
 
 /** Both the Setlists and the Rehearsals stack hold this route. */
 type SetlistScreenProps = NativeStackScreenProps<Pick<SetlistsStackParamList, 'Setlist'>, 'Setlist'>;
@@ -71,6 +75,10 @@ function RunningOrder({ setlist }: { readonly setlist: Setlist }): ReactElement 
     const { entries, moveEntry } = useRunningOrder(setlist);
     const [isAdding, setIsAdding] = useState(false);
     const [editedEntry, setEditedEntry] = useState<SetlistEntry | null>(null);
+    const dragGesture = useMemo(
+        () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE_PX, DRAG_ACTIVATION_DISTANCE_PX]),
+        [],
+    );
     const { id: setlistId, canEdit } = setlist;
     const addAction = canEdit ? { label: 'Add scores', onPress: () => setIsAdding(true) } : undefined;
 
@@ -130,6 +138,7 @@ function RunningOrder({ setlist }: { readonly setlist: Setlist }): ReactElement 
                     />
                 )}
                 onReorder={({ from, to }) => moveEntry(from, to)}
+                panGesture={dragGesture}
                 shouldUpdateActiveItem
                 cellAnimations={CELL_ANIMATIONS}
                 ListHeaderComponent={<SetlistHeader setlist={setlist} addAction={addAction} />}
@@ -137,11 +146,11 @@ function RunningOrder({ setlist }: { readonly setlist: Setlist }): ReactElement 
                     <View style={styles.empty}>
                         <EmptyState
                             icon="list"
-                            title="No scores yet"
+                            title="What will you play?"
                             message={
                                 canEdit
-                                    ? 'Tick them in the order you will play them.'
-                                    : 'The owner or an editor adds them.'
+                                    ? 'Tick scores in running order. You can drag them later.'
+                                    : 'The owner or an editor adds the scores.'
                             }
                             action={addAction && { ...addAction, icon: 'add' }}
                         />
@@ -174,6 +183,7 @@ function SetlistHeader({ setlist, addAction }: SetlistHeaderProps): ReactElement
         <View style={styles.header}>
             <ScreenTitle title={name} subtitle={<SetlistSummary setlist={setlist} />} />
             <OfflineBanner />
+            <SyncFailureBanner recordId={setlistId} />
             {entries.length > 0 && (
                 <>
                     <Button

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../components/ensemble/CardList';
 import { QueryFallback } from '../../components/ensemble/QueryFallback';
+import { SyncFailureChip } from '../../components/ensemble/SyncFailureNotice';
 import { formatSetlistSize, joinDetails } from '../../components/ensemble/ensembleText';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { Button, Card, EmptyState, Icon, Screen, Text } from '../../components/ui';
@@ -80,6 +81,7 @@ function SetlistCard({ setlist, onPress }: SetlistCardProps): ReactElement {
                     </Text>
                 )}
                 <SetlistSummary setlist={setlist} />
+                <SyncFailureChip recordId={setlist.id} />
             </View>
             <Icon name="chevron-forward" size={18} color="textSecondary" />
         </Card>

@@ -76,14 +76,11 @@ function InviteForm({ workspace, onClose }: InviteFormProps): ReactElement {
         }
     }
 
+    const freeCount = Math.max(0, MAX_MEMBER_COUNT - workspace.members.length);
     const inviteCount = plan.newAddresses.length;
     return (
         <Screen
-            title="Invite people"
-            subtitle={joinDetails(
-                workspace.name,
-                `room for ${Math.max(0, MAX_MEMBER_COUNT - workspace.members.length)} more`,
-            )}
+            barTitle="Invite people"
             backIcon="close"
             backLabel="Cancel"
             onBack={onClose}
@@ -94,6 +91,7 @@ function InviteForm({ workspace, onClose }: InviteFormProps): ReactElement {
                 />
             }
         >
+            <Text variant="secondary">{joinDetails(workspace.name, `room for ${freeCount} more`)}</Text>
             <OfflineBanner />
             <FormTextField
                 control={control}

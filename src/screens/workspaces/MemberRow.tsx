@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROLE_LABELS } from '../../components/ensemble/ensembleText';
 import { Avatar, Chip, Text, Touchable } from '../../components/ui';
-import { useUnsentMembershipIds } from '../../hooks/ensemble/useWorkspaces';
+import { useUnsentState } from '../../hooks/ensemble/useUnsentState';
 import { useAccount } from '../../hooks/useAccount';
 import type { Member } from '../../services/workspaces/workspaceQueries';
 import { spacing } from '../../theme';
@@ -14,9 +14,11 @@ interface MemberRowProps {
     readonly canManage: boolean;
 }
 
-function describeInvite(invitedAt: string, isUnsent: boolean): string {
-    if (isUnsent) {
-        return 'Waiting to sync';
+const UNSENT_LABELS = { waiting: 'Waiting to sync', failed: 'Not synced' };
+
+function describeMember({ invitedAt, email }: Member): string {
+    if (invitedAt === null) {
+        return email;
     }
     if (isToday(invitedAt)) {
         return 'Invited today';
@@ -26,10 +28,10 @@ function describeInvite(invitedAt: string, isUnsent: boolean): string {
 
 export function MemberRow({ member, canManage }: MemberRowProps): ReactElement {
     const account = useAccount();
-    const isUnsent = useUnsentMembershipIds().data?.includes(member.membershipId) ?? false;
+    const unsentState = useUnsentState(member.membershipId);
     const { displayName, invitedAt, role } = member;
     const name = member.isCurrentUser ? `${displayName} (you)` : displayName;
-    const detail = invitedAt === null ? member.email : describeInvite(invitedAt, isUnsent);
+    const detail = unsentState ? UNSENT_LABELS[unsentState] : describeMember(member);
     const isEditable = canManage && !member.isCurrentUser;
     const label = [name, detail, ROLE_LABELS[role]].filter(Boolean).join(', ');
     const content = (
@@ -40,7 +42,12 @@ export function MemberRow({ member, canManage }: MemberRowProps): ReactElement {
                     {name}
                 </Text>
                 {detail !== '' && (
-                    <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+                    <Text
+                        variant="caption"
+                        color={unsentState === 'failed' ? 'danger' : undefined}
+                        numberOfLines={1}
+                        ellipsizeMode="middle"
+                    >
                         {detail}
                     </Text>
                 )}

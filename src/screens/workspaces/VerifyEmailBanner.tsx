@@ -14,7 +14,7 @@ export function VerifyEmailBanner(): ReactElement | null {
         <Banner
             tone="primary"
             icon="mail-outline"
-            message={`Been invited? Verify ${session.user.email} and your workspaces appear here.`}
+            message="Been invited? Verify your email address to join."
             action={{ label: 'Verify', onPress: () => navigation.navigate('VerifyEmail') }}
         />
     );

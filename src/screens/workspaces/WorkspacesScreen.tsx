@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../components/ensemble/CardList';
 import { QueryFallback } from '../../components/ensemble/QueryFallback';
+import { SyncFailureChip } from '../../components/ensemble/SyncFailureNotice';
 import { joinDetails, ROLE_LABELS } from '../../components/ensemble/ensembleText';
 import { promptNewWorkspace } from '../../components/ensemble/workspaceDialogs';
 import { NewContentDot } from '../../components/library/NewContentDot';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { formatCount } from '../../components/library/libraryText';
-import { Avatar, Button, Card, Chip, EmptyState, Screen, Text } from '../../components/ui';
+import { Avatar, Button, Card, Chip, EmptyState, Icon, Screen, Text } from '../../components/ui';
 import { useHasNewScores, useWorkspaces } from '../../hooks/ensemble/useWorkspaces';
 import { useAccount } from '../../hooks/useAccount';
 import type { WorkspaceSummary } from '../../services/workspaces/workspaceQueries';
@@ -88,16 +89,27 @@ function WorkspaceCard({ workspace, onPress }: WorkspaceCardProps): ReactElement
                         {name}
                     </Text>
                 </View>
-                <Text variant="secondary">{detail}</Text>
+                <View style={styles.details}>
+                    <Chip label={ROLE_LABELS[role]} tone={role === 'owner' ? 'primary' : 'neutral'} />
+                    <SyncFailureChip recordId={id} />
+                    <Text variant="secondary">{detail}</Text>
+                </View>
             </View>
-            <Chip label={ROLE_LABELS[role]} tone={role === 'owner' ? 'primary' : 'neutral'} />
+            <Icon name="chevron-forward" size={18} color="textSecondary" />
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
     card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    labels: { flex: 1 },
+    labels: { flex: 1, gap: spacing.xs },
+    details: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: spacing.sm,
+        rowGap: spacing.xs,
+    },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     title: { flexShrink: 1 },
 });

@@ -3,12 +3,14 @@ import { createTestAccount } from '../../../test/createTestAccount';
 import { saveScore } from '../../../test/libraryRecords';
 import { restoreTimeZone, setTimeZone } from '../../../test/timeZone';
 import { receiveWorkspace } from '../../../test/workspaceRecords';
+import { updateRecord } from '../../sync/edits';
 import { createSetlist } from '../setlists/setlistEdits';
 import { findSetlist } from '../setlists/setlistQueries';
 import { createWorkspace } from '../workspaces/workspaceEdits';
 import { serializeCalendar } from './calendarExport';
 import { convertToValues, createRehearsals, deleteRehearsal, updateRehearsal } from './rehearsalEdits';
 import { listRehearsals, resolvePassages, suggestRehearsalValues } from './rehearsalQueries';
+import { rehearsalSchema } from './rehearsalSchema';
 
 let account;
 
@@ -29,7 +31,8 @@ const planSeries = () => planRehearsals({ repeatUntil: new Date('2027-04-01T00:0
 
 function editRehearsal(rehearsal, changes, scope) {
     const initialValues = convertToValues(rehearsal);
-    updateRehearsal(account, rehearsal.id, { initialValues, values: { ...initialValues, ...changes }, scope });
+    const values = rehearsalSchema.parse({ ...initialValues, ...changes });
+    updateRehearsal(account, rehearsal.id, { initialValues, values, scope });
 }
 
 test('moves the following rehearsals by local days and clock time', () => {
@@ -46,6 +49,16 @@ test("keeps each week's own notes when the series changes its location", () => {
     editRehearsal(series[2], { notes: 'Dress rehearsal' }, 'single');
     editRehearsal(series[0], { location: 'Room 4' }, 'following');
     expect(listRehearsals(account)[2]).toMatchObject({ location: 'Room 4', notes: 'Dress rehearsal' });
+});
+
+test("does not copy one week's unedited passages to the following weeks", () => {
+    const items = [{ note: '', endMeasure: 4, startMeasure: 1, scoreId: 'score', id: 'item' }];
+    editRehearsal(
+        updateRecord(account, 'rehearsal', planSeries()[0].id, { items }),
+        { location: 'Room 4' },
+        'following',
+    );
+    expect(listRehearsals(account).map((rehearsal) => rehearsal.items.length)).toEqual([1, 0, 0]);
 });
 
 test('deletes a rehearsal with the following ones and keeps the earlier', () => {

@@ -8,7 +8,7 @@ import { moveSetlistToWorkspace } from '../setlists/setlistEdits';
 import { RuleViolationError } from '../workspaces/RuleViolationError';
 import { assertPermission } from '../workspaces/workspaceQueries';
 import { listFollowingRehearsals } from './rehearsalQueries';
-import { rehearsalSchema, type RehearsalValues } from './rehearsalSchema';
+import { itemSchema, rehearsalSchema, type RehearsalValues } from './rehearsalSchema';
 import { listWeeklyStarts } from './weeklyRepeat';
 
 /** Whether an action on one rehearsal of a weekly series also applies to the later ones. */
@@ -17,7 +17,9 @@ export type SeriesScope = 'single' | 'following';
 const CONTENT_FIELDS = ['durationMin', 'location', 'workspaceId', 'setlistId', 'items', 'notes'] as const;
 
 export function convertToValues(rehearsal: RehearsalRecord): RehearsalValues {
-    const { startsAt, durationMin, location, workspaceId, setlistId, items, notes } = rehearsal;
+    const { startsAt, durationMin, location, workspaceId, setlistId, notes } = rehearsal;
+    // Parsing gives the items the key order of the form's output, which `findChangedContent` compares as JSON.
+    const items = rehearsal.items.map((item) => itemSchema.parse(item));
     return {
         start: new Date(startsAt),
         durationMin,

@@ -11,7 +11,8 @@ function listSections(localStarts, period) {
 test('groups upcoming rehearsals from the nearest, including one in progress', () => {
     const starts = ['2028-01-06T19:00', '2027-02-04T19:00', '2027-01-28T19:00', '2027-01-18T19:00'];
     expect(listSections([...starts, '2027-01-17T10:00', '2027-01-13T19:00', '2027-01-13T18:00'], 'upcoming')).toEqual([
-        ['This week', '2027-01-13T19:00', '2027-01-17T10:00'],
+        ['Today', '2027-01-13T19:00'],
+        ['This week', '2027-01-17T10:00'],
         ['Next week', '2027-01-18T19:00'],
         ['Later in January', '2027-01-28T19:00'],
         ['February', '2027-02-04T19:00'],
@@ -22,7 +23,7 @@ test('groups upcoming rehearsals from the nearest, including one in progress', (
 test('groups past rehearsals from the most recent', () => {
     const starts = ['2026-12-17T19:00', '2027-01-02T19:00', '2027-01-07T19:00', '2027-01-13T18:00'];
     expect(listSections([...starts, '2027-01-13T19:00'], 'past')).toEqual([
-        ['This week', '2027-01-13T18:00'],
+        ['Today', '2027-01-13T18:00'],
         ['Last week', '2027-01-07T19:00'],
         ['Earlier in January', '2027-01-02T19:00'],
         ['December 2026', '2026-12-17T19:00'],

@@ -1,4 +1,11 @@
-import { addMinutes, differenceInCalendarWeeks, format, isSameMonth, isSameYear } from 'date-fns';
+import {
+    addMinutes,
+    differenceInCalendarDays,
+    differenceInCalendarWeeks,
+    format,
+    isSameMonth,
+    isSameYear,
+} from 'date-fns';
 
 export type RehearsalPeriod = 'upcoming' | 'past';
 
@@ -14,6 +21,11 @@ export interface ScheduleSection<Slot> {
 }
 
 const WEEK_OPTIONS = { weekStartsOn: 1 } as const;
+const TITLES_BY_DAY_OFFSET = new Map([
+    [-1, 'Yesterday'],
+    [0, 'Today'],
+    [1, 'Tomorrow'],
+]);
 
 export function getEndTime(slot: TimeSlot): Date {
     return addMinutes(slot.startsAt, slot.durationMin);
@@ -24,7 +36,7 @@ export function getPeriod(slot: TimeSlot, now: Date): RehearsalPeriod {
     return getEndTime(slot) > now ? 'upcoming' : 'past';
 }
 
-function getSectionTitle(start: Date, now: Date): string {
+function getWeekTitle(start: Date, now: Date): string {
     const weekOffset = differenceInCalendarWeeks(start, now, WEEK_OPTIONS);
     if (weekOffset === 0) {
         return 'This week';
@@ -50,7 +62,8 @@ export function groupSchedule<Slot extends TimeSlot>(
         .sort((left, right) => direction * (Date.parse(left.startsAt) - Date.parse(right.startsAt)));
     const sections: ScheduleSection<Slot>[] = [];
     for (const slot of sortedSlots) {
-        const title = getSectionTitle(new Date(slot.startsAt), now);
+        const start = new Date(slot.startsAt);
+        const title = TITLES_BY_DAY_OFFSET.get(differenceInCalendarDays(start, now)) ?? getWeekTitle(start, now);
         const lastSection = sections.at(-1);
         if (lastSection?.title === title) {
             lastSection.slots.push(slot);

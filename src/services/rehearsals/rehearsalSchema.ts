@@ -6,7 +6,7 @@ export const MAX_DURATION_MIN = 24 * 60;
 const MAX_LOCATION_LENGTH = 500;
 const MAX_NOTES_LENGTH = 10_000;
 
-const itemSchema = z.object({
+export const itemSchema = z.object({
     id: z.string(),
     scoreId: z.string(),
     startMeasure: z.int().min(1).nullable(),

@@ -1,7 +1,7 @@
 import { createTestAccount } from '../../../test/createTestAccount';
 import { saveScore } from '../../../test/libraryRecords';
-import { receiveWorkspace } from '../../../test/workspaceRecords';
 import { draftSetlist } from '../../../test/recordDrafts';
+import { receiveWorkspace } from '../../../test/workspaceRecords';
 import { deleteRecords, saveRecord, updateRecord } from '../../sync/edits';
 import {
     addSetlistItems,

@@ -2,7 +2,7 @@ import { and, count, eq, getTableColumns, isNotNull, ne, or, sql } from 'drizzle
 import { inList, type Database } from '../database';
 import type { MembershipRecord, ScoreRecord, ShareLinkRecord, WorkspaceRecord } from '../entities';
 import { filterNewForUser } from '../library/scoreLists';
-import { annotations, memberships, outboxOps, scores, scoreStates, shareLinks, workspaces } from '../schema';
+import { annotations, memberships, scores, scoreStates, shareLinks, workspaces } from '../schema';
 
 export interface JoinedWorkspace extends WorkspaceRecord {
     readonly role: MembershipRecord['role'];
@@ -107,10 +107,4 @@ export function hasNewScores(db: Database, workspaceId: string, userId: string):
         .limit(1)
         .get();
     return newScore !== undefined;
-}
-
-/** The memberships with an edit that the server has not accepted yet. */
-export function selectUnsentMembershipIds(db: Database): string[] {
-    const ops = db.select({ id: outboxOps.entityId }).from(outboxOps).where(eq(outboxOps.entity, 'membership')).all();
-    return ops.map((op) => op.id);
 }

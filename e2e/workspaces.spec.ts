@@ -1,0 +1,214 @@
+import { DEMO_SCORES } from '../dev/demo/scores';
+import { parseScore } from '../src/notation/musicxml/parseScore';
+import {
+    answerDialog,
+    chooseSheetAction,
+    expectRunningOrder,
+    getProgrammeCards,
+    openSetlist,
+    openWorkspace,
+    submitInvites,
+} from './support/ensemble';
+import { pullRecords, pushInvites, pushSetlist, pushWorkspace, uploadScore } from './support/ensembleRecords';
+import { expect, test } from './support/fixtures';
+import { getScoreCard, openFolder, openScore, submitPrompt } from './support/library';
+import { openTab } from './support/navigation';
+import { createEmail, createUser, getInbox } from './support/users';
+import {
+    addFingering,
+    addText,
+    finishAnnotating,
+    getButton,
+    getMarks,
+    locateMeasure,
+    selectAudience,
+    selectTool,
+    tapMark,
+    waitForScore,
+    waitForSheetToClose,
+} from './support/viewer';
+
+const INVITE_SUBJECT = /Chamber choir/;
+const MINUET = parseScore(DEMO_SCORES.minuetInG.bytes);
+
+test('acceptance 6: a viewer sees the shared score and fingering, but no private note', async ({ openDevice }) => {
+    const teacher = await createUser({ displayName: 'Teacher' });
+    const student = await createUser({ displayName: 'Student', isVerified: true });
+    await uploadScore(teacher, DEMO_SCORES.minuetInG);
+    const [teacherPage, studentPage] = await Promise.all([openDevice(teacher), openDevice(student)]);
+
+    await openTab(teacherPage, 'Workspaces');
+    await getButton(teacherPage, 'Create a workspace').click();
+    await submitPrompt(teacherPage, 'Chamber choir', 'Create');
+    await submitInvites(teacherPage, student.email);
+    await expect(teacherPage.getByRole('button', { name: `Student, ${student.email}, Viewer` })).toBeVisible();
+
+    await openTab(teacherPage, 'Library');
+    await openScore(teacherPage, 'Minuet in G');
+    await getButton(teacherPage, 'Share').click();
+    await teacherPage.getByRole('switch', { name: 'Chamber choir' }).click();
+    await expect(teacherPage.getByRole('switch', { name: 'Chamber choir' })).toBeChecked();
+    await getButton(teacherPage, 'Close').click();
+    await waitForSheetToClose(teacherPage);
+    await addText(teacherPage, (await locateMeasure(teacherPage, MINUET, 2)).notes[0], 'Rushes here');
+    await selectAudience(teacherPage, 'Shared');
+    await addFingering(teacherPage, (await locateMeasure(teacherPage, MINUET, 1)).notes[0], '5');
+    await finishAnnotating(teacherPage);
+    await expect.poll(async () => (await pullRecords(teacher, 'annotation')).length).toBe(2);
+
+    await openWorkspace(studentPage);
+    await studentPage.getByRole('button', { name: 'Minuet in G, Christian Petzold, 1 shared mark, New' }).click();
+    await expect(getMarks(studentPage, 'text')).toHaveText(['5']);
+    await tapMark(getMarks(studentPage, 'text'));
+    await expect(studentPage.getByText('Read-only')).toBeVisible();
+    await expect(getButton(studentPage, 'Edit mark')).toBeHidden();
+    expect(await pullRecords(student, 'annotation')).toMatchObject([{ type: 'fingering' }]);
+});
+
+test('a removed member loses the workspace, its setlists and its scores', async ({ openDevice }) => {
+    const director = await createUser({ displayName: 'Director' });
+    const student = await createUser({ displayName: 'Student', isVerified: true });
+    const score = await uploadScore(director, DEMO_SCORES.minuetInG);
+    const workspaceId = await pushWorkspace(director, { invites: [student], scores: [score] });
+    await pushSetlist(director, [{ scoreId: score.id }], { workspaceId });
+    const [directorPage, studentPage] = await Promise.all([openDevice(director), openDevice(student)]);
+    await openFolder(studentPage, 'Shared with me');
+    await expect(getScoreCard(studentPage, 'Minuet in G')).toBeVisible();
+    await openWorkspace(studentPage);
+
+    await openWorkspace(directorPage);
+    await directorPage.getByRole('button', { name: 'Student,' }).click();
+    await chooseSheetAction(directorPage, 'Remove from workspace');
+    await answerDialog(directorPage, 'Remove');
+
+    await expect(studentPage.getByText('This workspace is gone')).toBeVisible();
+    await openTab(studentPage, 'Setlists');
+    await expect(getButton(studentPage, 'Create a setlist')).toBeVisible();
+    await openTab(studentPage, 'Library');
+    await expect(getScoreCard(studentPage, 'Minuet in G')).toBeHidden();
+
+    await submitInvites(directorPage, student.email);
+    await expect(getScoreCard(studentPage, 'Minuet in G')).toBeVisible();
+});
+
+test('an editor demoted while offline keeps the mark privately, and the setlist edit is undone', async ({
+    openDevice,
+}) => {
+    const director = await createUser({ displayName: 'Director' });
+    const editor = await createUser({ displayName: 'Accompanist', isVerified: true });
+    const scores = [
+        await uploadScore(director, DEMO_SCORES.minuetInG),
+        await uploadScore(director, DEMO_SCORES.furElise),
+    ];
+    const workspaceId = await pushWorkspace(director, { invites: [{ ...editor, role: 'editor' }], scores });
+    await pushSetlist(
+        director,
+        scores.map(({ id }) => ({ scoreId: id })),
+        { workspaceId },
+    );
+    const [directorPage, editorPage] = await Promise.all([openDevice(director), openDevice(editor)]);
+    await openSetlist(editorPage);
+    await expect(editorPage.getByText('All 2 scores are on this device')).toBeVisible();
+
+    await editorPage.context().setOffline(true);
+    await getProgrammeCards(editorPage).first().click();
+    await chooseSheetAction(editorPage, 'Move down');
+    await expectRunningOrder(editorPage, ['Für Elise', 'Minuet in G']);
+    await getProgrammeCards(editorPage).last().click();
+    await chooseSheetAction(editorPage, 'Open to practise');
+    await waitForScore(editorPage);
+    await selectTool(editorPage, 'Text');
+    await selectAudience(editorPage, 'Shared');
+    await addText(editorPage, (await locateMeasure(editorPage, MINUET, 2)).notes[0], 'Lighter');
+    await finishAnnotating(editorPage);
+
+    await openWorkspace(directorPage);
+    await directorPage.getByRole('button', { name: 'Accompanist,' }).click();
+    await chooseSheetAction(directorPage, 'Viewer');
+    await expect
+        .poll(async () => (await pullRecords(editor, 'membership')).map(({ role }) => role))
+        .toContain('viewer');
+    await editorPage.context().setOffline(false);
+
+    await expect
+        .poll(() => pullRecords(editor, 'annotation'))
+        .toMatchObject([{ visibility: 'private', payload: { text: 'Lighter' } }]);
+    expect(await pullRecords(director, 'annotation')).toEqual([]);
+    await expect(getMarks(editorPage, 'text')).toHaveText(['Lighter']);
+    await getButton(editorPage, 'Back').click();
+    for (const title of ['Marks kept private', 'A change didn’t sync']) {
+        await editorPage.getByRole('alertdialog', { name: title }).getByRole('button', { name: 'OK' }).click();
+    }
+    await expectRunningOrder(editorPage, ['Minuet in G', 'Für Elise']);
+    await expect(getButton(editorPage, 'Add scores')).toBeHidden();
+});
+
+test('an invite sent while SMTP is down is mailed later, and joins once the address is verified', async ({
+    openDevice,
+}) => {
+    const inbox = getInbox();
+    const director = await createUser({ displayName: 'Director' });
+    const email = createEmail('Tenor');
+    await pushWorkspace(director);
+    await inbox.setOutage(email, true);
+    const directorPage = await openDevice(director);
+
+    await openWorkspace(directorPage);
+    await submitInvites(directorPage, `Tenor <${email}>`);
+    await expect(directorPage.getByText('Invited today')).toBeVisible();
+    await expect.poll(async () => (await inbox.getMailbox(email)).refusalCount).toBeGreaterThan(0);
+    await inbox.setOutage(email, false);
+    expect((await inbox.waitForMail(email, INVITE_SUBJECT)).text).toContain('Director');
+
+    await directorPage.getByRole('button', { name: email }).click();
+    await chooseSheetAction(directorPage, 'Resend invite');
+    await expect.poll(async () => (await inbox.getMailbox(email)).messages.length).toBe(2);
+
+    const tenorPage = await openDevice(await createUser({ displayName: 'Tenor', email }));
+    await openTab(tenorPage, 'Workspaces');
+    await expect(tenorPage.getByText('Been invited? Verify your email address to join.')).toBeVisible();
+    await getButton(tenorPage, 'Verify').click();
+    await tenorPage.getByRole('textbox', { name: /code/i }).fill(await inbox.waitForCode(email));
+    await tenorPage.getByRole('button', { name: /^Verify/ }).click();
+    await tenorPage.getByRole('button', { name: 'Chamber choir, 2 members' }).click();
+
+    await getButton(tenorPage, 'Workspace options').click();
+    await chooseSheetAction(tenorPage, 'Leave workspace');
+    await answerDialog(tenorPage, 'Leave');
+    await expect(directorPage.getByText('1 member', { exact: true })).toBeVisible();
+});
+
+test('invites 40 pasted addresses offline, and explains the name and member limits', async ({ openDevice }) => {
+    const director = await createUser({ displayName: 'Director' });
+    const workspaceId = await pushWorkspace(director);
+    await pushInvites(
+        director,
+        workspaceId,
+        Array.from({ length: 159 }, () => ({ email: createEmail('Alto') })),
+    );
+    const page = await openDevice(director);
+    await openWorkspace(page);
+    await expect(page.getByText('1 member · 159 invited')).toBeVisible();
+    await page.context().setOffline(true);
+
+    await getButton(page, 'Workspace options').click();
+    await chooseSheetAction(page, 'Rename');
+    await submitPrompt(page, 'x'.repeat(61), 'Rename');
+    await expect(page.getByText('Use 60 characters or fewer.')).toBeVisible();
+    await submitPrompt(page, 'Festival chorus', 'Rename');
+
+    const recipients = Array.from({ length: 41 }, (_, index) => `"Bass, ${index}" <${createEmail('Bass')}>`);
+    const addressField = page.getByRole('textbox', { name: 'Email addresses' });
+    await submitInvites(page, recipients.join('; '));
+    await expect(page.getByText('A workspace holds up to 200 people. There is room for 40 more')).toBeVisible();
+    await addressField.fill('bass@example');
+    await expect(page.getByText('“bass@example” isn’t an email address.')).toBeVisible();
+    await addressField.fill(recipients.slice(1).join('; '));
+    await getButton(page, 'Send 40 invites').click();
+    await expect(page.getByText('1 member · 199 invited')).toBeVisible();
+
+    await page.context().setOffline(false);
+    await expect.poll(async () => (await pullRecords(director, 'membership')).length).toBe(200);
+    expect(await pullRecords(director, 'workspace')).toMatchObject([{ name: 'Festival chorus' }]);
+    await expect(pushInvites(director, workspaceId, [{ email: createEmail('Late') }])).rejects.toThrow('member_limit');
+});
