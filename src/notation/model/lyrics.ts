@@ -3,8 +3,6 @@ import type { Score } from './score';
 
 // Spaces and the elision undertie.
 const WORD_SEPARATOR = /[\s\u203f]+/g;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const NON_WORD_CHARACTERS = /[^\p{L}\p{N}\p{M}]+/gu;
 
 export interface LyricWord {
     text: string;
@@ -64,10 +62,6 @@ export function listLyricWords(score: Score, partIndex: number): LyricWord[][] {
 /** Splits text into the normalized terms that a search compares. */
 export type TermSplitter = (text: string) => string[];
 
-function splitPlainTerms(text: string): string[] {
-    return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase().split(NON_WORD_CHARACTERS).filter(Boolean);
-}
-
 /** Each term gets a leading space, so that a match starts at the start of a term. */
 function joinTerms(terms: readonly string[]): string {
     return terms.map((term) => ` ${term}`).join('');
@@ -92,11 +86,7 @@ function findPhrase(words: readonly LyricWord[], phrase: string): number | null 
  * The position of the measure where the lyrics first have `query` at the start of a word. When the whole phrase does
  * not occur, the first of its words that does is used.
  */
-export function findLyricMeasure(
-    score: Score,
-    query: string,
-    splitTerms: TermSplitter = splitPlainTerms,
-): number | null {
+export function findLyricMeasure(score: Score, query: string, splitTerms: TermSplitter): number | null {
     const verses = score.header.parts
         .flatMap((_, partIndex) => listLyricWords(score, partIndex))
         .map((words) => words.map(({ text, position }) => ({ text: joinTerms(splitTerms(text)), position })));

@@ -19,7 +19,7 @@ function convertArchiveError(error: unknown): UnreadableScoreError {
 }
 
 function readRootFilePath(containerBytes: Uint8Array): string | undefined {
-    const [container] = parseXml(createXmlParser(), runToCompletion(decodeText([containerBytes])));
+    const [container] = parseXml(createXmlParser(), runToCompletion(decodeText([containerBytes])).join(''));
     return findChild(findChild(container, 'rootfiles'), 'rootfile')?.attributes['full-path'];
 }
 

@@ -9,8 +9,8 @@ function createDecoder(leadingBytes: Uint8Array): InstanceType<typeof TextDecode
     return new TextDecoder(getEncoding(leadingBytes, { defaultEncoding: 'utf-8' }));
 }
 
-/** Decodes consecutive `chunks` in the encoding that their byte order mark or XML declaration names. */
-export function* decodeText(chunks: readonly Uint8Array[]): SlicedTask<string> {
+/** Decodes consecutive `chunks` in the encoding that their byte order mark or XML declaration names, into pieces. */
+export function* decodeText(chunks: readonly Uint8Array[]): SlicedTask<string[]> {
     const pieces: string[] = [];
     try {
         const decoder = createDecoder(chunks.find((chunk) => chunk.length > 0) ?? new Uint8Array());
@@ -24,5 +24,5 @@ export function* decodeText(chunks: readonly Uint8Array[]): SlicedTask<string> {
     } catch (error) {
         throw new UnreadableScoreError('unsupportedEncoding', { cause: error });
     }
-    return pieces.join('');
+    return pieces;
 }

@@ -37,7 +37,7 @@ const MIDI_SIGNATURE = 'MThd';
 const ROOT_NAMES = ['score-partwise', 'score-timewise'];
 const UNZIP_PROGRESS = 0.7;
 // Indentation is half of a typical file, and the parser builds a node for each run of it.
-const INDENTATION = />\n\s*</g;
+const INDENTATION = />[\r\n]\s*</g;
 // Most attributes in a file are page coordinates of notes, which reflow has no use for.
 const NOTE_COORDINATES = /<note(?: default-[xy]="[^"<>]*")+/g;
 const END_MARKER = '<end/>';
@@ -49,7 +49,8 @@ function hasSignature(bytes: Uint8Array, signature: string): boolean {
     return String.fromCharCode(...bytes.subarray(0, signature.length)) === signature;
 }
 
-export function* readScoreText(bytes: Uint8Array): SlicedTask<string> {
+/** The file's XML, in consecutive pieces. */
+export function* readScoreText(bytes: Uint8Array): SlicedTask<string[]> {
     assertScoreFileSize(bytes.length);
     if (bytes.length === 0) {
         throw new UnreadableScoreError('empty');
@@ -64,6 +65,15 @@ export function* readScoreText(bytes: Uint8Array): SlicedTask<string> {
         ? yield* scaleProgress(extractScore(bytes), 0, UNZIP_PROGRESS)
         : [bytes];
     return yield* scaleProgress(decodeText(chunks), UNZIP_PROGRESS, 1);
+}
+
+/** Shortens the parser's input. A match that straddles two pieces is missed, which does no harm. */
+function* compactXml(pieces: string[]): SlicedTask<string> {
+    for (const [index, piece] of pieces.entries()) {
+        pieces[index] = piece.replace(INDENTATION, '><').replace(NOTE_COORDINATES, '<note');
+        yield 1;
+    }
+    return pieces.join('');
 }
 
 /** The parser accepts plain text and unclosed elements, so those are refused before it runs. */
@@ -125,7 +135,7 @@ function assertScoreSize(partCount: number, measureCount: number): void {
 }
 
 export function* readScoreDocument(bytes: Uint8Array): SlicedTask<ScoreDocument> {
-    const root = parseRoot(yield* readScoreText(bytes));
+    const root = parseRoot(yield* compactXml(yield* readScoreText(bytes)));
     const allParts = root.name === 'score-partwise' ? listPartwiseParts(root) : listTimewiseParts(root);
     const parts = allParts.filter((part) => part.measures.length > 0);
     const measureCount = parts.reduce((count, part) => Math.max(count, part.measures.length), 0);
@@ -139,8 +149,7 @@ export function* readScoreDocument(bytes: Uint8Array): SlicedTask<ScoreDocument>
 /** Parses several measures in one call, since the parser has a fixed cost per call. */
 export function parseMeasures(measures: readonly UnparsedMeasure[]): XmlElement[] {
     const xml = measures.map((measure) => `<measure>${measure.xml}</measure>`).join('');
-    const compactXml = xml.replace(INDENTATION, '><').replace(NOTE_COORDINATES, '<note');
-    const elements = parseXml(measureParser, compactXml + END_MARKER);
+    const elements = parseXml(measureParser, xml + END_MARKER);
     // An unbalanced tag would silently hide the notes after it.
     if (elements.length !== measures.length + 1) {
         throw new UnreadableScoreError('malformed');
