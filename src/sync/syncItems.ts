@@ -4,8 +4,9 @@ import type { EntityName } from '../storage/entities';
 import { removeRecords } from '../storage/records';
 import { localFiles, outboxOps, scores } from '../storage/schema';
 import type { SyncContext } from './SyncContext';
+import { findLocalFile } from './files/localFiles';
 import { getRecordLabel } from './notices';
-import { getOpRecord, removeOps } from './outbox';
+import { getOpRecord, removeOps, type OutboxOp } from './outbox';
 
 // The status has the full counts. A longer list would only slow the sync screen down.
 const MAX_LISTED_ITEMS = 100;
@@ -19,7 +20,7 @@ export interface SyncItem {
     readonly label: string;
     readonly state: 'waiting' | 'failed';
     readonly errorCode: string | null;
-    /** True for a new record that the server refused, which `discardSyncItem` can remove. */
+    /** True for a new record or score file that the server refused, which `discardSyncItem` can remove. */
     readonly canDiscard: boolean;
 }
 
@@ -62,7 +63,7 @@ function listFileItems(db: Database): SyncItem[] {
         label: title,
         state: file.uploadState === 'pending' ? 'waiting' : 'failed',
         errorCode: file.errorCode,
-        canDiscard: false,
+        canDiscard: file.uploadState === 'failed' && findDiscardableOp(db, file.blobKey) !== undefined,
     }));
 }
 
@@ -72,19 +73,32 @@ export function listSyncItems(db: Database): SyncItem[] {
     return [...items.filter((item) => item.state === 'failed'), ...items.filter((item) => item.state === 'waiting')];
 }
 
-/** Removes a refused record from this device, at the user's request. */
+/** The op of a refused record, or of a new score whose file could not be uploaded. */
+function findDiscardableOp(db: Database, itemId: string): OutboxOp | undefined {
+    const file = findLocalFile(db, itemId);
+    const condition =
+        file?.kind === 'xml' && file.uploadState === 'failed'
+            ? and(eq(outboxOps.entityId, file.scoreId), eq(outboxOps.isCreate, true))
+            : and(eq(outboxOps.id, itemId), eq(outboxOps.isRejected, true));
+    return db.select().from(outboxOps).where(condition).get();
+}
+
+/** Removes a record that the server does not hold, at the user's request. A score takes its dependent records along. */
 export function discardSyncItem(context: SyncContext, itemId: string): void {
-    const op = context.db
+    const op = findDiscardableOp(context.db, itemId);
+    if (!op) {
+        return;
+    }
+    const dependentOps = context.db
         .select()
         .from(outboxOps)
-        .where(and(eq(outboxOps.id, itemId), eq(outboxOps.isRejected, true)))
-        .get();
-    if (op) {
-        context.runTransaction(() => {
-            removeOps(context, [op]);
-            removeRecords(context, op.entity, [op.entityId]);
-        });
-    }
+        .where(sql`${outboxOps.body} ->> 'scoreId' = ${op.entityId}`)
+        .all();
+    const ops = [op, ...dependentOps];
+    context.runTransaction(() => {
+        removeOps(context, ops);
+        ops.forEach(({ entity, entityId }) => removeRecords(context, entity, [entityId]));
+    });
 }
 
 /** A score counts its files, and the ops of its record, annotations and share links. Null for an unknown score. */

@@ -15,7 +15,7 @@ import { SyncError } from '../../sync/syncErrors';
 import type { Account } from './Account';
 import { getAvailableScore } from './scoreModel';
 
-export const MAX_AUDIO_FILE_BYTES = 200 * 1024 * 1024;
+const MAX_AUDIO_FILE_BYTES = 200 * 1024 * 1024;
 
 const RENDER_TIMEOUT_MS = 10 * 60_000;
 const UPLOAD_POLL_INTERVAL_MS = 500;

@@ -10,7 +10,7 @@ import { deleteRecords, restoreRecords, saveRecord, updateRecord } from '../../s
 import { getModelDirectoryPath } from '../../sync/files/filePaths';
 import { AUDIO_ON_WIFI_ONLY, KEEP_ALL_OFFLINE } from '../../sync/files/filePreferences';
 import { listNotices } from '../../sync/notices';
-import { getScoreBadge } from '../../sync/syncItems';
+import { discardSyncItem, getScoreBadge, listSyncItems } from '../../sync/syncItems';
 import { describeError } from './describeError';
 import { clearCache, ensureScoreFiles, getStorageUsage, listScoresMissingFiles, setKeepOffline } from './offlineFiles';
 import { attachAudio, findScoreAudio, getAudioPath, getPitchedAudioPath, removeAudio } from './scoreAudio';
@@ -69,6 +69,20 @@ describe('score files', () => {
         await phone.sync();
         expect(getBadge(phone, scoreId)).toBe('offlineReady');
         expect(await pullServerView(scenario.user.api)).toEqual(readDeviceView(phone.account.db));
+    });
+
+    test('lets the user discard a new score, with its annotation, when the cloud storage is full', async () => {
+        const { account, services } = await scenario.openDevice();
+        jest.spyOn(services.files, 'upload').mockResolvedValue({ status: 413, body: '{"errorCode":"quota_exceeded"}' });
+        const scoreId = (await importTestScore(account)).id;
+        saveRecord(account, 'annotation', draftAnnotation(account.userId, { scoreId }));
+        await account.sync.syncWithFiles();
+        const [item] = listSyncItems(account.db);
+        expect(item).toMatchObject({ state: 'failed', errorCode: 'quota_exceeded', canDiscard: true });
+        discardSyncItem(account, item.id);
+        await account.sync.syncWithFiles();
+        expect([listSyncItems(account.db), readDeviceView(account.db)]).toEqual([[], {}]);
+        expect(getStorageUsage(account).scoreBytes).toBe(0);
     });
 
     test('uploads again when the server reports the file missing', async () => {

@@ -16,7 +16,7 @@ export interface TransferControl {
     readonly onProgress?: TransferOptions['onProgress'];
 }
 
-export function getContentType({ kind, fileName }: Pick<FileIdentity, 'kind' | 'fileName'>): string {
+function getContentType({ kind, fileName }: Pick<FileIdentity, 'kind' | 'fileName'>): string {
     if (kind === 'audio') {
         return getAudioExtension(fileName) === 'm4a' ? 'audio/mp4' : 'audio/mpeg';
     }
