@@ -71,6 +71,14 @@ describe('measure summaries', () => {
         expect(score.getPartMeasure(1, 2).directions).toBeUndefined();
     });
 
+    test('holds tempo words once when only one part adds a metronome mark', () => {
+        const parts = ['"Allegro_♩=120" R', '"Allegro" R'].map((voice) => ({
+            name: 'Flute',
+            staves: [{ voices: [voice] }],
+        }));
+        expect(parseSource({ parts }).header.measures[0].systemDirections).toHaveLength(1);
+    });
+
     test('does not let a whole-measure rest stretch a pickup', () => {
         const parts = ['C4:4 | C4:1', 'R | R'].map((voice) => ({ name: 'Flute', staves: [{ voices: [voice] }] }));
         const score = parseSource({ parts, hasPickup: true });

@@ -1,4 +1,4 @@
-import type { Direction, MeasureSummary, TempoChange, TimeSignature } from '../../model';
+import type { Direction, DirectionItem, MeasureSummary, TempoChange, TimeSignature } from '../../model';
 import type { Draft } from '../../model/draft';
 import { getMeterDuration, snapTime } from '../../model/time';
 import type { SlicedTask } from '../../slicedTask';
@@ -34,25 +34,27 @@ function computeDuration(drafts: readonly MeasureDraft[], meterDuration: number 
     return duration || (meterDuration ?? UNMETERED_DURATION);
 }
 
-function describeDirection(direction: Direction): string {
-    return direction.items
-        .map((item) => ('text' in item ? item.text : JSON.stringify(item)))
-        .join('')
-        .replace(/[\s.]/g, '')
-        .toLowerCase();
+function describeItem(item: DirectionItem): string {
+    return 'text' in item ? `${item.kind}:${item.text.replace(/[\s.]/g, '').toLowerCase()}` : JSON.stringify(item);
 }
 
-/** Parts repeat the same marks, not always at the same beat. Only one part's repetitions are distinct marks. */
+/**
+ * Parts repeat the same marks, not always at the same beat or in full. An item is kept unless an earlier part has
+ * it, or its own part already has it at that onset.
+ */
 function mergeSystemDirections(drafts: readonly MeasureDraft[]): Draft<Direction>[] {
-    const marks = new Map<string, { source: MeasureDraft; onsets: Set<number> }>();
+    const sources = new Map<string, { draft: MeasureDraft; onsets: Set<number> }>();
     return drafts.flatMap((draft) =>
-        draft.systemDirections.filter((direction) => {
-            const description = describeDirection(direction);
-            const mark = marks.get(description) ?? { source: draft, onsets: new Set<number>() };
-            const isNew = mark.source === draft && !mark.onsets.has(direction.onset);
-            mark.onsets.add(direction.onset);
-            marks.set(description, mark);
-            return isNew;
+        draft.systemDirections.flatMap((direction) => {
+            const items = direction.items.filter((item) => {
+                const description = describeItem(item);
+                const source = sources.get(description) ?? { draft, onsets: new Set<number>() };
+                const isNew = source.draft === draft && !source.onsets.has(direction.onset);
+                source.onsets.add(direction.onset);
+                sources.set(description, source);
+                return isNew;
+            });
+            return items.length > 0 ? [{ ...direction, items }] : [];
         }),
     );
 }
