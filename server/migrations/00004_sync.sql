@@ -34,17 +34,18 @@ CREATE TABLE tombstones (
     PRIMARY KEY (entity_id, entity)
 );
 
+-- The access views check a parent with a scalar subquery instead of a join. That fixes the join order: without fresh
+-- statistics the planner takes "deleted_at IS NULL" for a rare condition, and starts from every score.
+
 CREATE VIEW active_members AS
 SELECT m.workspace_id, m.user_id
 FROM memberships m
-JOIN workspaces w ON w.id = m.workspace_id
-WHERE m.state = 'active' AND w.deleted_at IS NULL;
+WHERE m.state = 'active' AND (SELECT w.deleted_at IS NULL FROM workspaces w WHERE w.id = m.workspace_id);
 
 CREATE VIEW shared_scores AS
 SELECT l.workspace_id, l.score_id
 FROM share_links l
-JOIN scores s ON s.id = l.score_id
-WHERE l.deleted_at IS NULL AND s.deleted_at IS NULL;
+WHERE l.deleted_at IS NULL AND (SELECT s.deleted_at IS NULL FROM scores s WHERE s.id = l.score_id);
 
 -- The records that the active members of a workspace may read.
 CREATE VIEW workspace_records AS
@@ -60,12 +61,12 @@ SELECT 'score', score_id, workspace_id, score_id FROM shared_scores
 UNION ALL
 SELECT 'shareLink', l.id, l.workspace_id, l.score_id
 FROM share_links l
-JOIN scores s ON s.id = l.score_id
-WHERE s.deleted_at IS NULL
+WHERE (SELECT s.deleted_at IS NULL FROM scores s WHERE s.id = l.score_id)
 UNION ALL
 SELECT 'annotation', a.id, a.workspace_id, a.score_id
 FROM annotations a
-JOIN shared_scores s ON s.score_id = a.score_id AND s.workspace_id = a.workspace_id;
+WHERE a.workspace_id IS NOT NULL
+    AND (SELECT true FROM shared_scores s WHERE s.score_id = a.score_id AND s.workspace_id = a.workspace_id);
 
 -- The records that a user may read whatever their memberships.
 CREATE VIEW personal_records AS

@@ -13,7 +13,8 @@ WHERE entity = ANY(@entities::text[]) AND entity_id = ANY(@entity_ids::uuid[]);
 SELECT entity, entity_id, workspace_id FROM workspace_records WHERE workspace_id = ANY(@workspace_ids::uuid[]);
 
 -- name: ListRecordsSharedWithScores :many
-SELECT entity, entity_id, workspace_id, score_id::uuid FROM workspace_records WHERE score_id = ANY(@score_ids::uuid[]);
+SELECT entity, entity_id, workspace_id, score_id::uuid FROM workspace_records
+WHERE score_id IS NOT NULL AND score_id = ANY(@score_ids::uuid[]);
 
 -- name: ListActiveMembers :many
 SELECT workspace_id, user_id::uuid FROM active_members WHERE workspace_id = ANY(@workspace_ids::uuid[]);

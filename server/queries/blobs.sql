@@ -9,9 +9,9 @@ SELECT * FROM blobs b
 WHERE b.key = @key AND (
     b.owner_id = @user_id OR EXISTS (
         SELECT FROM scores s
-        JOIN shared_scores l ON l.score_id = s.id
-        JOIN active_members m ON m.workspace_id = l.workspace_id
-        WHERE (s.xml_blob_key = @key OR s.audio_blob_key = @key) AND m.user_id = @user_id
+        WHERE (s.xml_blob_key = @key OR s.audio_blob_key = @key)
+            AND ARRAY(SELECT l.workspace_id FROM shared_scores l WHERE l.score_id = s.id)
+                && ARRAY(SELECT m.workspace_id FROM active_members m WHERE m.user_id = @user_id)
     )
 );
 

@@ -29,7 +29,7 @@ type Config struct {
 	BcryptCost        int           `env:"BCRYPT_COST" envDefault:"10"`
 	SessionLifetime   time.Duration `env:"SESSION_LIFETIME" envDefault:"2160h"`
 	HeartbeatInterval time.Duration `env:"HEARTBEAT_INTERVAL" envDefault:"15s"`
-	StorageQuotaBytes int64         `env:"STORAGE_QUOTA_BYTES" envDefault:"5368709120"`
+	StorageQuotaBytes int64         `env:"STORAGE_QUOTA_BYTES" envDefault:"5000000000"`
 	FFmpegPath        string        `env:"FFMPEG_PATH" envDefault:"ffmpeg"`
 	RenderConcurrency int           `env:"RENDER_CONCURRENCY" envDefault:"2"`
 	RenderTimeout     time.Duration `env:"RENDER_TIMEOUT" envDefault:"20m"`
