@@ -69,11 +69,11 @@ export function getCurrentItem(page: Page) {
 export async function expectPerformedItem(page: Page, title: string, progress: string) {
     await expect(getButton(page, `${progress}, running order`)).toBeVisible();
     await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
-    await expect.poll(async () => (await getCurrentItem(page).boundingBox()).x).toBe(0);
+    await expect.poll(async () => (await getCurrentItem(page).boundingBox())?.x).toBe(0);
 }
 
 export async function swipeItem(page: Page, direction: 'next' | 'previous') {
-    const { width, height } = page.viewportSize();
+    const { width, height } = page.viewportSize()!;
     const [left, right] = [0.2, 0.8].map((fraction) => ({ x: width * fraction, y: height / 2 }));
     await moveFingers(page, [direction === 'next' ? { from: right, to: left } : { from: left, to: right }]);
 }

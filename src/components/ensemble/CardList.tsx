@@ -2,8 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
-import { useIsWideLayout } from '../ui';
+import { LoadingState, useIsWideLayout } from '../ui';
 import { runEdit } from './editErrors';
 
 const CELL_PADDING = spacing.cardGap / 2;
@@ -31,6 +32,7 @@ export function CardList<Item>({
 }: CardListProps<Item>): ReactElement {
     const account = useAccount();
     const columnCount = useIsWideLayout() ? 2 : 1;
+    const isFirstSync = useSyncStatus((status) => status.isSyncing && !status.hasSyncedOnce);
     const [isRefreshing, setIsRefreshing] = useState(false);
 
     async function refreshItems(): Promise<void> {
@@ -51,7 +53,9 @@ export function CardList<Item>({
             renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
             ListHeaderComponent={<View style={styles.header}>{header}</View>}
             ListFooterComponent={<View>{footer}</View>}
-            ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
+            ListEmptyComponent={
+                <View style={styles.empty}>{isFirstSync ? <LoadingState label="Syncing" /> : empty}</View>
+            }
             maintainVisibleContentPosition={{ disabled: true }}
             refreshing={isRefreshing}
             onRefresh={refreshItems}

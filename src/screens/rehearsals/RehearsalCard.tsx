@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SyncFailureChip } from '../../components/ensemble/SyncFailureNotice';
+import { SyncFailureChip } from '../../components/ensemble/SyncFailureChip';
 import { formatCount } from '../../components/library/libraryText';
 import { Card, Chip, Icon, Text, type IconName } from '../../components/ui';
 import type { Rehearsal } from '../../services/rehearsals/rehearsalQueries';

@@ -3,7 +3,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
-import { SyncFailureBanner } from '../../components/ensemble/SyncFailureNotice';
 import { UnsharedScoresBanner } from '../../components/ensemble/UnsharedScoresBanner';
 import { runEdit } from '../../components/ensemble/editErrors';
 import { formatMinutes, formatSetlistSize, joinDetails } from '../../components/ensemble/ensembleText';
@@ -94,7 +93,6 @@ function RehearsalContent({ rehearsal, navigation }: RehearsalContentProps): Rea
             }
         >
             <OfflineBanner />
-            <SyncFailureBanner recordId={rehearsalId} />
             <RowGroup>
                 <Row
                     icon="time-outline"

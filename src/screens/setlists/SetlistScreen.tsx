@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
-import { SyncFailureBanner } from '../../components/ensemble/SyncFailureNotice';
 import { UnsharedScoresBanner } from '../../components/ensemble/UnsharedScoresBanner';
 import { runEdit } from '../../components/ensemble/editErrors';
 import { MISSING_SCORE_TITLE } from '../../components/ensemble/ensembleText';
@@ -183,7 +182,6 @@ function SetlistHeader({ setlist, addAction }: SetlistHeaderProps): ReactElement
         <View style={styles.header}>
             <ScreenTitle title={name} subtitle={<SetlistSummary setlist={setlist} />} />
             <OfflineBanner />
-            <SyncFailureBanner recordId={setlistId} />
             {entries.length > 0 && (
                 <>
                     <Button

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../components/ensemble/CardList';
 import { QueryFallback } from '../../components/ensemble/QueryFallback';
-import { SyncFailureChip } from '../../components/ensemble/SyncFailureNotice';
+import { SyncFailureChip } from '../../components/ensemble/SyncFailureChip';
 import { formatSetlistSize, joinDetails } from '../../components/ensemble/ensembleText';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { Button, Card, EmptyState, Icon, Screen, Text } from '../../components/ui';

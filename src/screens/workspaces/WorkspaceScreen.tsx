@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { CardList } from '../../components/ensemble/CardList';
 import { QueryFallback, UnavailableScreen } from '../../components/ensemble/QueryFallback';
 import { ScorePickerSheet } from '../../components/ensemble/ScorePickerSheet';
-import { SyncFailureBanner } from '../../components/ensemble/SyncFailureNotice';
 import { runEdit } from '../../components/ensemble/editErrors';
 import { filterByText } from '../../components/ensemble/filterByText';
 import { confirmUnsharing } from '../../components/ensemble/workspaceDialogs';
@@ -104,7 +103,6 @@ function WorkspaceContent({ workspace, navigation }: WorkspaceContentProps): Rea
                     <>
                         <ScreenTitle title={workspace.name} subtitle={formatMemberCounts(workspace.members)} />
                         <OfflineBanner />
-                        <SyncFailureBanner recordId={workspace.id} />
                         <MemberPreview workspace={workspace} navigation={navigation} />
                         <SectionHeader title="Shared scores" action={shareAction} />
                         {(sharedScores.length >= MIN_SEARCHABLE_SCORE_COUNT || searchText !== '') && (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../components/ensemble/CardList';
 import { QueryFallback } from '../../components/ensemble/QueryFallback';
-import { SyncFailureChip } from '../../components/ensemble/SyncFailureNotice';
+import { SyncFailureChip } from '../../components/ensemble/SyncFailureChip';
 import { joinDetails, ROLE_LABELS } from '../../components/ensemble/ensembleText';
 import { promptNewWorkspace } from '../../components/ensemble/workspaceDialogs';
 import { NewContentDot } from '../../components/library/NewContentDot';
