@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { useAnnotationIndex } from '../../hooks/viewer/useAnnotationIndex';
 import { useDeferredWhile } from '../../hooks/viewer/useDeferredWhile';
 import { useOpenScore, type ReadyScore } from '../../hooks/viewer/useOpenScore';
+import { MeasureTint } from './MeasureTint';
 import { ScoreUnavailable } from './ScoreUnavailable';
 import { ScoreView } from './ScoreView';
 import type { ScoreInsets, ScoreViewHandle, ScoreViewListeners } from './scoreViewTypes';
@@ -25,12 +26,12 @@ export function AnnotatedScore({ scoreId, transposeSemitones, ...viewProps }: An
     if (score.status !== 'ready') {
         return <ScoreUnavailable score={score} />;
     }
-    return <ReadOnlyScore key={scoreId + score.record.xmlHash} score={score} {...viewProps} />;
+    return <ReadOnlyScore key={scoreId + score.record.xmlBlobKey} score={score} {...viewProps} />;
 }
 
 function ReadOnlyScore({
     score,
-    startMeasure,
+    startMeasure = 1,
     ...viewProps
 }: ReadOnlyScoreProps & { readonly score: ReadyScore }): ReactElement {
     const scroll = useScoreScroll();
@@ -42,6 +43,10 @@ function ReadOnlyScore({
             annotations={annotations}
             scroll={scroll}
             initialMeasure={startMeasure}
+            renderSystemUnderlay={(system) =>
+                startMeasure > 1 && <MeasureTint system={system} measure={startMeasure} />
+            }
+
             {...viewProps}
         />
     );

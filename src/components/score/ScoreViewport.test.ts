@@ -110,7 +110,7 @@ test('the top measure survives rotating back and forth', () => {
     view.viewport.scrollToMeasure(101);
     for (const size of [{ widthPx: 844, height: 390 }, {}, { widthPx: 844, height: 390 }, {}]) {
         view = mountViewport(createOptions(size), view.viewport.position);
-        view.scrollBy(0);
+        view.viewport.fillOverscan();
         expect(view.findSystem(101).screenTop).toBe(INSETS.top);
     }
 });
@@ -167,6 +167,7 @@ test.each([
 test('a new annotation engraves only its own system again', () => {
     const options = createOptions();
     const view = mountViewport(options);
+    view.viewport.fillOverscan();
     const systemsBefore = view.listSystems().map(({ system }) => system);
     view.viewport.setOptions(addText(options, 8, 'breathe'));
     const changedSystems = systemsBefore.filter((system) => view.findSystem(system.firstMeasure).system !== system);

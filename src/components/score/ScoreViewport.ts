@@ -5,6 +5,7 @@ import type { ScoreLayout } from '../../notation/layout/scoreLayout';
 import type { ScoreAnnotationIndex } from '../../services/annotations/annotationQueries';
 import { SystemCache } from './SystemCache';
 import { getFrameBottom, SystemFrames } from './SystemFrames';
+import { findNextPageTop, findPreviousPageTop, VISIBILITY_TOLERANCE_PX } from './pageTurns';
 import type { MountedSystem, PageDirection, ScoreInsets, ScrollToMeasureOptions, SystemFrame } from './scoreViewTypes';
 import { findTileRange, type TileRange } from './tiles';
 
@@ -12,10 +13,6 @@ import { findTileRange, type TileRange } from './tiles';
 const OVERSCAN_RATIO = 0.75;
 const END_PADDING_RATIO = 0.3;
 const RESTART_DISTANCE_RATIO = 2;
-/** How far a page turn moves within a system that is taller than the screen. */
-const PARTIAL_PAGE_RATIO = 0.85;
-// A system's own margin may be covered without hiding any music.
-const VISIBILITY_TOLERANCE_PX = 8;
 // In staff spaces, shown above and below a staff that is scrolled into view.
 const STAFF_MARGIN = 6;
 
@@ -54,12 +51,12 @@ export class ScoreViewport {
     private readonly cache: SystemCache;
     private readonly frames: SystemFrames;
     private offset = 0;
+    private overscanRatio = 0;
     private minContentHeight = 0;
     private scrollRequest: ScrollRequest | null = null;
     private pin: { readonly measure: number; readonly staff: StaffReference } | null = null;
     private systems: ViewportSnapshot['systems'] = [];
 
-    /** Mounts only the first screen. `setOffset` adds the overscan. */
     constructor(
         private options: ViewportOptions,
         public position: ReadingPosition,
@@ -98,18 +95,25 @@ export class ScoreViewport {
         const pinnedY = this.findPinnedY();
         this.options = options;
         this.cache.annotations = options.annotations;
-        this.measureSystems(OVERSCAN_RATIO);
+        this.measureSystems(this.overscanRatio);
         const newPinnedY = this.findPinnedY();
         if (pinnedY !== null && newPinnedY !== null && pinnedY !== newPinnedY) {
             this.frames.shift(pinnedY - newPinnedY);
             // A short score must be able to scroll by the distance that keeps the staff still.
             this.minContentHeight = this.offset + options.height + newPinnedY - pinnedY;
         }
+        this.mountSystems(this.overscanRatio);
+    }
+
+    /** A jump mounts only the screen, so that it shows at once. This adds the systems around it. */
+    fillOverscan(): void {
         this.mountSystems(OVERSCAN_RATIO);
     }
 
-    /** Without `offset`, it only fills the overscan. */
-    setOffset(offset: number = this.offset): void {
+    setOffset(offset: number): void {
+        if (Math.abs(offset - this.offset) < 1) {
+            return;
+        }
         const hasMoved = Math.abs(offset - this.offset) > VISIBILITY_TOLERANCE_PX;
         this.offset = offset;
         this.frames.restartIfDistant(offset, this.options.height * RESTART_DISTANCE_RATIO);
@@ -140,12 +144,13 @@ export class ScoreViewport {
             this.scrollRequest = { offset: this.clampOffset(offset), animated: true };
             return;
         }
-        this.jumpTo(offset, OVERSCAN_RATIO);
+        this.jumpTo(offset, isMounted ? OVERSCAN_RATIO : 0);
         this.position = distanceFromTop === 0 ? { measure, fraction: 0 } : this.findReadingPosition();
     }
 
     turnPage(direction: PageDirection): boolean {
-        const top = direction === 'next' ? this.findNextPageTop() : this.findPreviousPageTop();
+        const area = { top: this.offset + this.options.insets.top, height: this.getReadableHeight() };
+        const top = direction === 'next' ? findNextPageTop(this.frames, area) : findPreviousPageTop(this.frames, area);
         if (top === null) {
             return false;
         }
@@ -165,32 +170,6 @@ export class ScoreViewport {
         }
         const top = frame.top + (staff.top - STAFF_MARGIN) * system.staffSpacePx;
         return { ...frame, top, height: (staff.height + 2 * STAFF_MARGIN) * system.staffSpacePx };
-    }
-
-    private findNextPageTop(): number | null {
-        const top = this.offset + this.options.insets.top;
-        const bottom = top + this.getReadableHeight() + VISIBILITY_TOLERANCE_PX;
-        this.frames.measureRange(top, bottom + 1, top);
-        const frame = this.frames.findFrameAt(bottom);
-        if (getFrameBottom(frame) <= bottom) {
-            return null;
-        }
-        return frame.top > top + VISIBILITY_TOLERANCE_PX
-            ? frame.top
-            : top + this.getReadableHeight() * PARTIAL_PAGE_RATIO;
-    }
-
-    private findPreviousPageTop(): number | null {
-        const top = this.offset + this.options.insets.top;
-        const readableHeight = this.getReadableHeight();
-        const frames = this.frames.measureRange(top - readableHeight, top, top);
-        if (frames[0].firstMeasure === 1 && frames[0].top >= top - VISIBILITY_TOLERANCE_PX) {
-            return null;
-        }
-        const frame = frames.find(({ top: frameTop }) => frameTop >= top - readableHeight);
-        return frame && frame.top < top - VISIBILITY_TOLERANCE_PX
-            ? frame.top
-            : top - readableHeight * PARTIAL_PAGE_RATIO;
     }
 
     private jumpTo(offset: number, overscanRatio: number): void {
@@ -215,6 +194,7 @@ export class ScoreViewport {
     }
 
     private mountSystems(overscanRatio: number): void {
+        this.overscanRatio = overscanRatio;
         let frames = this.measureSystems(overscanRatio);
         if (this.correctStartTop()) {
             frames = this.measureSystems(overscanRatio);

@@ -8,6 +8,7 @@ import type { ScoreScroll } from './scoreViewTypes';
 
 // The UI thread reports the offset only after this much movement.
 const OFFSET_REPORT_DISTANCE_PX = 32;
+const OVERSCAN_DELAY_MS = 80;
 
 export interface ViewportBinding {
     readonly snapshot: ViewportSnapshot | null;
@@ -59,8 +60,9 @@ export function useScoreViewport(
             return;
         }
         try {
-            const isOffsetCurrent = viewport.getSnapshot().scrollRequest === performedRequestRef.current;
-            viewport.setOffset(isOffsetCurrent ? offset.get() : undefined);
+            if (viewport.getSnapshot().scrollRequest === performedRequestRef.current) {
+                viewport.setOffset(offset.get());
+            }
             command?.(viewport);
             publishSnapshot(viewport);
         } catch (error) {
@@ -107,12 +109,11 @@ export function useScoreViewport(
         return () => cancelAnimationFrame(frameId);
     }, [scrollRequest, scrollRef, offset]);
 
-    // The first screen of a layout is shown before the systems around it are engraved.
-    const layout = snapshot?.layout;
+    // The delay lets a jump paint first, and skips the work between the jumps of a scrub.
     useEffect(() => {
-        const timer = setTimeout(updateViewport);
+        const timer = setTimeout(() => updateViewport((viewport) => viewport.fillOverscan()), OVERSCAN_DELAY_MS);
         return () => clearTimeout(timer);
-    }, [layout, updateViewport]);
+    }, [scrollRequest, updateViewport]);
 
     const reportedOffset = useSharedValue(0);
     const scrollHandler = useAnimatedScrollHandler(({ contentOffset: { y }, layoutMeasurement }) => {

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import type { Score } from '../../notation/model';
 import { transposeScore, type InstrumentKey } from '../../notation/transposition/transposeScore';
@@ -6,6 +7,8 @@ import { openScoreModel } from '../../services/account/scoreModel';
 import { convertStaffSizeToPixels } from '../../services/annotations/viewerPreferences';
 import type { ScoreRecord } from '../../storage/entities';
 import { findRecord } from '../../storage/records';
+import { createAccountQueryKey } from '../queryKeys';
+import { useAccount } from '../useAccount';
 import { useLocalQuery } from '../useLocalQuery';
 import { useSyncStatus, useTransferProgress } from '../useSyncStatus';
 import { useDisplaySettings } from './useDisplaySettings';
@@ -50,11 +53,13 @@ export function useOpenScore(scoreId: string, transposeSemitones: number): OpenS
         read: ({ db }) => findRecord(db, 'score', scoreId) ?? null,
     });
     const record = recordQuery.data && !recordQuery.data.deleted ? recordQuery.data : null;
-    const modelQuery = useLocalQuery({
-        key: ['viewer', 'model', scoreId, record?.xmlHash],
-        topics: [],
-        read: (account) => openScoreModel(account, scoreId),
+    const account = useAccount();
+    const modelQuery = useQuery({
+        queryKey: createAccountQueryKey(account.userId, ['viewer', 'model', scoreId, record?.xmlBlobKey]),
+        queryFn: () => openScoreModel(account, scoreId),
         enabled: record !== null,
+        // The model reads its measures from files, which may be evicted once nothing shows the score.
+        gcTime: 0,
     });
     const { isOnline } = useSyncStatus();
     const downloadFraction = useTransferProgress(scoreId, 'xml');

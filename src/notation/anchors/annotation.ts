@@ -21,11 +21,21 @@ const anchorSchema = staffSchema.extend({
  * `[time, y]`, both 0 to 1 in the measure box, optionally followed by horizontal and vertical offsets in staff spaces.
  * The offsets do not stretch with the measure.
  */
-const inkPointSchema = z.array(z.number()).min(2).max(4);
+export type InkPoint = readonly number[];
+
+// One check for a whole segment, because a schema for each of its numbers costs more than drawing them.
+const inkPointsSchema = z.custom<InkPoint[]>(
+    (points) => Array.isArray(points) && points.length > 0 && points.every(isInkPoint),
+    'Expected one or more points, each an array of two to four numbers',
+);
+
+function isInkPoint(point: unknown): boolean {
+    return Array.isArray(point) && point.length >= 2 && point.length <= 4 && point.every(Number.isFinite);
+}
 
 const inkSegmentSchema = staffSchema.extend({
     measure: measureSchema,
-    points: z.array(inkPointSchema).min(1),
+    points: inkPointsSchema,
     /** The stroke continues from the previous segment. */
     isJoined: z.boolean().optional(),
 });
@@ -89,7 +99,6 @@ export type AnnotationType = Annotation['type'];
 export type AnnotationOfType<Type extends AnnotationType> = Extract<Annotation, { type: Type }>;
 export type AnnotationAnchor = Annotation['anchor'];
 export type InkSegment = z.infer<typeof inkSegmentSchema>;
-export type InkPoint = z.infer<typeof inkPointSchema>;
 
 /** The annotations that the engraver makes room for. */
 export type LabelAnnotation = AnnotationOfType<'text' | 'fingering' | 'symbol'>;

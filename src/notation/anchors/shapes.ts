@@ -42,13 +42,13 @@ export type AnnotationShape = TextShape | GlyphShape | HighlightShape | StrokeSh
 
 const HIGHLIGHT_CORNER_RADIUS = 0.7;
 
-/** A curve through the midpoints between `points`, multiplied by `scale`. It also runs on the UI thread. */
+/** A curve through the midpoints between `points`, multiplied by `scale` and rounded. It also runs on the UI thread. */
 export function buildStrokePath(points: readonly Point[], scale: number): string {
     'worklet';
     if (points.length === 0) {
         return '';
     }
-    const formatPoint = (x: number, y: number): string => `${(x * scale).toFixed(1)} ${(y * scale).toFixed(1)}`;
+    const formatPoint = (x: number, y: number): string => `${Math.round(x * scale)} ${Math.round(y * scale)}`;
     let pathData = `M${formatPoint(points[0].x, points[0].y)}`;
     for (let index = 1; index < points.length - 1; index++) {
         const { x, y } = points[index];

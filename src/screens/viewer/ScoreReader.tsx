@@ -1,7 +1,8 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MeasureTint } from '../../components/score/MeasureTint';
 import { PedalListener } from '../../components/score/PedalListener';
 import { ScoreView } from '../../components/score/ScoreView';
 import type {
@@ -11,18 +12,18 @@ import type {
     ScoreViewHandle,
 } from '../../components/score/scoreViewTypes';
 import { useScoreScroll } from '../../components/score/useScoreScroll';
-import { Chip, IconButton, useHardwareBack } from '../../components/ui';
+import { useHardwareBack } from '../../components/ui';
 import { useDisplaySettings } from '../../hooks/viewer/useDisplaySettings';
 import type { ReadyScore } from '../../hooks/viewer/useOpenScore';
 import type { ViewerParams } from '../../navigation/routes';
 import type { ScoreHit } from '../../notation/anchors/hitTest';
-import type { StaffReference } from '../../notation/engraving/engravedSystem';
+import type { EngravedSystem } from '../../notation/engraving/engravedSystem';
 import { createThemedStyles } from '../../theme';
-import { MeasureFlash } from './MeasureFlash';
+import { ReadingBar } from './ReadingBar';
 import { Scrubber } from './Scrubber';
 import { SlidingBar } from './SlidingBar';
 import { Toolbar } from './Toolbar';
-import { TitleBar, TOP_BAR_HEIGHT } from './TopBar';
+import { useBarInsets } from './useBarInsets';
 import { ViewerSheets, type ViewerSheetName } from './ViewerSheets';
 import { AnnotationBar } from './annotate/AnnotationBar';
 import { AnnotationPanel } from './annotate/AnnotationPanel';
@@ -30,9 +31,9 @@ import { EditorViews } from './annotate/EditorViews';
 import { isDrawingTool } from './annotate/tools';
 import { useAnnotationEditor } from './annotate/useAnnotationEditor';
 import { useTapMenu } from './annotate/useTapMenu';
-import { describeShownParts } from './partNames';
 import { usePracticeSession } from './practice/usePracticeSession';
 import type { PracticeMode } from './practiceContract';
+import { useGoTo } from './useGoTo';
 import { usePinchToResize } from './usePinchToResize';
 
 type ViewerMode = 'read' | 'annotate' | PracticeMode;
@@ -55,18 +56,12 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
     const [openSheet, setOpenSheet] = useState<ViewerSheetName | null>(null);
     const [areBarsDismissed, setAreBarsDismissed] = useState(false);
     const [topMeasure, setTopMeasure] = useState(1);
-    const [destination, setDestination] = useState<{ measure: number; staff?: StaffReference } | null>(null);
-    const [screenHeight, setScreenHeight] = useState(0);
-    const [bottomBarTop, setBottomBarTop] = useState(0);
+    const { tintedMeasure, goToMeasure } = useGoTo(scoreViewRef);
 
     const isAnnotating = mode === 'annotate';
     const practiceMode = mode === 'read' || isAnnotating ? null : mode;
     const areBarsVisible = mode !== 'read' || !areBarsDismissed;
-    const topPadding = safeArea.top + TOP_BAR_HEIGHT;
-    const insets =
-        areBarsVisible && bottomBarTop > 0
-            ? { top: topPadding, bottom: Math.max(0, screenHeight - bottomBarTop) }
-            : { top: areBarsVisible ? topPadding : safeArea.top, bottom: safeArea.bottom };
+    const { insets, topPadding, onScreenLayout, onBottomBarLayout } = useBarInsets(areBarsVisible);
 
     const displaySettings = useDisplaySettings(score.record.id);
     const pinch = usePinchToResize(displaySettings.staffSizePercent, (staffSizePercent) =>
@@ -93,14 +88,6 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
         }
     }
     useHardwareBack(() => changeMode('read'), mode !== 'read');
-
-    // An effect, so that a part which was shown in the same step is laid out before the jump.
-    useLayoutEffect(() => {
-        if (destination) {
-            scoreViewRef.current?.scrollToMeasure(destination.measure, { staff: destination.staff });
-        }
-    }, [destination]);
-    const clearDestination = useCallback(() => setDestination(null), []);
 
     function handleTap(hit: ScoreHit, point: ContentPoint): void {
         if (practiceMode) {
@@ -136,12 +123,18 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
         }
     }
 
+    function renderSystemUnderlay(system: EngravedSystem): ReactNode {
+        return (
+            <>
+                {tintedMeasure !== null && <MeasureTint system={system} measure={tintedMeasure} />}
+                {practice.renderSystemUnderlay?.(system)}
+            </>
+        );
+    }
+
     function renderFloatingViews(systems: readonly MountedSystem[]): ReactNode {
         return (
             <>
-                {destination && (
-                    <MeasureFlash systems={systems} measure={destination.measure} onEnd={clearDestination} />
-                )}
                 {isAnnotating && (
                     <EditorViews
                         editor={editor}
@@ -165,7 +158,7 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
     );
 
     return (
-        <View style={styles.screen} onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}>
+        <View style={styles.screen} onLayout={onScreenLayout}>
             <Animated.View style={[styles.score, pinch.previewStyle]}>
                 <ScoreView
                     ref={scoreViewRef}
@@ -179,7 +172,7 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
                     isScrollEnabled={!isDrawing}
                     gesture={isDrawing ? editor.drawing.gesture : pinch.gesture}
                     hiddenAnnotationIds={hiddenAnnotationIds}
-                    renderSystemUnderlay={practice.renderSystemUnderlay}
+                    renderSystemUnderlay={renderSystemUnderlay}
                     renderSystemOverlay={practice.renderSystemOverlay}
                     renderFloatingViews={renderFloatingViews}
                     onTap={handleTap}
@@ -202,31 +195,15 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
                             onDone={() => changeMode('read')}
                         />
                     ) : (
-                        <TitleBar record={score.record} onBack={onBack}>
-                            {header.parts.length > 1 && (
-                                <View style={styles.partChip}>
-                                    <Chip
-                                        label={describeShownParts(header, score.partIds)}
-                                        accessibilityLabel={`Parts: ${describeShownParts(header, score.partIds)}`}
-                                        trailingIcon="chevron-down"
-                                        onPress={() => setOpenSheet('parts')}
-                                    />
-                                </View>
-                            )}
-                            <IconButton
-                                icon="options-outline"
-                                label="View options"
-                                isSelected={score.instrumentKey !== 'C' || undefined}
-                                onPress={() => setOpenSheet('display')}
-                            />
-                        </TitleBar>
+                        <ReadingBar
+                            score={score}
+                            onBack={onBack}
+                            onOpenParts={() => setOpenSheet('parts')}
+                            onOpenOptions={() => setOpenSheet('display')}
+                        />
                     )}
                 </SlidingBar>
-                <SlidingBar
-                    edge="bottom"
-                    isVisible={areBarsVisible}
-                    onLayout={(event) => setBottomBarTop(event.nativeEvent.layout.y)}
-                >
+                <SlidingBar edge="bottom" isVisible={areBarsVisible} onLayout={onBottomBarLayout}>
                     {isAnnotating && <AnnotationPanel editor={editor} />}
                     {practiceMode && practice.panel}
                     {mode === 'read' && (
@@ -254,7 +231,7 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
                     displaySettings={displaySettings}
                     editor={editor}
                     topMeasure={topMeasure}
-                    onGoTo={(measure, staff) => setDestination({ measure, staff })}
+                    onGoTo={goToMeasure}
                     onAnnotate={() => changeMode('annotate')}
                 />
             )}
@@ -268,5 +245,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     score: { flex: 1, transformOrigin: 'top left' },
     statusBarCover: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.scoreBackground },
     bars: { position: 'absolute', inset: 0, justifyContent: 'space-between', pointerEvents: 'box-none' },
-    partChip: { maxWidth: '38%' },
 }));

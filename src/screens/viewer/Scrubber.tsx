@@ -43,7 +43,7 @@ export function Scrubber({ measures, topMeasure, onScrub, onOpenGoTo }: Scrubber
                 tapToSeek
                 disabled={measures.length === 1}
                 value={topMeasure}
-                onValueChange={onScrub}
+                onValueChange={(measure) => measure !== topMeasure && onScrub(measure)}
                 minimumTrackTintColor={colors.primary}
                 maximumTrackTintColor={colors.border}
                 thumbTintColor={colors.primary}

@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ScoreUnavailable } from '../../components/score/ScoreUnavailable';
 import { useScoreTransposition } from '../../hooks/practice/useScoreTransposition';
-import { useAccount } from '../../hooks/useAccount';
+import { useLocalMutation } from '../../hooks/useLocalMutation';
 import { useHoldSession } from '../../hooks/useSession';
 import { useOpenScore } from '../../hooks/viewer/useOpenScore';
 import type { RootStackParamList } from '../../navigation/routes';
@@ -18,26 +18,27 @@ export function ViewerScreen({
     route: { params },
 }: NativeStackScreenProps<RootStackParamList, 'Viewer'>): ReactElement {
     const styles = useStyles();
-    const account = useAccount();
     const { scoreId } = params;
     const transposeSemitones = useScoreTransposition(scoreId);
     const score = useOpenScore(scoreId, transposeSemitones);
     useHoldSession();
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
+    // A mutation keeps a failed write, as on a full disk, from closing the score.
+    const { mutate: recordOpening } = useLocalMutation(markScoreOpened);
     const shownVersion = score.status === 'ready' ? score.record.version : null;
     useEffect(() => {
         if (shownVersion !== null) {
-            markScoreOpened(account, scoreId);
+            recordOpening(scoreId);
         }
-    }, [account, scoreId, shownVersion]);
+    }, [recordOpening, scoreId, shownVersion]);
 
     const goBack = (): void => navigation.goBack();
     if (score.status === 'ready') {
         // A replaced file has other measures, so nothing of the previous one's state carries over.
         return (
             <ScoreReader
-                key={scoreId + score.record.xmlHash}
+                key={scoreId + score.record.xmlBlobKey}
                 score={score}
                 params={params}
                 isTransposed={transposeSemitones !== 0}

@@ -6,6 +6,7 @@ import {
     listAnnotationRecords,
     listAnnotationRecordsInRange,
     listOutdatedAnnotationRecords,
+    type LiveAnnotationRecord,
 } from '../../storage/annotations/annotationRepository';
 import type { Database } from '../../storage/database';
 import type { AnnotationRecord, ScoreRecord } from '../../storage/entities';
@@ -33,12 +34,12 @@ export function getLayerId({ visibility, workspaceId }: Pick<AnnotationRecord, '
     return visibility === 'shared' && workspaceId !== null ? workspaceId : PRIVATE_LAYER_ID;
 }
 
-function addOwnership(annotation: Annotation, record: AnnotationRecord): ScoreAnnotation {
+function addOwnership(annotation: Annotation, record: LiveAnnotationRecord): ScoreAnnotation {
     const { scoreId, authorId, visibility, workspaceId, updatedAt } = record;
     return { ...annotation, scoreId, authorId, visibility, workspaceId, updatedAt };
 }
 
-function placeRecords(records: readonly AnnotationRecord[], score: ScoreEdition): AnnotationListing {
+function placeRecords(records: readonly LiveAnnotationRecord[], score: ScoreEdition): AnnotationListing {
     const placed: ScoreAnnotation[] = [];
     const orphaned: ScoreAnnotation[] = [];
     for (const record of records) {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Touchable } from '../../../components/ui';
 import {
@@ -13,6 +13,8 @@ import {
 } from '../../../theme';
 
 const SWATCH_SIZE = 26;
+/** A narrower window drops the last preset, so that the swatches and the audience control share a row. */
+const ALL_PRESETS_MIN_WIDTH = 360;
 const HUE_SECTOR_COUNT = 12;
 
 const HUE_SECTORS = Array.from({ length: HUE_SECTOR_COUNT }, (_, index) => {
@@ -34,7 +36,8 @@ interface ColorSwatchesProps {
 export function ColorSwatches({ isHighlight, color, onChange, onOpenPicker }: ColorSwatchesProps): ReactElement {
     const styles = useStyles();
     const theme = useTheme();
-    const presets = isHighlight ? HIGHLIGHT_COLORS : INK_COLORS;
+    const allPresets = isHighlight ? HIGHLIGHT_COLORS : INK_COLORS;
+    const presets = useWindowDimensions().width < ALL_PRESETS_MIN_WIDTH ? allPresets.slice(0, -1) : allPresets;
     const getShownColor = (storedColor: string): string =>
         isHighlight ? storedColor : resolveInkColor(storedColor, theme);
     const customColor = presets.some((preset) => preset.color === color) ? null : color;

@@ -6,6 +6,9 @@ import type { Point } from '../../../notation/anchors/geometry';
 import { buildStrokePath } from '../../../notation/anchors/shapes';
 import { resolveInkColor, useTheme } from '../../../theme';
 
+// Path data is in whole units, and a finger is tracked more finely than a pixel.
+const UNITS_PER_PIXEL = 10;
+
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface LiveStrokeProps {
@@ -25,17 +28,17 @@ export function LiveStroke({ points, scrollOffset, color, widthPx }: LiveStrokeP
     }));
     // A lone move command draws nothing, whereas an empty path is not applied on every platform.
     const pathProps = useAnimatedProps(() => ({
-        d: points.get().length > 1 ? buildStrokePath(points.get(), 1) : 'M0 0',
+        d: points.get().length > 1 ? buildStrokePath(points.get(), UNITS_PER_PIXEL) : 'M0 0',
     }));
     return (
         <Animated.View style={[styles.layer, position]}>
-            <Svg width={width} height={height}>
+            <Svg width={width} height={height} viewBox={`0 0 ${width * UNITS_PER_PIXEL} ${height * UNITS_PER_PIXEL}`}>
                 <AnimatedPath
                     testID="live-stroke"
                     animatedProps={pathProps}
                     fill="none"
                     stroke={resolveInkColor(color, theme)}
-                    strokeWidth={widthPx}
+                    strokeWidth={widthPx * UNITS_PER_PIXEL}
                     strokeLinecap="round"
                     strokeLinejoin="round"
                 />

@@ -4,7 +4,7 @@ import { expandBox } from '../../../notation/anchors/geometry';
 import type { PlacedSystem } from '../../../notation/anchors/hitTest';
 import type { Box } from '../../../notation/engraving/engravedSystem';
 import { createThemedStyles, radii } from '../../../theme';
-import { convertToPixelBox } from '../pixelBox';
+import { convertToPixelBox } from './pixelBox';
 
 // In staff spaces.
 const RING_PADDING = 0.55;

@@ -9,7 +9,7 @@ import { expandBox, mergeBoxes, type Point } from '../../../notation/anchors/geo
 import type { PlacedSystem } from '../../../notation/anchors/hitTest';
 import type { AnnotationShape } from '../../../notation/anchors/shapes';
 import { createThemedStyles, sizes } from '../../../theme';
-import { convertToPixelBox } from '../pixelBox';
+import { convertToPixelBox } from './pixelBox';
 
 // In staff spaces.
 const FRAME_PADDING = 0.6;

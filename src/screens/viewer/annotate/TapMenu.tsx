@@ -4,7 +4,10 @@ import type { ContentPoint, MountedSystem } from '../../../components/score/scor
 import { Text } from '../../../components/ui';
 import type { AnnotationType } from '../../../notation/anchors/annotation';
 import { clamp } from '../../../notation/anchors/geometry';
-import type { ScoreHit } from '../../../notation/anchors/hitTest';
+import { convertToScorePoint, type ScoreHit } from '../../../notation/anchors/hitTest';
+import { findAnchorNote, findMeasureBounds, findStaffBounds } from '../../../notation/anchors/measureBox';
+import type { NoteBounds } from '../../../notation/engraving/engravedSystem';
+import { findTimeX } from '../../../notation/engraving/timeColumns';
 import type { ScoreAnnotation } from '../../../services/annotations/annotationQueries';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../../theme';
 import { ToolbarButton } from '../ToolbarButton';
@@ -36,6 +39,19 @@ interface TapMenuProps {
     readonly onDelete: (annotation: ScoreAnnotation) => void;
 }
 
+/** Finds a hit again, since the score may have reflowed while the menu was open. */
+function locateHit(hit: ScoreHit, placedSystem: MountedSystem): { point: ContentPoint; note?: NoteBounds } | null {
+    const { system } = placedSystem;
+    const measure = findMeasureBounds(system, hit.measure);
+    const staff = findStaffBounds(system, hit.staff);
+    if (!measure || !staff) {
+        return null;
+    }
+    const point = { x: findTimeX(measure, hit.timeFraction), y: staff.top + hit.point.y - hit.staff.top };
+    const note = hit.note ? findAnchorNote(system, hit.note) : undefined;
+    return { point: convertToScorePoint(placedSystem, point), note };
+}
+
 /** The tools at a note or measure that was tapped while reading, and the annotation there, if any. */
 export function TapMenu({
     target,
@@ -45,23 +61,28 @@ export function TapMenu({
     onAdd,
     onEdit,
     onDelete,
-}: TapMenuProps): ReactElement {
+}: TapMenuProps): ReactElement | null {
     const styles = useStyles();
     const [height, setHeight] = useState<number | null>(null);
-    const { hit, point, annotation, opensBelow } = target;
-    const placedSystem = systems.find(({ system }) => system.firstMeasure === hit.system.firstMeasure);
+    const { hit, annotation, opensBelow } = target;
+    const placedSystem = systems.find(({ system }) => findMeasureBounds(system, hit.measure));
+    const location = placedSystem && locateHit(hit, placedSystem);
+    if (!location) {
+        return null;
+    }
+    const { point, note } = location;
     const types: AnnotationType[] =
         hit.note?.kind === 'notehead' ? ['text', 'symbol', 'fingering', 'highlight'] : ['text', 'symbol', 'highlight'];
     const { audience, workspaces } = editor.sharing;
     const workspace = workspaces.find(({ id }) => id === audience.workspaceId);
     const position = {
-        left: clamp(point.x - MENU_WIDTH / 2, spacing.sm, hit.system.widthPx - spacing.sm - MENU_WIDTH),
+        left: clamp(point.x - MENU_WIDTH / 2, spacing.sm, placedSystem.system.widthPx - spacing.sm - MENU_WIDTH),
         top: opensBelow ? point.y + DISTANCE_FROM_TAP : point.y - DISTANCE_FROM_TAP - (height ?? 0),
         opacity: height === null ? 0 : 1,
     };
     return (
         <>
-            {placedSystem && hit.note && <NoteRing placedSystem={placedSystem} note={hit.note} />}
+            {note && <NoteRing placedSystem={placedSystem} note={note} />}
             <View
                 role="menu"
                 aria-label={`Measure ${measureLabel}`}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { IconButton, Text } from '../../../components/ui';
 import { ANNOTATION_SYMBOL_NAMES, ANNOTATION_SYMBOLS } from '../../../notation/anchors/symbols';
@@ -12,6 +12,8 @@ import type { AnnotationEditor } from './useAnnotationEditor';
 
 // Keyboard fingers, the open string, the cellist's thumb and the guitarist's right hand.
 const FINGERING_KEYS = ['1', '2', '3', '4', '5', '0', 'T', 'p', 'i', 'm', 'a'];
+/** A narrower window needs the room of the Previous button to show all five fingers. */
+const PREVIOUS_BUTTON_MIN_WIDTH = 360;
 const PEN_SAMPLE_PATH = 'M4 17C8 4 12 4 14 12S20 20 24 7';
 
 const TOOL_HINTS: Readonly<Record<Exclude<AnnotationTool, 'symbol'>, string>> = {
@@ -108,14 +110,17 @@ function SymbolStrip({ editor: { settings, updateSettings }, onOpenSymbols }: To
 }
 
 function FingeringKeypad({ editor: { fingering } }: OptionsProps): ReactElement {
+    const hasPreviousButton = useWindowDimensions().width >= PREVIOUS_BUTTON_MIN_WIDTH;
     return (
         <>
-            <IconButton
-                icon="chevron-back"
-                label="Previous note"
-                color="primary"
-                onPress={() => fingering.moveCursor(-1)}
-            />
+            {hasPreviousButton && (
+                <IconButton
+                    icon="chevron-back"
+                    label="Previous note"
+                    color="primary"
+                    onPress={() => fingering.moveCursor(-1)}
+                />
+            )}
             <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.keys}>
                 {FINGERING_KEYS.map((key) => (
                     <OptionButton key={key} label={`Finger ${key}`} onPress={() => fingering.enterFingering(key)}>

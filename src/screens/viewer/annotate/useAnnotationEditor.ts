@@ -1,7 +1,7 @@
 import { useState, type RefObject } from 'react';
 import type { ContentPoint, ScoreScroll, ScoreViewHandle } from '../../../components/score/scoreViewTypes';
 import { playHaptic } from '../../../components/ui';
-import { usePreference } from '../../../hooks/usePreference';
+import { useViewerPreference } from '../../../hooks/viewer/useViewerPreference';
 import { useAnnotationIndex } from '../../../hooks/viewer/useAnnotationIndex';
 import { useDeferredWhile } from '../../../hooks/viewer/useDeferredWhile';
 import type { ReadyScore } from '../../../hooks/viewer/useOpenScore';
@@ -60,7 +60,7 @@ export function useAnnotationEditor({
 }: AnnotationEditorOptions): AnnotationEditor {
     const annotations = useAnnotationIndex(score.record);
     const edits = useAnnotationEdits(score.record);
-    const [settings, setSettings] = usePreference(TOOL_SETTINGS);
+    const [settings, setSettings] = useViewerPreference(TOOL_SETTINGS);
     const sharing = useAudience(score.record, onShareScore);
     const context = { score, scoreViewRef, annotations, edits, settings, audience: sharing.audience };
     const drawing = useDrawingTools(context, scroll);

@@ -34,7 +34,6 @@ export function useFingeringTool({
         setCursor(note);
         scoreViewRef.current?.scrollToMeasure(note.measure, {
             onlyIfHidden: true,
-            animated: true,
             viewportFraction: 0.3,
             staff: note,
         });

@@ -1,5 +1,5 @@
-import type { PlacedSystem } from '../../notation/anchors/hitTest';
-import type { Box } from '../../notation/engraving/engravedSystem';
+import type { PlacedSystem } from '../../../notation/anchors/hitTest';
+import type { Box } from '../../../notation/engraving/engravedSystem';
 
 export interface PixelBox {
     readonly left: number;

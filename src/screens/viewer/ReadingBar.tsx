@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, IconButton } from '../../components/ui';
+import type { ReadyScore } from '../../hooks/viewer/useOpenScore';
+import { describeShownParts } from './partNames';
+import { TitleBar } from './TopBar';
+
+interface ReadingBarProps {
+    readonly score: ReadyScore;
+    readonly onBack: () => void;
+    readonly onOpenParts: () => void;
+    readonly onOpenOptions: () => void;
+}
+
+export function ReadingBar({ score, onBack, onOpenParts, onOpenOptions }: ReadingBarProps): ReactElement {
+    const { header } = score.source;
+    const shownParts = describeShownParts(header, score.partIds);
+    // The tint is a reminder that the notes are not at concert pitch.
+    const isRewritten = score.instrumentKey !== 'C';
+    return (
+        <TitleBar record={score.record} onBack={onBack}>
+            {header.parts.length > 1 && (
+                <View style={styles.partChip}>
+                    <Chip
+                        label={shownParts}
+                        accessibilityLabel={`Parts: ${shownParts}`}
+                        trailingIcon="chevron-down"
+                        onPress={onOpenParts}
+                    />
+                </View>
+            )}
+            <IconButton
+                icon="options-outline"
+                label="View options"
+                isSelected={isRewritten || undefined}
+                onPress={onOpenOptions}
+            />
+        </TitleBar>
+    );
+}
+
+const styles = StyleSheet.create({
+    partChip: { maxWidth: '38%' },
+});
