@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { DEMO_SCORES } from '../../dev/demo/scores';
 import { buildMusicXml } from '../../dev/demo/scores/builder/buildMusicXml';
 import { pushWorkspace, uploadScore } from '../support/ensembleRecords';
@@ -13,6 +14,7 @@ import {
     pressButton,
     startImport,
 } from '../support/library';
+import { signIn } from '../support/navigation';
 import { captureScreen } from '../support/screenshots';
 import { createUser } from '../support/users';
 
@@ -53,6 +55,16 @@ test('import', async ({ openDevice }) => {
     await captureScreen(page, 'import-duplicates');
     await pressButton(page, 'Skip duplicates');
     await captureScreen(page, 'import-results');
+});
+
+test('first sync', async ({ openDevice }) => {
+    const page = await openDevice();
+    const firstPull = new Promise<Route>((resolve) => page.route('**/sync/pull*', resolve));
+    await signIn(page, await createUser());
+    await captureScreen(page, 'library-loading');
+    await (await firstPull).abort();
+    await page.getByText('Your library didn’t load').waitFor();
+    await captureScreen(page, 'library-error');
 });
 
 test('shared scores and sync failures', async ({ openDevice }) => {

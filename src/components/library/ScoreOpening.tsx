@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import type { Drawing } from '../../notation/engraving/displayList';
 import { useTheme } from '../../theme';
+import { DrawingTile } from '../score/DrawingTile';
 
 /** Constant, so that a list does not shift when an opening loads. */
 const HEIGHT = 52;
 const FADE_WIDTH = 36;
 const PLACEHOLDER_LINES_PATH = [16, 21, 26, 31, 36].map((y) => `M0 ${y}h240`).join('');
-const STAFF_LINE_OPACITY = 0.55;
 
 interface ScoreOpeningProps {
     /** Null draws an empty staff, for a score whose file is not on this device. */
@@ -22,7 +22,7 @@ export const ScoreOpening = memo(function ScoreOpening({ opening }: ScoreOpening
     return (
         <View aria-hidden testID={opening ? 'score-opening' : undefined} style={styles.frame}>
             {opening ? (
-                <EngravedOpening opening={opening} color={colors.notation} />
+                <EngravedOpening opening={opening} />
             ) : (
                 <Svg width={240} height={HEIGHT}>
                     <Path d={PLACEHOLDER_LINES_PATH} stroke={colors.border} />
@@ -41,25 +41,13 @@ export const ScoreOpening = memo(function ScoreOpening({ opening }: ScoreOpening
     );
 });
 
-function EngravedOpening({ opening, color }: { readonly opening: Drawing; readonly color: string }): ReactElement {
-    const { displayList, widthPx, heightPx } = opening;
-    const scale = Math.min(1, HEIGHT / heightPx);
+function EngravedOpening({ opening }: { readonly opening: Drawing }): ReactElement {
+    const scale = Math.min(1, HEIGHT / opening.heightPx);
+    const [widthPx, heightPx] = [opening.widthPx * scale, opening.heightPx * scale];
     return (
-        <Svg
-            width={widthPx * scale}
-            height={heightPx * scale}
-            viewBox={`0 0 ${displayList.width} ${displayList.height}`}
-        >
-            {displayList.paths.map((path, index) => (
-                <Path
-                    key={index}
-                    d={path.data}
-                    transform={`translate(0 ${path.offsetY})`}
-                    fill={color}
-                    fillOpacity={path.role === 'staffLines' ? STAFF_LINE_OPACITY : 1}
-                />
-            ))}
-        </Svg>
+        <View style={{ width: widthPx, height: heightPx }}>
+            <DrawingTile drawing={{ ...opening, widthPx, heightPx }} tileIndex={0} />
+        </View>
     );
 }
 

@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONE_COLORS, type Tone } from './tones';
 
-const NAME_TONES: readonly Tone[] = ['primary', 'accent', 'warning', 'success', 'danger'];
+const NAME_TONES: readonly Tone[] = ['primary', 'accent', 'danger', 'warning'];
 
 interface AvatarProps {
     readonly name: string;
@@ -40,9 +40,9 @@ function getInitials(name: string): string {
     return (initials.length > 2 ? [initials[0], initials.at(-1)] : initials).join('').toUpperCase();
 }
 
+/** By the first letter, so that consecutive initials in an alphabetical list differ. */
 function selectTone(name: string): Tone {
-    const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-    return NAME_TONES[checksum % NAME_TONES.length];
+    return NAME_TONES[(name.codePointAt(0) ?? 0) % NAME_TONES.length];
 }
 
 const styles = StyleSheet.create({

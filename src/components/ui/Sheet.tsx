@@ -49,13 +49,13 @@ function OpenSheet({
     subtitle,
     hasUnsavedChanges = false,
     layout = 'content',
-    listHeight = Infinity,
+    listHeight,
     footer,
     children,
 }: SheetProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const { width, height } = useWindowDimensions();
+    const { width } = useWindowDimensions();
     const modalRef = useRef<BottomSheetModal>(null);
 
     useEffect(() => {
@@ -82,9 +82,9 @@ function OpenSheet({
     );
 
     const isList = layout === 'list';
-    const topInset = insets.top + spacing.xl;
-    const listSheetHeight = Math.min(height - topInset, listHeight + LIST_CHROME_HEIGHT + insets.bottom);
-    const snapPoints = useMemo(() => [listSheetHeight], [listSheetHeight]);
+    // The library limits a snap point to the container's height.
+    const listSnapPoint = listHeight === undefined ? '100%' : listHeight + LIST_CHROME_HEIGHT + insets.bottom;
+    const snapPoints = useMemo(() => [listSnapPoint], [listSnapPoint]);
     const body = (
         <View
             role="dialog"
@@ -122,7 +122,7 @@ function OpenSheet({
             overDragResistanceFactor={0}
             enableBlurKeyboardOnGesture
             keyboardBlurBehavior="restore"
-            topInset={topInset}
+            topInset={insets.top + spacing.xl}
             animationConfigs={ANIMATION_CONFIG}
             backdropComponent={renderBackdrop}
             backgroundComponent={SheetBackground}

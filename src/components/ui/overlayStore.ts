@@ -49,6 +49,10 @@ export function presentOverlay<Result>(
 
 /** Counts a sheet as open until the returned function is called. */
 export function registerOpenSheet(): () => void {
-    useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount + 1 }));
+    useOverlayStore.setState(({ openSheetCount, toast }) => ({
+        openSheetCount: openSheetCount + 1,
+        // A plain confirmation of an earlier action would only cover the sheet.
+        toast: toast?.action || toast?.isError ? toast : null,
+    }));
     return () => useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount - 1 }));
 }

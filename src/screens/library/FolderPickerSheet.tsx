@@ -1,16 +1,17 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement } from 'react';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, ButtonRow, ChoiceRow, Icon, RowGroup, Sheet } from '../../components/ui';
 import { useFolderTree } from '../../hooks/library/useLibraryQueries';
 import { useAccount } from '../../hooks/useAccount';
-import { groupFoldersByParent, type Folder, type FolderTree } from '../../storage/library/folderTree';
+import { groupFoldersByParent, readFolderTree, type Folder, type FolderTree } from '../../storage/library/folderTree';
 import { sizes, spacing } from '../../theme';
 import { promptNewFolder } from './libraryDialogs';
 
 const MAX_INDENTED_DEPTH = 6;
 /** The root's row, and room that shows the list can grow. */
 const SPARE_ROW_COUNT = 2;
+const ROW_PITCH = sizes.row + sizes.border;
 
 interface FolderPickerSheetProps {
     readonly title: string;
@@ -37,13 +38,29 @@ export function FolderPickerSheet({
     const account = useAccount();
     const tree: FolderTree = useFolderTree().data ?? new Map();
     const [chosenId, setChosenId] = useState(initialFolderId);
-    const chosenFolder = tree.get(chosenId ?? '');
-    const selectedId = chosenFolder?.id ?? null;
+    const [revealedId, setRevealedId] = useState(initialFolderId);
+    const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+    const selectedId = tree.get(chosenId ?? '')?.id ?? null;
 
     const indentedFolders = flattenTree(tree, excludedFolderIds);
 
     async function addFolder(): Promise<void> {
-        setChosenId((await promptNewFolder(account, selectedId)) ?? selectedId);
+        const folderId = await promptNewFolder(account, selectedId);
+        if (folderId !== null) {
+            setChosenId(folderId);
+            setRevealedId(folderId);
+        }
+    }
+
+    function revealFolder(): void {
+        const index = indentedFolders.findIndex(({ folder }) => folder.id === revealedId);
+        scrollRef.current?.scrollTo({ y: Math.max(0, index) * ROW_PITCH, animated: false });
+    }
+
+    function confirmChoice(): void {
+        // `tree` can lag behind a folder that was created a moment ago.
+        const folder = readFolderTree(account.db).get(chosenId ?? '');
+        onConfirm(folder?.id ?? null, folder?.name ?? ROOT_FOLDER_NAME);
     }
 
     return (
@@ -51,19 +68,20 @@ export function FolderPickerSheet({
             title={title}
             subtitle={subtitle}
             layout="list"
-            listHeight={(indentedFolders.length + SPARE_ROW_COUNT) * (sizes.row + sizes.border)}
+            listHeight={(indentedFolders.length + SPARE_ROW_COUNT) * ROW_PITCH}
             onClose={onClose}
             footer={
                 <ButtonRow>
                     <Button label="New folder" variant="secondary" onPress={addFolder} />
-                    <Button
-                        label={confirmLabel}
-                        onPress={() => onConfirm(selectedId, chosenFolder?.name ?? ROOT_FOLDER_NAME)}
-                    />
+                    <Button label={confirmLabel} onPress={confirmChoice} />
                 </ButtonRow>
             }
         >
-            <BottomSheetScrollView contentContainerStyle={{ paddingHorizontal: spacing.page }}>
+            <BottomSheetScrollView
+                ref={scrollRef}
+                onContentSizeChange={revealFolder}
+                contentContainerStyle={{ paddingHorizontal: spacing.page }}
+            >
                 <RowGroup>
                     <ChoiceRow
                         kind="radio"

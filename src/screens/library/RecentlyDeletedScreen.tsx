@@ -19,7 +19,8 @@ import {
 import { useRecentlyDeleted } from '../../hooks/library/useLibraryQueries';
 import { useAccount } from '../../hooks/useAccount';
 import { restoreItems } from '../../services/library/libraryEdits';
-import { RETENTION_DAYS, type DeletedEntry } from '../../services/library/recentlyDeleted';
+import type { DeletedEntry } from '../../services/library/recentlyDeleted';
+import { DELETION_RETENTION_DAYS } from '../../sync/purge';
 import { spacing } from '../../theme';
 import { runReportingErrors } from './libraryDialogs';
 
@@ -39,7 +40,7 @@ export function RecentlyDeletedScreen(): ReactElement {
                     <EmptyState
                         icon="trash-outline"
                         title="Nothing deleted"
-                        message={`Scores and folders that you delete wait here for ${RETENTION_DAYS} days, marks included.`}
+                        message={`Scores and folders that you delete wait here for ${DELETION_RETENTION_DAYS} days, marks included.`}
                         secondaryAction={{ label: 'Go back', onPress: navigation.goBack }}
                     />
                 )}
@@ -56,7 +57,7 @@ export function RecentlyDeletedScreen(): ReactElement {
                     <View style={styles.header}>
                         <ScreenTitle
                             title={TITLE}
-                            subtitle={`Kept for ${RETENTION_DAYS} days, then removed for good.`}
+                            subtitle={`Kept for ${DELETION_RETENTION_DAYS} days, then removed for good.`}
                         />
                         <OfflineBanner />
                     </View>

@@ -20,9 +20,10 @@ import {
     type LibraryItems,
 } from '../../services/library/libraryEdits';
 import { folderNameSchema, scoreTitleSchema } from '../../services/library/librarySchemas';
-import { RETENTION_DAYS } from '../../services/library/recentlyDeleted';
+
 import { listScoreAudience, type WorkspaceAudience } from '../../services/library/scoreAudience';
 import { getRecord } from '../../storage/records';
+import { DELETION_RETENTION_DAYS } from '../../sync/purge';
 
 const MAX_NAMED_MEMBER_COUNT = 3;
 
@@ -110,7 +111,7 @@ async function confirmSharedScoreLoss(account: Account, scoreIds: readonly strin
             : formatCount(sharedScoreCount, 'shared score');
     return showConfirmDialog({
         title: 'Delete for everyone?',
-        message: `${subject} will also be removed for ${workspaces.map(describeAudience).join(', ')}. You have ${RETENTION_DAYS} days to change your mind in Recently deleted.`,
+        message: `${subject} will also be removed for ${workspaces.map(describeAudience).join(', ')}. You have ${DELETION_RETENTION_DAYS} days to change your mind in Recently deleted.`,
         confirmLabel: 'Delete for everyone',
         isDestructive: true,
     });

@@ -1,8 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { FolderRecord } from '../../storage/entities';
 import { listSubtreeIds, readFolderTree } from '../../storage/library/folderTree';
-import { listScoreIdsInFolders } from '../../storage/library/scoreLists';
-import { findRecords } from '../../storage/records';
+import { listScoreIdsInFolders, listScoreOwners } from '../../storage/library/scoreLists';
 import { deleteRecords, restoreRecords, saveRecord, updateRecord, updateRecords } from '../../sync/edits';
 import type { Account } from '../account/Account';
 import { canEditScore } from '../permissions';
@@ -14,9 +13,7 @@ export interface LibraryItems {
 }
 
 export function assertOwnsScores(account: Account, scoreIds: readonly string[]): void {
-    const foreignScore = findRecords(account.db, 'score', scoreIds).find(
-        (score) => !canEditScore(score, account.userId),
-    );
+    const foreignScore = listScoreOwners(account.db, scoreIds).find((score) => !canEditScore(score, account.userId));
     if (foreignScore) {
         throw new Error(`edit score id=${foreignScore.id}: owned by ownerId=${foreignScore.ownerId}`);
     }

@@ -7,10 +7,9 @@ import {
     type DeletedScore,
 } from '../../storage/library/deletedRecords';
 import { listSubtreeIds } from '../../storage/library/folderTree';
+import { DELETION_RETENTION_DAYS } from '../../sync/purge';
 import type { Account } from '../account/Account';
 import type { LibraryItems } from './libraryEdits';
-
-export const RETENTION_DAYS = 30;
 
 /** One deletion stamps its records one after another, so their times differ by up to this much. */
 const SAME_DELETION_TOLERANCE_MS = 1000;
@@ -46,7 +45,7 @@ function collectFolderItems(
 
 /** Folders, then scores, each newest first. Every score is listed, so that one can be restored without its folder. */
 export function listRecentlyDeleted(account: Account, now: Date): DeletedEntry[] {
-    const since = subDays(now, RETENTION_DAYS);
+    const since = subDays(now, DELETION_RETENTION_DAYS);
     const deletedFolders = listFoldersDeletedSince(account.db, since);
     const deletedScores = listScoresDeletedSince(account.db, account.userId, since);
     const foldersById = new Map(deletedFolders.map((folder) => [folder.id, folder]));
@@ -55,8 +54,12 @@ export function listRecentlyDeleted(account: Account, now: Date): DeletedEntry[]
         id,
         deletedAt,
     }: DeletedFolder | DeletedScore): Pick<DeletedEntry, 'id' | 'deletedAt' | 'remainingDays'> => {
-        const remainingMs = addDays(deletedAt, RETENTION_DAYS).getTime() - now.getTime();
-        return { id, deletedAt, remainingDays: Math.min(RETENTION_DAYS, Math.ceil(remainingMs / millisecondsInDay)) };
+        const remainingMs = addDays(deletedAt, DELETION_RETENTION_DAYS).getTime() - now.getTime();
+        return {
+            id,
+            deletedAt,
+            remainingDays: Math.min(DELETION_RETENTION_DAYS, Math.ceil(remainingMs / millisecondsInDay)),
+        };
     };
     const folderEntries = deletedFolders
         .filter((folder) => {

@@ -1,3 +1,4 @@
+import { listLinkedScoreIds } from '../../storage/library/scoreLists';
 import type { Account } from '../account/Account';
 import { listScoreWorkspaces } from '../workspaces/workspaceQueries';
 
@@ -14,7 +15,9 @@ export interface ScoreAudience {
 
 /** Who loses access when `scoreIds` are deleted. */
 export function listScoreAudience(account: Account, scoreIds: readonly string[]): ScoreAudience {
-    const workspacesPerScore = scoreIds.map((scoreId) => listScoreWorkspaces(account, scoreId));
+    const workspacesPerScore = listLinkedScoreIds(account.db, scoreIds).map((scoreId) =>
+        listScoreWorkspaces(account, scoreId),
+    );
     const workspacesById = new Map(workspacesPerScore.flat().map((workspace) => [workspace.id, workspace]));
     return {
         sharedScoreCount: workspacesPerScore.filter((workspaces) => workspaces.length > 0).length,

@@ -1,7 +1,7 @@
 import { and, asc, count, desc, eq, isNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { inList, type Database } from '../database';
 import type { ScoreRecord } from '../entities';
-import { scores, scoreStates } from '../schema';
+import { scores, scoreStates, shareLinks } from '../schema';
 import { searchDocuments } from '../search/searchTables';
 import type { FolderTree } from './folderTree';
 
@@ -133,4 +133,18 @@ export function findSearchableScores(db: Database, scoreIds: readonly string[]):
         .all();
     const rowsById = new Map(rows.map((row) => [row.id, row]));
     return scoreIds.flatMap((scoreId) => rowsById.get(scoreId) ?? []);
+}
+
+/** Those of `scoreIds` that are shared to at least one workspace. */
+export function listLinkedScoreIds(db: Database, scoreIds: readonly string[]): string[] {
+    const rows = db
+        .selectDistinct({ scoreId: shareLinks.scoreId })
+        .from(shareLinks)
+        .where(and(eq(shareLinks.deleted, false), inList(shareLinks.scoreId, scoreIds)))
+        .all();
+    return rows.map((row) => row.scoreId);
+}
+
+export function listScoreOwners(db: Database, scoreIds: readonly string[]): Pick<ScoreRecord, 'id' | 'ownerId'>[] {
+    return db.select({ id: scores.id, ownerId: scores.ownerId }).from(scores).where(inList(scores.id, scoreIds)).all();
 }

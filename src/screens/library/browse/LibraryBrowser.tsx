@@ -71,7 +71,7 @@ export function LibraryBrowser({ location }: { readonly location: LibraryLocatio
                 scoreIds: listAllScoreIds(account, location),
             });
         return {
-            barTitle: `${items.folderIds.length + items.scoreIds.length} selected`,
+            barTitle: `${(items.folderIds.length + items.scoreIds.length).toLocaleString('en')} selected`,
             backIcon: 'close',
             backLabel: 'Stop selecting',
             onBack: endSelection,
@@ -183,5 +183,5 @@ export function LibraryBrowser({ location }: { readonly location: LibraryLocatio
 const styles = StyleSheet.create({
     trailingAction: { marginRight: -spacing.md },
     search: { paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
-    listHeader: { gap: spacing.xs },
+    listHeader: { gap: spacing.xs, paddingBottom: spacing.xs },
 });

@@ -52,8 +52,7 @@ export function LibraryList({
     const selectedItems = selection.items;
 
     const rows = buildLibraryRows(listing, {
-        showsFolders: location.kind === 'folder',
-        showsSharedFolder: location.kind === 'folder' && folderId === null && listing.shared.scoreCount > 0,
+        isRoot: location.kind === 'folder' && folderId === null,
         folderColumnCount,
         scoreColumnCount,
     });
@@ -114,6 +113,22 @@ export function LibraryList({
                             action={{ label: 'New folder', onPress: () => promptNewFolder(account, folderId) }}
                         />
                     </View>
+                );
+            case 'firstFolder':
+                return (
+                    <CardRow
+                        columnCount={scoreColumnCount}
+                        cards={[
+                            <FolderCard
+                                key={row.key}
+                                name="New folder"
+                                contents="Group scores by composer or concert"
+                                icon="folder-open-outline"
+                                isDisabled={selectedItems !== null}
+                                onPress={() => promptNewFolder(account, folderId)}
+                            />,
+                        ]}
+                    />
                 );
             case 'scoresHeader':
                 return (

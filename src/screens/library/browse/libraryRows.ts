@@ -7,6 +7,7 @@ export const SHARED_FOLDER = 'shared';
 /** The list's items. A row holds several cards, since folders and scores have different column counts. */
 export type LibraryRow =
     | { readonly kind: 'foldersHeader'; readonly key: string }
+    | { readonly kind: 'firstFolder'; readonly key: string }
     | { readonly kind: 'scoresHeader'; readonly key: string }
     | {
           readonly kind: 'folders';
@@ -16,28 +17,34 @@ export type LibraryRow =
     | { readonly kind: 'scores'; readonly key: string; readonly scores: readonly ScoreSummary[] };
 
 interface RowOptions {
-    readonly showsFolders: boolean;
-    readonly showsSharedFolder: boolean;
+    readonly isRoot: boolean;
     readonly folderColumnCount: number;
     readonly scoreColumnCount: number;
 }
 
-export function buildLibraryRows(listing: LibraryListing, options: RowOptions): LibraryRow[] {
-    const folders = options.showsSharedFolder ? ([SHARED_FOLDER, ...listing.folders] as const) : listing.folders;
-    const folderRows = splitIntoRows(folders, options.folderColumnCount).map((rowFolders, index): LibraryRow => ({
+function buildFolderSection(listing: LibraryListing, { isRoot, folderColumnCount }: RowOptions): LibraryRow[] {
+    const folders =
+        isRoot && listing.shared.scoreCount > 0 ? ([SHARED_FOLDER, ...listing.folders] as const) : listing.folders;
+    if (folders.length === 0) {
+        return isRoot ? [{ kind: 'firstFolder', key: 'firstFolder' }] : [];
+    }
+    const rows = splitIntoRows(folders, folderColumnCount).map((rowFolders, index): LibraryRow => ({
         kind: 'folders',
         key: `folders-${index}`,
         folders: rowFolders,
     }));
-    const scoreRows = splitIntoRows(listing.scores, options.scoreColumnCount).map((scores): LibraryRow => ({
+    return [{ kind: 'foldersHeader', key: 'foldersHeader' }, ...rows];
+}
+
+function buildScoreSection(listing: LibraryListing, { scoreColumnCount }: RowOptions): LibraryRow[] {
+    const rows = splitIntoRows(listing.scores, scoreColumnCount).map((scores): LibraryRow => ({
         kind: 'scores',
         key: scores[0].id,
         scores,
     }));
-    const folderSection: LibraryRow[] = options.showsFolders
-        ? [{ kind: 'foldersHeader', key: 'foldersHeader' }, ...folderRows]
-        : [];
-    const scoreSection: LibraryRow[] =
-        scoreRows.length > 0 ? [{ kind: 'scoresHeader', key: 'scoresHeader' }, ...scoreRows] : [];
-    return [...folderSection, ...scoreSection];
+    return rows.length > 0 ? [{ kind: 'scoresHeader', key: 'scoresHeader' }, ...rows] : [];
+}
+
+export function buildLibraryRows(listing: LibraryListing, options: RowOptions): LibraryRow[] {
+    return [...buildFolderSection(listing, options), ...buildScoreSection(listing, options)];
 }

@@ -61,7 +61,13 @@ export function BatchImport({ session }: { readonly session: ImportSession }): R
         >
             <FlashList
                 data={items}
-                renderItem={({ item, index }) => <ImportItemCard item={item} index={index} onEdit={setEditedIndex} />}
+                renderItem={({ item, index }) => (
+                    <ImportItemCard
+                        item={item}
+                        index={index}
+                        onEdit={session.isImporting ? undefined : setEditedIndex}
+                    />
+                )}
                 ListHeaderComponent={header}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.content}

@@ -8,7 +8,8 @@ import { spacing } from '../../../theme';
 interface ImportItemCardProps {
     readonly item: ImportItem;
     readonly index: number;
-    readonly onEdit: (index: number) => void;
+    /** Omitted while files are being imported. */
+    readonly onEdit?: (index: number) => void;
 }
 
 export const ImportItemCard = memo(function ImportItemCard({ item, index, onEdit }: ImportItemCardProps): ReactElement {
@@ -34,7 +35,7 @@ export const ImportItemCard = memo(function ImportItemCard({ item, index, onEdit
                     </View>
                     {status === 'imported' && <Chip label="Imported" tone="success" icon="checkmark-circle" />}
                     {status === 'skipped' && <Chip label="Skipped" tone="neutral" />}
-                    {status === 'ready' && (
+                    {status === 'ready' && onEdit && (
                         <IconButton
                             icon="create-outline"
                             label={`Edit ${title}`}
