@@ -1,10 +1,12 @@
-import { DISPLAY_UNITS_PER_SPACE as UNITS, type Glyph } from '../fonts/glyphs';
+import { DISPLAY_UNITS_PER_SPACE, type Glyph } from '../fonts/glyphs';
 import { ABOVE, type Side } from '../layout/staffGeometry';
 import type { GlyphGroup } from '../layout/symbols/glyphGroup';
 import type { InlineText, TextSpan } from '../layout/symbols/inlineText';
 import type { Skyline } from './skyline';
 
+// Local bindings: these are read several times for every shape.
 const { round } = Math;
+const UNITS = DISPLAY_UNITS_PER_SPACE;
 // Sloped shapes enter the skyline as steps of this width.
 const SLOPE_STEP = 1.5;
 

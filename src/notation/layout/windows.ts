@@ -1,10 +1,9 @@
 import type { MeasureRange } from '../engraving/engravedSystem';
 import type { PartSelection } from './partSelection';
 
-// More systems per window even out their spacing; fewer make the first screen sooner. A window has one system less
-// when systems are tall, and one less when they are wide.
-const MAX_SYSTEMS_PER_WINDOW = 4;
-const MIN_TALL_SYSTEM_STAFF_COUNT = 3;
+// More systems per window waste less height; fewer make the first screen sooner.
+const NARROW_WINDOW = { systemCount: 4, maxStaffCount: 4 };
+const WIDE_WINDOW = { systemCount: 3, maxStaffCount: 2 };
 const MIN_WIDE_SYSTEM_WIDTH = 90;
 // A guess from the header alone, in staff spaces.
 const ESTIMATED_OPENING_WIDTH = 8;
@@ -46,10 +45,8 @@ export function divideIntoWindows(
             ESTIMATED_MEASURE_OVERHEAD + measures[firstMeasure - 1].duration * ESTIMATED_QUARTER_WIDTH,
     );
     const totalWidth = slotWidths.reduce((sum, slotWidth) => sum + slotWidth, 0);
-    const systemCount =
-        MAX_SYSTEMS_PER_WINDOW -
-        (staffCount >= MIN_TALL_SYSTEM_STAFF_COUNT ? 1 : 0) -
-        (width >= MIN_WIDE_SYSTEM_WIDTH ? 1 : 0);
+    const size = width >= MIN_WIDE_SYSTEM_WIDTH ? WIDE_WINDOW : NARROW_WINDOW;
+    const systemCount = staffCount > size.maxStaffCount ? size.systemCount - 1 : size.systemCount;
     const windowCount = Math.max(1, Math.round(totalWidth / (systemCount * (width - ESTIMATED_OPENING_WIDTH))));
     const startIndices: number[] = [];
     let x = 0;

@@ -14,9 +14,9 @@ function findDotY(chord: ChordLayout, head: HeadLayout, takenYs: readonly number
     return candidates.find((y) => !takenYs.includes(y));
 }
 
-/** The flag of an up stem hangs down to a dot that has been raised off a line. */
-function hasFlagBesideDot({ chord, heads, hasStem, stemSide }: ChordLayout): boolean {
-    return hasStem && stemSide === ABOVE && chord.value >= 8 && !chord.beams && Number.isInteger(heads[0].y);
+/** The flag of an up stem hangs down to where the dot would be. */
+function hasFlagBesideDot({ chord, hasStem, stemSide }: ChordLayout): boolean {
+    return hasStem && stemSide === ABOVE && chord.value >= 8 && !chord.beams;
 }
 
 /** Aligns the dots of simultaneous chords after `headsRight`. Returns their right edge, from the column. */
