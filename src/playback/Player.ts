@@ -35,6 +35,11 @@ export interface Player {
     getTimeMs(): number;
 }
 
+/** A player that is late in turning the loop must not report the measure after it. */
+export function limitToLoop(timeMs: number, { loopRange }: PlayerSettings): number {
+    return loopRange ? Math.min(timeMs, loopRange.endMs - 1) : timeMs;
+}
+
 export function areRangesEqual(first: TimeRange | null, second: TimeRange | null): boolean {
     return first?.startMs === second?.startMs && first?.endMs === second?.endMs;
 }

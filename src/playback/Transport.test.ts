@@ -1,8 +1,8 @@
 import { parseVoice } from '../../test/fixtures/scores';
 import { createFakeTrack, createTestAudio } from '../../test/playback/testAudio';
+import { DEFAULT_TRANSPORT_SETTINGS, Transport, type TransportSettings } from './Transport';
 import { RecordingPlayer } from './recording/RecordingPlayer';
 import { buildRecordingTimeline } from './recording/recordingTimeline';
-import { DEFAULT_TRANSPORT_SETTINGS, Transport, type TransportSettings } from './Transport';
 
 // Ten measures of one second each.
 const { header } = parseVoice(Array(10).fill('C4:2').join(' | '), {

@@ -1,6 +1,7 @@
 export const MIN_TEMPO_PCT = 40;
 export const MAX_TEMPO_PCT = 200;
 export const WRITTEN_TEMPO_PCT = 100;
+export const TEMPO_STEP_PCT = 5;
 
 export interface SpeedTrainer {
     readonly stepPct: number;

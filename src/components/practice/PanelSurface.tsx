@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
+import { useToastClearance } from '../ui';
 
 const TWO_COLUMN_MIN_WIDTH = 640;
 const NARROW_MAX_WIDTH = 360;
@@ -14,13 +15,13 @@ export function useIsTwoColumnPanel(): boolean {
 
 interface PanelSurfaceProps {
     readonly label: string;
-    readonly onLayout?: ViewProps['onLayout'];
     readonly children: ReactNode;
 }
 
 /** The background of a panel at the bottom of the score, with its safe area. */
-export function PanelSurface({ label, onLayout, children }: PanelSurfaceProps): ReactElement {
+export function PanelSurface({ label, children }: PanelSurfaceProps): ReactElement {
     const styles = useStyles();
+    const handleLayout = useToastClearance();
     const insets = useSafeAreaInsets();
     const margin = useWindowDimensions().width < NARROW_MAX_WIDTH ? spacing.md : spacing.page;
     const padding = {
@@ -29,7 +30,7 @@ export function PanelSurface({ label, onLayout, children }: PanelSurfaceProps): 
         paddingBottom: Math.max(insets.bottom, spacing.md),
     };
     return (
-        <View role="region" aria-label={label} onLayout={onLayout} style={[styles.surface, padding]}>
+        <View role="region" aria-label={label} onLayout={handleLayout} style={[styles.surface, padding]}>
             <View style={styles.content}>{children}</View>
         </View>
     );

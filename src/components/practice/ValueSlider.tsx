@@ -1,7 +1,6 @@
 import Slider from '@react-native-community/slider';
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { sizes, useTheme } from '../../theme';
 
 /** A value is applied when the thumb rests for this long, so that it is heard before the finger lifts. */
@@ -25,8 +24,6 @@ export function ValueSlider(props: ValueSliderProps): ReactElement {
     const [drag, setDrag] = useState<{ readonly startValue: number; readonly value: number } | null>(null);
     const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
     useEffect(() => () => clearTimeout(timerRef.current), []);
-    // Without this, a bottom sheet's own pan takes the drag from the slider on Android.
-    const nativeGesture = useMemo(() => Gesture.Native().disallowInterruption(true), []);
 
     function applyValue(newValue: number): void {
         clearTimeout(timerRef.current);
@@ -42,27 +39,25 @@ export function ValueSlider(props: ValueSliderProps): ReactElement {
     return (
         <View style={style}>
             {renderCaption(drag?.value ?? value)}
-            <GestureDetector gesture={nativeGesture}>
-                <Slider
-                    aria-label={label}
-                    // A new `value` during a drag would pull the native thumb away from the finger.
-                    value={drag?.startValue ?? value}
-                    minimumValue={min}
-                    maximumValue={max}
-                    step={step}
-                    tapToSeek
-                    minimumTrackTintColor={colors.primary}
-                    maximumTrackTintColor={colors.border}
-                    thumbTintColor={colors.primary}
-                    onSlidingStart={() => setDrag({ startValue: value, value })}
-                    onValueChange={handleValueChange}
-                    onSlidingComplete={(newValue) => {
-                        applyValue(newValue);
-                        setDrag(null);
-                    }}
-                    style={styles.slider}
-                />
-            </GestureDetector>
+            <Slider
+                aria-label={label}
+                // A new `value` during a drag would pull the native thumb away from the finger.
+                value={drag?.startValue ?? value}
+                minimumValue={min}
+                maximumValue={max}
+                step={step}
+                tapToSeek
+                minimumTrackTintColor={colors.primary}
+                maximumTrackTintColor={colors.border}
+                thumbTintColor={colors.primary}
+                onSlidingStart={() => setDrag({ startValue: value, value })}
+                onValueChange={handleValueChange}
+                onSlidingComplete={(newValue) => {
+                    applyValue(newValue);
+                    setDrag(null);
+                }}
+                style={styles.slider}
+            />
         </View>
     );
 }

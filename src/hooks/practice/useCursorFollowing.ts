@@ -35,11 +35,12 @@ export function computeVisibleArea(viewportHeight: number, insets: ScoreInsets):
     return { top: insets.top, height: Math.max(1, viewportHeight - insets.top - insets.bottom) };
 }
 
+/** A system that is taller than the screen is visible while it fills the screen, whichever staves that shows. */
 export function isFrameVisible(frame: SystemFrame, scroll: ScoreScroll, insets: ScoreInsets): boolean {
     const area = computeVisibleArea(scroll.viewportHeight.get(), insets);
     const top = frame.top - scroll.offset.get() - area.top;
-    const bottom = top + Math.min(frame.height, area.height);
-    return top >= -VISIBILITY_TOLERANCE_PX && bottom <= area.height + VISIBILITY_TOLERANCE_PX;
+    const visibleHeight = Math.min(top + frame.height, area.height) - Math.max(top, 0);
+    return visibleHeight >= Math.min(frame.height, area.height) - VISIBILITY_TOLERANCE_PX;
 }
 
 /** Keeps the cursor's system, and the one to be read next, on screen. A loop that fits the screen does not scroll. */
@@ -49,19 +50,22 @@ export function useCursorFollowing(options: FollowingOptions): CursorFollowing {
     const suspendedUntilRef = useRef(0);
 
     const revealCursor = useStableCallback(() => {
-        const { readingMeasure: measure, onset } = cursor.store.getState();
+        const { measure, readingMeasure, onset } = cursor.store.getState();
         const view = scoreViewRef.current;
-        const frame = view?.getSystemFrame(measure);
+        const frame = view?.getSystemFrame(readingMeasure);
         if (!view || !frame) {
             return;
         }
-        const readsAhead = onset !== null && frame.lastMeasure < (loop?.endMeasure ?? measureCount);
-        const nextFrame = (readsAhead && view.getSystemFrame(frame.lastMeasure + 1)) || frame;
+        // Making room for the next system waits until the previous one has finished sounding.
+        const isSounding = onset !== null && measure >= frame.firstMeasure && measure <= frame.lastMeasure;
+        const readsAhead = isSounding && frame.lastMeasure < (loop?.endMeasure ?? measureCount);
+        const area = computeVisibleArea(scroll.viewportHeight.get(), insets);
+        const nextFrame =
+            (readsAhead && frame.height < area.height && view.getSystemFrame(frame.lastMeasure + 1)) || frame;
         if (!isFrameVisible(frame, scroll, insets) || !isFrameVisible(nextFrame, scroll, insets)) {
-            const area = computeVisibleArea(scroll.viewportHeight.get(), insets);
             const spareFraction = Math.max(0, 1 - (frame.height + nextFrame.height) / area.height);
             const viewportFraction = Math.min(spareFraction / 2, MAX_TOP_FRACTION);
-            view.scrollToMeasure(measure, { viewportFraction, animated: !isMotionReduced });
+            view.scrollToMeasure(readingMeasure, { viewportFraction, animated: !isMotionReduced });
         }
     });
 
@@ -72,7 +76,8 @@ export function useCursorFollowing(options: FollowingOptions): CursorFollowing {
         return cursor.store.subscribe((state, previous) => {
             const hasStarted = state.onset !== null && previous.onset === null;
             const isSuspended = state.onset !== null && Date.now() < suspendedUntilRef.current;
-            if (hasStarted || (state.readingMeasure !== previous.readingMeasure && !isSuspended)) {
+            const hasMoved = state.measure !== previous.measure || state.readingMeasure !== previous.readingMeasure;
+            if (hasStarted || (hasMoved && !isSuspended)) {
                 revealCursor();
             }
         });

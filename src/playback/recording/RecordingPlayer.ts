@@ -1,7 +1,7 @@
 import type { AudioGraph, AudioTrack } from '../../device/audio';
 import { clamp } from '../../notation/anchors/geometry';
 import type { ScoreHeader } from '../../notation/model';
-import type { Player, PlayerListener, PlayerSettings, TimeRange } from '../Player';
+import { limitToLoop, type Player, type PlayerListener, type PlayerSettings, type TimeRange } from '../Player';
 import { Metronome } from '../sound/Metronome';
 import { computeNextPassTempo, convertTempoToRate } from '../tempo';
 
@@ -92,8 +92,7 @@ export class RecordingPlayer implements Player {
         }
         const elapsedMs = playback.polledAt === null ? 0 : performance.now() - playback.polledAt;
         const estimatedMs = playback.polledMs + elapsedMs * convertTempoToRate(playback.settings.tempoPct);
-        const lastMs = (playback.settings.loopRange?.endMs ?? Infinity) - 1;
-        playback.reportedMs = Math.min(Math.max(playback.reportedMs, estimatedMs), lastMs);
+        playback.reportedMs = limitToLoop(Math.max(playback.reportedMs, estimatedMs), playback.settings);
         return playback.reportedMs;
     }
 

@@ -4,11 +4,11 @@ import { convertMidiToHz, detectMidiNote, detectOnsets, measureAmplitude } from 
 import { createTestAudio, SAMPLE_RATE } from '../../../test/playback/testAudio';
 import type { PianoSample } from '../../device/audio';
 import type { Score } from '../../notation/model';
-import { buildTimeline } from '../timeline/timeline';
 import { DEFAULT_TRANSPORT_SETTINGS, Transport, type TransportSettings } from '../Transport';
-import { computePresetVolumes } from './mixer';
+import { buildTimeline } from '../timeline/timeline';
 import { Piano } from './Piano';
 import { SynthesizerPlayer } from './SynthesizerPlayer';
+import { computePresetVolumes } from './mixer';
 
 const START_SECONDS = 0.05;
 const MAX_ONSET_ERROR_SECONDS = 0.005;

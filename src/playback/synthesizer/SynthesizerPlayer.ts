@@ -1,6 +1,13 @@
 import type { AudioGraph } from '../../device/audio';
 import type { Score } from '../../notation/model';
-import { areRangesEqual, type Player, type PlayerListener, type PlayerSettings, type TimeRange } from '../Player';
+import {
+    areRangesEqual,
+    limitToLoop,
+    type Player,
+    type PlayerListener,
+    type PlayerSettings,
+    type TimeRange,
+} from '../Player';
 import { findPosition, listEntryIndicesInRange } from '../position';
 import { Metronome } from '../sound/Metronome';
 import { VoicePool } from '../sound/VoicePool';
@@ -142,7 +149,10 @@ export class SynthesizerPlayer implements Player {
 
     getTimeMs(): number {
         const now = this.graph.currentTime;
-        return this.playback ? convertToTimelineMs(findSegment(this.playback, now), now) : this.preparedMs;
+        const { playback } = this;
+        return playback
+            ? limitToLoop(convertToTimelineMs(findSegment(playback, now), now), playback.settings)
+            : this.preparedMs;
     }
 
     private handleTick(playback: Playback): void {

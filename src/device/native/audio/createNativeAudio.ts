@@ -1,9 +1,10 @@
+import { Asset } from 'expo-asset';
 import { setAudioModeAsync } from 'expo-audio';
 import { AppState } from 'react-native';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
-import type { AudioServices } from '../../audio';
+import type { AudioServices, PianoSample } from '../../audio';
 import { openAudioTrack } from './openAudioTrack';
-import { PIANO_SAMPLE_ASSETS } from './pianoSampleAssets';
+import { PIANO_SAMPLE_ASSETS, type PianoSampleAsset } from './pianoSampleAssets';
 
 function subscribeToInterruptions(listener: () => void): () => void {
     const subscriptions = [
@@ -41,6 +42,12 @@ export function createNativeAudio(): AudioServices {
         return context;
     }
 
+    // Given an asset id, an Android release build would pass the file through base64 on the JavaScript thread.
+    async function decodePianoSample({ midiNoteNumber, assetId }: PianoSampleAsset): Promise<PianoSample> {
+        const { localUri, uri } = await Asset.fromModule(assetId).downloadAsync();
+        return { midiNoteNumber, buffer: await getGraph().decodeAudioData(localUri ?? uri) };
+    }
+
     async function activateSession(): Promise<void> {
         if (!isAudioModeSet) {
             // 'mixWithOthers' stops expo-audio from requesting the Android focus, which would interrupt the owner.
@@ -69,13 +76,7 @@ export function createNativeAudio(): AudioServices {
 
     return {
         getGraph,
-        decodePianoSamples: () =>
-            Promise.all(
-                PIANO_SAMPLE_ASSETS.map(async ({ midiNoteNumber, assetId }) => ({
-                    midiNoteNumber,
-                    buffer: await getGraph().decodeAudioData(assetId),
-                })),
-            ),
+        decodePianoSamples: () => Promise.all(PIANO_SAMPLE_ASSETS.map(decodePianoSample)),
         openTrack: openAudioTrack,
         activateSession: () => enqueueSessionChange(activateSession),
         deactivateSession: () => enqueueSessionChange(deactivateSession),

@@ -48,59 +48,69 @@ export function LoopPanel(props: LoopPanelProps): ReactElement {
     }
 
     const hint = (
-        <Text variant="secondary" aria-live="polite" style={isTwoColumn && styles.wideHint}>
+        <Text variant="secondary" aria-live="polite" style={isTwoColumn && styles.fill}>
             {isChoosingEnd ? 'Now tap the last measure.' : 'Tap the first measure, or drag the handles.'}
         </Text>
     );
+    const actions = (
+        <View style={[styles.line, styles.actions]}>
+            <Button
+                label="Play"
+                accessibilityLabel="Play loop"
+                icon="play"
+                isPill
+                onPress={onPlay}
+                style={styles.action}
+            />
+            <Button
+                label="Scroll"
+                accessibilityLabel="Auto-scroll loop"
+                icon="arrow-down-circle-outline"
+                variant="secondary"
+                isPill
+                onPress={onAutoScroll}
+                style={styles.action}
+            />
+            <Button
+                label="Clear"
+                accessibilityLabel="Clear loop"
+                variant="neutral"
+                isPill
+                onPress={clearLoop}
+                style={styles.action}
+            />
+        </View>
+    );
     return (
-        <PracticePanel title="Loop" onClose={onClose} notice={isTwoColumn && hint}>
-            {!isTwoColumn && hint}
-            <View style={isTwoColumn ? styles.columns : styles.rows}>
-                {shownLoop && (
-                    <View style={[styles.line, isTwoColumn && styles.fill]}>
-                        {renderEdgeStepper(shownLoop, 'start')}
-                        <Text variant="secondary">to</Text>
-                        {renderEdgeStepper(shownLoop, 'end')}
+        <PracticePanel
+            title="Loop"
+            onClose={onClose}
+            notice={
+                isTwoColumn ? (
+                    <View style={styles.line}>
+                        {hint}
+                        {actions}
                     </View>
-                )}
-                <View style={[styles.line, styles.actions]}>
-                    <Button
-                        label="Play"
-                        accessibilityLabel="Play loop"
-                        icon="play"
-                        isPill
-                        onPress={onPlay}
-                        style={styles.action}
-                    />
-                    <Button
-                        label="Scroll"
-                        accessibilityLabel="Auto-scroll loop"
-                        icon="arrow-down-circle-outline"
-                        variant="secondary"
-                        isPill
-                        onPress={onAutoScroll}
-                        style={styles.action}
-                    />
-                    <Button
-                        label="Clear"
-                        accessibilityLabel="Clear loop"
-                        variant="neutral"
-                        isPill
-                        onPress={clearLoop}
-                        style={styles.action}
-                    />
+                ) : (
+                    hint
+                )
+            }
+        >
+            {shownLoop && (
+                <View style={styles.line}>
+                    {renderEdgeStepper(shownLoop, 'start')}
+                    <Text variant="secondary">to</Text>
+                    {renderEdgeStepper(shownLoop, 'end')}
                 </View>
-            </View>
+            )}
+            {!isTwoColumn && actions}
         </PracticePanel>
     );
 }
 
 const styles = StyleSheet.create({
-    rows: { gap: spacing.sm },
-    columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
     line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     actions: { flexWrap: 'wrap' },
     action: { flexGrow: 1 },
-    wideHint: { marginTop: spacing.xs },
     fill: { flex: 1 },
 });

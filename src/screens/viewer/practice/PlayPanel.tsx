@@ -44,57 +44,61 @@ export function PlayPanel({ practice, accompaniment, transport, cursor, onClose 
     const sourceName = isRecording ? 'Recording' : 'Piano';
 
     return (
-        <PracticePanel
-            title="Play along"
-            onClose={onClose}
-            accessory={
-                <View style={styles.accessory}>
-                    <Chip
-                        label={sourceName}
-                        accessibilityLabel={`Sound: ${sourceName}`}
-                        icon={isRecording ? 'disc-outline' : 'musical-notes'}
-                        trailingIcon="chevron-down"
-                        onPress={() => setOpenSheet('sound')}
-                    />
-                    {isMetronomeOn && <Chip label="Metronome" tone="neutral" onPress={() => setOpenSheet('options')} />}
-                </View>
-            }
-            notice={<AccompanimentNotice practice={practice} accompaniment={accompaniment} />}
-            details={[
-                <TempoSlider key="tempo" practice={practice} cursor={cursor} />,
-                <TransposeControls key="transpose" practice={practice} />,
-            ]}
-        >
-            <View style={styles.transport}>
-                <PositionLabel header={practice.header} cursor={cursor} detail={describePassage(practice)} />
-                <IconButton
-                    icon="play-skip-back"
-                    label="Back to start"
-                    iconSize={20}
-                    onPress={() => transport.seekToStart()}
-                />
-                <PlayButton
-                    status={status}
-                    isLoading={accompaniment.player === null}
-                    isDisabled={accompaniment.isUnavailable}
-                    onPress={() => transport.toggle()}
-                />
-                <View style={styles.loop}>
-                    <LoopButton practice={practice} cursor={cursor} />
-                </View>
-                <View style={styles.options}>
+        <>
+            <PracticePanel
+                title="Play along"
+                onClose={onClose}
+                accessory={
+                    <View style={styles.accessory}>
+                        <Chip
+                            label={sourceName}
+                            accessibilityLabel={`Sound: ${sourceName}`}
+                            icon={isRecording ? 'disc-outline' : 'musical-notes'}
+                            trailingIcon="chevron-down"
+                            onPress={() => setOpenSheet('sound')}
+                        />
+                        {isMetronomeOn && (
+                            <Chip label="Metronome" tone="neutral" onPress={() => setOpenSheet('options')} />
+                        )}
+                    </View>
+                }
+                notice={<AccompanimentNotice practice={practice} accompaniment={accompaniment} />}
+                details={[
+                    <TempoSlider key="tempo" practice={practice} cursor={cursor} />,
+                    <TransposeControls key="transpose" practice={practice} />,
+                ]}
+            >
+                <View style={styles.transport}>
+                    <PositionLabel header={practice.header} cursor={cursor} detail={describePassage(practice)} />
                     <IconButton
-                        icon="options-outline"
-                        label="Practice options"
-                        onPress={() => setOpenSheet('options')}
+                        icon="play-skip-back"
+                        label="Back to start"
+                        iconSize={20}
+                        onPress={() => transport.seekToStart()}
                     />
+                    <PlayButton
+                        status={status}
+                        isLoading={accompaniment.player === null}
+                        isDisabled={accompaniment.isUnavailable}
+                        onPress={() => transport.toggle()}
+                    />
+                    <View style={styles.loop}>
+                        <LoopButton practice={practice} cursor={cursor} />
+                    </View>
+                    <View style={styles.options}>
+                        <IconButton
+                            icon="options-outline"
+                            label="Practice options"
+                            onPress={() => setOpenSheet('options')}
+                        />
+                    </View>
                 </View>
-            </View>
+            </PracticePanel>
             {openSheet === 'sound' && (
                 <SoundSheet practice={practice} accompaniment={accompaniment} onClose={closeSheet} />
             )}
             {openSheet === 'options' && <PracticeOptionsSheet practice={practice} onClose={closeSheet} />}
-        </PracticePanel>
+        </>
     );
 }
 

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { Row, RowGroup, Sheet, Stepper, SwitchRow } from '../../../components/ui';
 import { usePreference } from '../../../hooks/usePreference';
-import { MAX_TEMPO_PCT, MIN_TEMPO_PCT, type SpeedTrainer } from '../../../playback/tempo';
+import { MAX_TEMPO_PCT, MIN_TEMPO_PCT, TEMPO_STEP_PCT, type SpeedTrainer } from '../../../playback/tempo';
 import { HAS_COUNT_IN, IS_METRONOME_ON, SPEED_TRAINER } from '../../../storage/practice/practicePreferences';
 import { formatPercent } from './labels';
 import { saveOrReport, type Practice } from './usePractice';
 
 const MAX_TRAINER_STEP_PCT = 20;
-const TEMPO_STEP_PCT = 5;
 
 interface PracticeOptionsSheetProps {
     readonly practice: Practice;

@@ -6,12 +6,10 @@ import { ValueSlider } from '../../../components/practice/ValueSlider';
 import { Text } from '../../../components/ui';
 import type { Cursor } from '../../../hooks/practice/useCursor';
 import { getGlyphPath, getGlyphViewBox } from '../../../notation/fonts/glyphs';
-import { convertTempoToRate, MAX_TEMPO_PCT, MIN_TEMPO_PCT } from '../../../playback/tempo';
+import { convertTempoToRate, MAX_TEMPO_PCT, MIN_TEMPO_PCT, TEMPO_STEP_PCT } from '../../../playback/tempo';
 import { spacing, useTheme } from '../../../theme';
 import { formatPercent } from './labels';
 import type { Practice } from './usePractice';
-
-const TEMPO_STEP_PCT = 5;
 
 interface TempoSliderProps {
     readonly practice: Practice;
