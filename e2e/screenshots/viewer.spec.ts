@@ -1,7 +1,9 @@
 import { DEMO_SCORES } from '../../dev/demo/scores';
 import { parseScore } from '../../src/notation/musicxml/parseScore';
-import { test } from '../support/fixtures';
-import { createFile, importScore, openScore } from '../support/library';
+import { draftAnnotation } from '../../test/recordDrafts';
+import { pushRecords, pushWorkspace, uploadScore } from '../support/ensembleRecords';
+import { expect, test } from '../support/fixtures';
+import { createFile, importScore, openFolder, openScore } from '../support/library';
 import { captureScreen } from '../support/screenshots';
 import { createUser } from '../support/users';
 import {
@@ -90,4 +92,63 @@ test('viewer', async ({ openDevice }) => {
     await showOnlyPart(page, 'Voice');
     await waitForSheetToClose(page);
     await captureScreen(page, 'viewer-one-part');
+});
+
+test('shared marks and unavailable scores', async ({ openDevice }) => {
+    const director = await createUser({ displayName: 'Director' });
+    const student = await createUser({ displayName: 'Student', isVerified: true });
+    const record = await uploadScore(director, DEMO_SCORES.shenandoah);
+    const workspaceId = await pushWorkspace(director, { invites: [student], scores: [record] });
+    await pushWorkspace(director, { scores: [record], name: 'Thursday evening community singers and friends' });
+    const anchor = { part: 'P1', measure: 4, noteIndex: 2, staffOffsetY: -2, scoreVersion: 1 };
+    await pushRecords(director, 'annotation', [
+        draftAnnotation(director.id, { scoreId: record.id, workspaceId, anchor }),
+    ]);
+
+    const directorPage = await openDevice(director);
+    await openScore(directorPage, 'Shenandoah');
+    await selectTool(directorPage, 'Pen');
+    await selectAudience(directorPage, 'Shared');
+    await captureScreen(directorPage, 'annotate-choose-workspace');
+    await directorPage.getByRole('radio', { name: /^Thursday/ }).click();
+    await captureScreen(directorPage, 'annotate-shared');
+
+    const studentPage = await openDevice(student);
+    await openFolder(studentPage, 'Shared with me');
+    await openScore(studentPage, 'Shenandoah');
+    await tapMark(getMarks(studentPage, 'text'));
+    await captureScreen(studentPage, 'viewer-read-only-mark');
+
+    const measures = score.header.measures.map((_, index) => (index === 3 ? null : index + 1));
+    const replacement = await uploadScore(director, DEMO_SCORES.shenandoah);
+    await pushRecords(director, 'score', [
+        { ...record, xmlBlobKey: replacement.xmlBlobKey, version: 2, measureMappings: [{ fromVersion: 1, measures }] },
+    ]);
+    await expect(getMarks(studentPage, 'text')).toHaveCount(0);
+    await getButton(studentPage, 'View options').click();
+    await getButton(studentPage, 'Marks and layers').click();
+    await captureScreen(studentPage, 'viewer-layers-replaced-file');
+    await closeSheet(studentPage);
+
+    await pushRecords(director, 'score', [{ ...record, deleted: true }]);
+    await expect(studentPage.getByText('This score is gone')).toBeVisible();
+    await captureScreen(studentPage, 'viewer-missing');
+});
+
+test('a score whose file is not on the device', async ({ openDevice }) => {
+    const user = await createUser();
+    const page = await openDevice(user);
+    await page.route('**/blobs/**', (route) =>
+        route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    );
+    await uploadScore(user, DEMO_SCORES.shenandoah);
+    await openScore(page, 'Shenandoah');
+    await expect(page.getByText('This score didn’t open')).toBeVisible();
+    await captureScreen(page, 'viewer-error');
+    await page.context().setOffline(true);
+    await page.unroute('**/blobs/**');
+    await expect(page.getByText('Not on this device yet')).toBeVisible();
+    await captureScreen(page, 'viewer-offline');
+    await page.context().setOffline(false);
+    await waitForScore(page);
 });

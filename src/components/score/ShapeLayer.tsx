@@ -1,18 +1,21 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
-import { expandBox, mergeBoxes } from '../../notation/anchors/geometry';
+import { clamp, expandBox, mergeBoxes } from '../../notation/anchors/geometry';
 import { buildHighlightPath, buildStrokePath, type AnnotationShape } from '../../notation/anchors/shapes';
+import type { EngravedSystem } from '../../notation/engraving/engravedSystem';
 import { DISPLAY_UNITS_PER_SPACE } from '../../notation/fonts/glyphs';
 import { TEXT_FONT_FAMILIES } from '../../notation/fonts/textMetrics';
 import { getHighlightOpacity, resolveInkColor, useTheme } from '../../theme';
 
 // In staff spaces. Covers antialiasing and characters that are wider than their measured width.
 const LAYER_MARGIN = 1;
+// How far ink may reach above or below its system. Android cannot draw an <Svg> of unbounded size.
+const MAX_OVERFLOW_PX = 900;
 
 interface ShapeLayerProps {
     readonly shapes: readonly AnnotationShape[];
-    readonly staffSpacePx: number;
+    readonly system: EngravedSystem;
     /** Limits the layer to a band of a tall system. */
     readonly clipTopPx?: number;
     readonly clipBottomPx?: number;
@@ -21,9 +24,9 @@ interface ShapeLayerProps {
 /** Draws annotations within a view that covers their system. It is only as large as they are, and may overflow it. */
 export const ShapeLayer = memo(function ShapeLayer({
     shapes,
-    staffSpacePx,
-    clipTopPx = -Infinity,
-    clipBottomPx = Infinity,
+    system: { staffSpacePx, widthPx, heightPx },
+    clipTopPx = -MAX_OVERFLOW_PX,
+    clipBottomPx = heightPx + MAX_OVERFLOW_PX,
 }: ShapeLayerProps): ReactElement | null {
     const visibleShapes = shapes.filter(
         ({ box }) => box.y * staffSpacePx < clipBottomPx && (box.y + box.height) * staffSpacePx > clipTopPx,
@@ -32,9 +35,9 @@ export const ShapeLayer = memo(function ShapeLayer({
         return null;
     }
     const bounds = expandBox(mergeBoxes(visibleShapes.map((shape) => shape.box)), LAYER_MARGIN);
-    const left = Math.floor(bounds.x * staffSpacePx);
+    const left = clamp(Math.floor(bounds.x * staffSpacePx), 0, widthPx - 1);
     const top = Math.max(Math.floor(bounds.y * staffSpacePx), clipTopPx);
-    const width = Math.ceil(bounds.width * staffSpacePx);
+    const width = clamp(Math.ceil((bounds.x + bounds.width) * staffSpacePx), left + 1, widthPx) - left;
     const height = Math.min(Math.ceil((bounds.y + bounds.height) * staffSpacePx), clipBottomPx) - top;
     const viewBox = [left, top, width, height].map((length) => (length * DISPLAY_UNITS_PER_SPACE) / staffSpacePx);
     return (

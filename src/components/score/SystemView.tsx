@@ -42,7 +42,7 @@ export function SystemView(props: SystemViewProps): ReactElement {
                     <ShapeLayer
                         key={tile}
                         shapes={drawnShapes}
-                        staffSpacePx={system.staffSpacePx}
+                        system={system}
                         clipTopPx={tile > 0 ? tile * tileHeight : undefined}
                         clipBottomPx={tile < lastTileIndex ? (tile + 1) * tileHeight : undefined}
                     />

@@ -4,16 +4,20 @@ import { ANNOTATION_SYMBOL_NAMES } from './symbols';
 export const MAX_TEXT_LENGTH = 500;
 export const MAX_STROKE_POINT_COUNT = 2000;
 export const DEFAULT_STROKE_WIDTH = 0.28;
+// Shared annotations come from other people's devices, so their numbers are bounded before anything is sized by them.
+const MAX_MEASURE = 100_000;
+const MAX_STAFF_OFFSET = 400;
+const MAX_STROKE_WIDTH = 4;
 const DEFAULT_COLOR = '#1565C0';
 
-const measureSchema = z.number().int().min(1);
+const measureSchema = z.number().int().min(1).max(MAX_MEASURE);
 const timeSchema = z.number().min(0).max(1);
 const staffSchema = z.object({ part: z.string(), staffIndex: z.number().int().min(0).default(0) });
 
 const anchorSchema = staffSchema.extend({
     measure: measureSchema,
     noteIndex: z.number().int().min(0).nullable().default(null),
-    staffOffsetY: z.number().default(-2),
+    staffOffsetY: z.number().min(-MAX_STAFF_OFFSET).max(MAX_STAFF_OFFSET).default(-2),
     scoreVersion: z.number().int().optional(),
 });
 
@@ -88,7 +92,7 @@ const annotationSchema = z.discriminatedUnion('type', [
         payload: z.object({
             ...spanFields,
             /** In staff spaces. */
-            width: z.number().positive().default(DEFAULT_STROKE_WIDTH),
+            width: z.number().positive().max(MAX_STROKE_WIDTH).default(DEFAULT_STROKE_WIDTH),
             segments: z.array(inkSegmentSchema).min(1),
         }),
     }),

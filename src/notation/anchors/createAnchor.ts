@@ -1,12 +1,13 @@
 import type { NoteBounds, StaffBounds } from '../engraving/engravedSystem';
 import type { AnnotationAnchor, AnnotationContent } from './annotation';
-import { findMinimum, getBoxCenter, roundToDecimals } from './geometry';
+import { clamp, findMinimum, getBoxCenter, roundToDecimals } from './geometry';
 import type { ScoreHit } from './hitTest';
 import { isSameStaff, roundTime } from './measureBox';
 import { ANNOTATION_SYMBOLS, type AnnotationSymbol } from './symbols';
 
 // In staff spaces.
 const LABEL_DISTANCE = 1.6;
+const MAX_LABEL_DISTANCE = 14;
 const COLUMN_SNAP_DISTANCE = 1.6;
 // A fingering's preferred position follows its note by this fraction, so a chord's fingerings stack in pitch order.
 const FINGERING_PITCH_RATIO = 0.05;
@@ -39,10 +40,15 @@ function getSideOffset(staff: StaffBounds, side: StaffSide): number {
     return side === 'above' ? -LABEL_DISTANCE : staff.height + LABEL_DISTANCE;
 }
 
+/** Limited, so that a tap in the empty space after the last system does not stretch that system. */
+export function getDropOffset({ point, staff }: ScoreHit): number {
+    return clamp(point.y - staff.top, -MAX_LABEL_DISTANCE, staff.height + MAX_LABEL_DISTANCE);
+}
+
 /** A label goes where the finger is when that is outside the staff, and otherwise on its usual side. */
 export function positionLabel(hit: ScoreHit, defaultSide: StaffSide): { anchor: AnnotationAnchor; time: number } {
     const note = findNoteInColumn(hit, COLUMN_SNAP_DISTANCE);
-    const staffOffsetY = hit.isOnStaff ? getSideOffset(hit.staff, defaultSide) : hit.point.y - hit.staff.top;
+    const staffOffsetY = hit.isOnStaff ? getSideOffset(hit.staff, defaultSide) : getDropOffset(hit);
     return { anchor: createAnchor(hit, note, staffOffsetY), time: roundTime(note?.timeFraction ?? hit.timeFraction) };
 }
 

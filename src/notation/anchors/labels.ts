@@ -19,6 +19,8 @@ const MAX_TEXT_WIDTH = 36;
 // Text with less room than this before the system's edge shifts left; narrower lines would be hard to read.
 const MIN_WRAP_WIDTH = 16;
 const EDGE_MARGIN = 1.5;
+// Keeps text off the screen's edge and apart from the next label.
+const TEXT_END_PADDING = 0.5;
 const STAFF_MIDDLE_OFFSET = 2;
 // Digits have no descenders and are shorter than the font's ascent, so a chord's fingerings stack tightly.
 const DIGIT_HEIGHT_RATIO = 0.74;
@@ -70,8 +72,9 @@ function measureLabel(annotation: LabelAnnotation, lines: readonly string[]): Pi
         return { width: glyph.right - glyph.left, height: glyph.bottom - glyph.top };
     }
     const { font, fontSize, lineHeight } = getLineMetrics(annotation.type);
+    const textWidth = Math.max(0, ...lines.map((line) => measureText(line, font, fontSize)));
     return {
-        width: Math.max(0, ...lines.map((line) => measureText(line, font, fontSize))),
+        width: annotation.type === 'text' ? textWidth + TEXT_END_PADDING : textWidth,
         height: lines.length * lineHeight,
     };
 }

@@ -1,5 +1,5 @@
 import type { Annotation, AnnotationContent, AnnotationOfType, LabelAnnotation } from './annotation';
-import { createAnchor, findNoteInColumn, positionLabel } from './createAnchor';
+import { createAnchor, findNoteInColumn, getDropOffset, positionLabel } from './createAnchor';
 import { createInk, createInkFromSegments } from './createInk';
 import { clamp, getBoxCenter, type Point } from './geometry';
 import { createHighlight, createRangeHighlight, RANGE_PADDING } from './highlights';
@@ -58,7 +58,7 @@ function moveLabel(label: LabelAnnotation, drag: AnnotationDrag): AnnotationCont
         findStaffBounds(hit.system, ownNote) === staff;
     return {
         type: 'fingering',
-        anchor: createAnchor(hit, isOwnChord ? ownNote : nearestNote, hit.point.y - staff.top),
+        anchor: createAnchor(hit, isOwnChord ? ownNote : nearestNote, getDropOffset(hit)),
         payload: { ...label.payload, time: roundTime(nearestNote.timeFraction) },
     };
 }

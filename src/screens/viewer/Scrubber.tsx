@@ -15,16 +15,10 @@ interface ScrubberProps {
 export function Scrubber({ measures, topMeasure, onScrub, onOpenGoTo }: ScrubberProps): ReactElement {
     const { colors } = useTheme();
     const { label } = measures[topMeasure - 1];
-    const lastLabel = measures[measures.length - 1].label;
     return (
         <View style={styles.row}>
-            <Touchable
-                aria-label={`Measure ${label} of ${lastLabel}. Go to a measure`}
-                onPress={onOpenGoTo}
-                style={styles.position}
-            >
+            <Touchable aria-label={`Measure ${label}. Go to a measure`} onPress={onOpenGoTo} style={styles.position}>
                 <Icon name="locate-outline" size={16} color="primary" />
-                {/* A fixed width keeps the slider from resizing under the finger. */}
                 <Text
                     variant="captionStrong"
                     color="primary"
@@ -32,7 +26,7 @@ export function Scrubber({ measures, topMeasure, onScrub, onOpenGoTo }: Scrubber
                     maxFontSizeMultiplier={1.2}
                     style={styles.label}
                 >
-                    {label} of {lastLabel}
+                    m. {label}
                 </Text>
             </Touchable>
             <Slider
@@ -55,11 +49,12 @@ export function Scrubber({ measures, topMeasure, onScrub, onOpenGoTo }: Scrubber
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+    // A fixed width keeps the slider from resizing under the finger.
     position: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.xs,
-        width: 104,
+        width: 88,
         minHeight: sizes.touchTarget,
         paddingLeft: spacing.md,
     },

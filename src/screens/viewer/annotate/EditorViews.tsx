@@ -69,7 +69,7 @@ function HighlightPreview({ editor, placedSystem: { system, top } }: SystemProps
     }
     return (
         <View style={[styles.systemOrigin, { top }]}>
-            <ShapeLayer shapes={resolveHighlight(highlight, system)} staffSpacePx={system.staffSpacePx} />
+            <ShapeLayer shapes={resolveHighlight(highlight, system)} system={system} />
         </View>
     );
 }

@@ -67,7 +67,7 @@ export function SelectionFrame({ placedSystem, shapes, isMovable, onMove }: Sele
                 style={[styles.target, { left, top, width, height }, translation]}
             >
                 <View style={[styles.systemOrigin, { left: -left, top: placedSystem.top - top }]}>
-                    <ShapeLayer shapes={shapes} staffSpacePx={placedSystem.system.staffSpacePx} />
+                    <ShapeLayer shapes={shapes} system={placedSystem.system} />
                 </View>
                 <View style={[styles.frame, { width: frame.width, height: frame.height }]} />
             </Animated.View>

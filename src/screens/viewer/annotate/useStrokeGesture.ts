@@ -54,6 +54,7 @@ export function useStrokeGesture(
     const gesture = useMemo(
         () =>
             Gesture.Pan()
+                .withTestId('stroke')
                 .minDistance(minDistancePx)
                 .maxPointers(2)
                 .averageTouches(true)
