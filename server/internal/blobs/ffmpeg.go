@@ -44,7 +44,8 @@ func shiftPitch(ctx context.Context, ffmpegPath, inputPath, outputPath string, s
 	// The rubberband filter drops up to 170 ms at the end of its input, so it gets a second of silence to drop instead.
 	filters := fmt.Sprintf("apad=pad_dur=1,rubberband=pitch=%.9f,asetpts=N/SR/TB,atrim=duration=%.6f",
 		math.Exp2(float64(semitones)/semitonesPerOctave), float64(sampleCount)/measuringRateHz)
-	return input.run(ctx, nil, "-af", filters, "-c:a", "aac", "-b:a", "160k", "-movflags", "+faststart", "-f", "ipod", "-y", "file:"+outputPath)
+	return input.run(ctx, nil, "-af", filters, "-c:a", "aac", "-aac_coder", "fast", "-b:a", "160k",
+		"-movflags", "+faststart", "-f", "ipod", "-y", "file:"+outputPath)
 }
 
 func (f ffmpeg) run(ctx context.Context, stdout io.Writer, outputArguments ...string) error {

@@ -17,6 +17,7 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"rastrum/server/internal/database/query"
 	"rastrum/server/migrations"
@@ -57,6 +58,11 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 		poolConfig.MaxConns = defaultMaxConnections
 	}
 	maps.Copy(poolConfig.ConnConfig.RuntimeParams, plannerSettings)
+	// Without this codec pgx converts each uuid.UUID through text, which dominates a write for many recipients.
+	poolConfig.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		pgxuuid.Register(connection.TypeMap())
+		return nil
+	}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create PostgreSQL pool: %w", err)
