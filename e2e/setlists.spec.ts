@@ -130,3 +130,21 @@ test('adding to a workspace setlist offers to share, and stops at 100 scores', a
     await chooseSheetAction(page, 'Duplicate');
     await expect(page.getByRole('heading', { name: 'Spring recital copy' })).toBeVisible();
 });
+
+test('the readiness line reports files that are not on the device, and fetches them on reconnecting', async ({
+    openDevice,
+}) => {
+    const user = await createUser();
+    const page = await openDevice(user);
+    await page.route('**/blobs/**', (route) => route.abort());
+    await pushSetlist(user, [{ scoreId: (await uploadScore(user, minuetInG)).id, startMeasure: 3 }]);
+    await openSetlist(page);
+    await expect(page.getByText('0 of 1 score on this device. Can’t reach the server.')).toBeVisible();
+    await page.context().setOffline(true);
+    await expect(page.getByText('Connect to fetch the rest.')).toBeVisible();
+
+    await page.unroute('**/blobs/**');
+    await page.context().setOffline(false);
+    await expect(page.getByText('The score is on this device')).toBeVisible();
+    await expect(getProgrammeCards(page)).toContainText('From m. 3');
+});

@@ -1,7 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useScoreOutlines } from '../../hooks/ensemble/useScoreChoices';
+import { useScoreOutlines } from '../../hooks/ensemble/useScoreOutlines';
 import type { ScoreOutline } from '../../storage/workspaces/workspaceRepository';
 import { spacing } from '../../theme';
 import { formatCount } from '../library/libraryText';

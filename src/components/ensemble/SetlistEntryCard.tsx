@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useMeasureLabels } from '../../hooks/ensemble/useScoreChoices';
+import { useMeasureLabels } from '../../hooks/ensemble/useMeasureLabels';
 import type { SetlistEntry } from '../../services/setlists/setlistQueries';
 import { ProgrammeCard } from './ProgrammeCard';
 import { formatTransposition, joinDetails } from './ensembleText';

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ProgrammeCard } from '../../components/ensemble/ProgrammeCard';
 import { joinDetails } from '../../components/ensemble/ensembleText';
-import { useMeasureLabels } from '../../hooks/ensemble/useScoreChoices';
+import { useMeasureLabels } from '../../hooks/ensemble/useMeasureLabels';
 import type { MeasureSpan, Passage } from '../../services/rehearsals/rehearsalQueries';
 
 interface PassageCardProps extends Omit<ComponentProps<typeof ProgrammeCard>, 'score' | 'detail'> {

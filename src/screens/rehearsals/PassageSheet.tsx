@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { createMeasureSchema, getMeasureFieldProps } from '../../components/ensemble/measureField';
 import { Button, FormTextField, Sheet, Text } from '../../components/ui';
-import { useMeasureLabels } from '../../hooks/ensemble/useScoreChoices';
+import { useMeasureLabels } from '../../hooks/ensemble/useMeasureLabels';
 import type { Passage } from '../../services/rehearsals/rehearsalQueries';
 import { itemNoteSchema } from '../../services/setlists/setlistEdits';
 import type { RehearsalItem } from '../../storage/schema';

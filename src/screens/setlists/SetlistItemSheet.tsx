@@ -6,7 +6,7 @@ import { describeEditError } from '../../components/ensemble/editErrors';
 import { formatTransposition } from '../../components/ensemble/ensembleText';
 import { createMeasureSchema, getMeasureFieldProps } from '../../components/ensemble/measureField';
 import { Button, FieldError, FormTextField, RowGroup, Sheet, Stepper, SwitchRow } from '../../components/ui';
-import { useMeasureLabels } from '../../hooks/ensemble/useScoreChoices';
+import { useMeasureLabels } from '../../hooks/ensemble/useMeasureLabels';
 import { useAccount } from '../../hooks/useAccount';
 import {
     itemNoteSchema,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { CardList } from '../../components/ensemble/CardList';
@@ -6,9 +5,7 @@ import { QueryFallback, UnavailableScreen } from '../../components/ensemble/Quer
 import { ScorePickerSheet } from '../../components/ensemble/ScorePickerSheet';
 import { runEdit } from '../../components/ensemble/editErrors';
 import { filterByText } from '../../components/ensemble/filterByText';
-import { confirmUnsharing } from '../../components/ensemble/workspaceDialogs';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
-import { ScoreCard } from '../../components/library/ScoreCard';
 import { formatCount } from '../../components/library/libraryText';
 import {
     EmptyState,
@@ -19,15 +16,15 @@ import {
     ScreenTitle,
     SearchField,
     SectionHeader,
-    showActionSheet,
     showToast,
 } from '../../components/ui';
 import { useSharedScores, useWorkspace, type WorkspaceDetails } from '../../hooks/ensemble/useWorkspaces';
 import { useAccount } from '../../hooks/useAccount';
-import { canEditScore, canUnshareScore, hasPermission } from '../../services/permissions';
-import { shareScores, unshareScores } from '../../services/workspaces/scoreSharing';
+import { canEditScore, hasPermission } from '../../services/permissions';
+import { shareScores } from '../../services/workspaces/scoreSharing';
 import type { SharedScore } from '../../storage/workspaces/workspaceRepository';
 import { MemberRow } from './MemberRow';
+import { SharedScoreCard } from './SharedScoreCard';
 import { formatMemberCounts } from './memberText';
 import type { WorkspacesStackParamList } from './routes';
 import { showWorkspaceMenu } from './workspaceActions';
@@ -96,9 +93,9 @@ function WorkspaceContent({ workspace, navigation }: WorkspaceContentProps): Rea
             }
         >
             <CardList
-                items={filterByText(sharedScores, searchText, ({ score }) => `${score.title} ${score.composer}`)}
-                getKey={({ score }) => score.id}
-                renderItem={(sharedScore) => <SharedScoreCard sharedScore={sharedScore} workspace={workspace} />}
+                items={filterByText(sharedScores, searchText, (score) => `${score.title} ${score.composer}`)}
+                getKey={(score) => score.id}
+                renderItem={(score) => <SharedScoreCard score={score} workspace={workspace} />}
                 header={
                     <>
                         <ScreenTitle title={workspace.name} subtitle={formatMemberCounts(workspace.members)} />
@@ -148,53 +145,6 @@ function MemberPreview({ workspace, navigation }: WorkspaceContentProps): ReactE
     );
 }
 
-interface SharedScoreCardProps {
-    readonly sharedScore: SharedScore;
-    readonly workspace: WorkspaceDetails;
-}
-
-function SharedScoreCard({ sharedScore, workspace }: SharedScoreCardProps): ReactElement {
-    const account = useAccount();
-    const navigation = useNavigation();
-    const { score, sharedBy, annotationCount } = sharedScore;
-
-    async function stopSharing(): Promise<void> {
-        if (await confirmUnsharing([score], workspace.name)) {
-            unshareScores(account, workspace.id, [score.id]);
-        }
-    }
-
-    function showMenu(): void {
-        const sharer = workspace.members.find((member) => member.userId === sharedBy);
-        void showActionSheet({
-            title: score.title,
-            subtitle: sharer && `Shared by ${sharer.isCurrentUser ? 'you' : sharer.displayName}`,
-            actions: [
-                {
-                    label: 'Details',
-                    icon: 'information-circle-outline',
-                    onPress: () => navigation.navigate('ScoreDetails', { scoreId: score.id }),
-                },
-                canUnshareScore(sharedScore, account.userId, workspace.role) && {
-                    label: 'Stop sharing',
-                    icon: 'remove-circle-outline',
-                    isDestructive: true,
-                    onPress: () => void runEdit(stopSharing),
-                },
-            ],
-        });
-    }
-
-    return (
-        <ScoreCard
-            score={score}
-            detail={annotationCount > 0 ? formatCount(annotationCount, 'shared mark') : undefined}
-            onPress={() => navigation.navigate('Viewer', { scoreId: score.id })}
-            onMenuPress={showMenu}
-        />
-    );
-}
-
 interface SharePickerProps {
     readonly workspace: WorkspaceDetails;
     readonly sharedScores: readonly SharedScore[];
@@ -203,7 +153,7 @@ interface SharePickerProps {
 
 function SharePicker({ workspace, sharedScores, onClose }: SharePickerProps): ReactElement {
     const account = useAccount();
-    const sharedIds = new Set(sharedScores.map(({ score }) => score.id));
+    const sharedIds = new Set(sharedScores.map((score) => score.id));
 
     function shareSelection(scoreIds: readonly string[]): void {
         shareScores(account, workspace.id, scoreIds);

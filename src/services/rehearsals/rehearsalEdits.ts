@@ -88,7 +88,7 @@ export interface RehearsalEdit {
 export function updateRehearsal(account: Account, rehearsalId: string, edit: RehearsalEdit): void {
     const values = rehearsalSchema.parse(edit.values);
     const oldStart = edit.initialValues.start;
-    const patch = findChangedContent(edit.initialValues, edit.values);
+    const patch = findChangedContent(edit.initialValues, values);
     const targets = listTargets(account, rehearsalId, edit.scope);
     assertPermission(account, values.workspaceId, 'editRehearsals');
     if ('workspaceId' in patch && targets[0].ownerId !== account.userId) {

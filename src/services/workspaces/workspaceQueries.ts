@@ -113,7 +113,7 @@ function compareMembers(left: Member, right: Member): number {
     );
 }
 
-/** Active members by role and name, then open invites. Only the owner may see invitees' addresses, so only the owner gets those. */
+/** Active members by role and name. The owner, who alone may see addresses, also gets the open invites. */
 export function listMembers(account: Account, workspace: JoinedWorkspace): Member[] {
     const isOwner = hasPermission(workspace.role, 'manageMembers');
     const members = selectMemberships(account.db, workspace.id)

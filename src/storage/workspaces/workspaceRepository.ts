@@ -15,16 +15,27 @@ export interface WorkspaceCounts {
     readonly scoreCount: number;
 }
 
-/** A score without its lyrics, which lists do not need and which can be far larger than the rest. */
-export type ScoreOutline = Omit<ScoreRecord, 'lyricsText'>;
+// Converting rows costs more than finding them, so each list selects only the columns that it needs.
+const scoreOutlineColumns = {
+    id: scores.id,
+    ownerId: scores.ownerId,
+    title: scores.title,
+    composer: scores.composer,
+    tags: scores.tags,
+    version: scores.version,
+    xmlBlobKey: scores.xmlBlobKey,
+    measureCount: scores.measureCount,
+    durationMs: scores.durationMs,
+    measureMappings: scores.measureMappings,
+};
 
-export interface SharedScore {
-    readonly score: ScoreOutline;
+/** What setlists, rehearsals and sharing need to know about a score. */
+export type ScoreOutline = Pick<ScoreRecord, keyof typeof scoreOutlineColumns>;
+
+export interface SharedScore extends Pick<ScoreRecord, 'id' | 'title' | 'composer'> {
     readonly sharedBy: string;
     readonly annotationCount: number;
 }
-
-const { lyricsText: _lyricsText, ...scoreOutlineColumns } = getTableColumns(scores);
 
 /** The owner is found through `ownerId`, because the server creates the owner's membership only on the first sync. */
 export function selectJoinedWorkspaces(db: Database, userId: string): JoinedWorkspace[] {
@@ -79,7 +90,13 @@ export function selectSharedScores(db: Database, workspaceId: string): SharedSco
             and ${annotations.visibility} = 'shared' and not ${annotations.deleted}
     )`;
     return db
-        .select({ score: scoreOutlineColumns, sharedBy: shareLinks.sharedBy, annotationCount })
+        .select({
+            id: scores.id,
+            title: scores.title,
+            composer: scores.composer,
+            sharedBy: shareLinks.sharedBy,
+            annotationCount,
+        })
         .from(shareLinks)
         .innerJoin(scores, and(eq(scores.id, shareLinks.scoreId), eq(scores.deleted, false)))
         .where(and(eq(shareLinks.workspaceId, workspaceId), eq(shareLinks.deleted, false)))
