@@ -12,6 +12,9 @@ import (
 
 const closeCodeUnauthorized = 4401
 
+// withoutHeartbeats leaves events as the only way that a socket can learn of a change.
+var withoutHeartbeats = settings{"HEARTBEAT_INTERVAL": "1h"}
+
 func TestSocketRefusesAnInvalidToken(t *testing.T) {
 	t.Parallel()
 	anonymous := sharedServer.newClient(t)
@@ -47,7 +50,7 @@ func TestSocketCannotJoinTheRoomsOfOthers(t *testing.T) {
 
 func TestRemovedMemberIsDroppedFromTheRoom(t *testing.T) {
 	t.Parallel()
-	choir := newEnsemble(t, sharedServer)
+	choir := newEnsemble(t, startIsolatedServer(t, withoutHeartbeats))
 	member, membership := choir.addMember(api.MembershipRoleViewer)
 	socket := member.openSocket()
 	require.Equal(t, "joined", socket.join(formatRoom(choir.workspace)))
@@ -75,8 +78,8 @@ func TestVerifiedInviteeIsPromptedToPull(t *testing.T) {
 func TestTwoInstancesServeOneUser(t *testing.T) {
 	t.Parallel()
 	deployment := newDeployment(t)
-	// Without heartbeats, only the relay can reach the other instance.
-	first, second := deployment.startServer(t, settings{"HEARTBEAT_INTERVAL": "1h"}), deployment.startServer(t, settings{"HEARTBEAT_INTERVAL": "1h"})
+	first, second := deployment.startServer(t, withoutHeartbeats), deployment.startServer(t, withoutHeartbeats)
+	waitUntil(t, "both instances have subscribed", func() bool { return deployment.countRelaySubscribers(t) == 2 })
 	phone := first.signUp(t)
 	tablet := phone.logInOn(second)
 	socket := tablet.openSocket()

@@ -18,11 +18,15 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
+// deploymentSlots keeps parallel tests within PostgreSQL's default of 100 connections on a machine with many cores.
+var deploymentSlots = make(chan struct{}, 4)
+
 // deployment is the state that server instances share: a database, a bucket directory and an SMTP server.
 type deployment struct {
 	databaseName  string
 	databaseURL   string
 	database      *pgxpool.Pool
+	redis         *redis.Client
 	directory     string
 	blobDirectory string
 	smtp          *smtpServer
@@ -30,6 +34,8 @@ type deployment struct {
 
 func newDeployment(t testing.TB) *deployment {
 	t.Helper()
+	deploymentSlots <- struct{}{}
+	t.Cleanup(func() { <-deploymentSlots })
 	deployment, err := createDeployment()
 	require.NoError(t, err)
 	t.Cleanup(deployment.destroy)
@@ -42,6 +48,11 @@ func createDeployment() (*deployment, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse TEST_DATABASE_URL: %w", err)
 	}
+	redisOptions, err := redis.ParseURL(redisURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse TEST_REDIS_URL: %w", err)
+	}
+	d.redis = redis.NewClient(redisOptions)
 	databaseURL.Path = "/" + d.databaseName
 	d.databaseURL = databaseURL.String()
 	if err := executeAsAdmin("CREATE DATABASE " + d.databaseName); err != nil {
@@ -63,6 +74,7 @@ func (d *deployment) destroy() {
 	for _, err := range []error{
 		d.smtp.close(),
 		d.deleteRedisKeys(),
+		d.redis.Close(),
 		os.RemoveAll(d.directory),
 		executeAsAdmin("DROP DATABASE " + d.databaseName + " WITH (FORCE)"),
 	} {
@@ -86,17 +98,21 @@ func executeAsAdmin(statement string) error {
 // deleteRedisKeys empties Redis as far as this deployment can tell. Its key names contain its database name.
 func (d *deployment) deleteRedisKeys() error {
 	ctx := context.Background()
-	options, err := redis.ParseURL(redisURL)
-	if err != nil {
-		return fmt.Errorf("parse TEST_REDIS_URL: %w", err)
-	}
-	client := redis.NewClient(options)
-	defer client.Close()
-	keys, err := client.Keys(ctx, "*"+d.databaseName+"*").Result()
+	keys, err := d.redis.Keys(ctx, "*"+d.databaseName+"*").Result()
 	if err != nil || len(keys) == 0 {
 		return err
 	}
-	return client.Del(ctx, keys...).Err()
+	return d.redis.Del(ctx, keys...).Err()
+}
+
+func (d *deployment) countRelaySubscribers(t testing.TB) int64 {
+	t.Helper()
+	channels, err := d.redis.PubSubChannels(t.Context(), "*"+d.databaseName+"*").Result()
+	require.NoError(t, err)
+	if len(channels) == 0 {
+		return 0
+	}
+	return d.redis.PubSubNumSub(t.Context(), channels[0]).Val()[channels[0]]
 }
 
 func (d *deployment) execute(t testing.TB, statement string, arguments ...any) {

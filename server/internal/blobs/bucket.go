@@ -18,7 +18,7 @@ import (
 
 const (
 	privateDirectoryMode = 0o700
-	// The smallest part that S3 accepts, sent one at a time, bounds the memory of an upload.
+	// The smallest part that S3 accepts, sent one at a time, keeps the memory of an upload constant.
 	uploadPartBytes = 5 << 20
 )
 
