@@ -1,6 +1,6 @@
 // The subset of the Web Audio API that react-native-audio-api, browsers and node-web-audio-api share.
 
-export interface AudioGraphParameter {
+interface AudioGraphParameter {
     value: number;
     setValueAtTime(value: number, startTime: number): unknown;
     cancelScheduledValues(cancelTime: number): unknown;

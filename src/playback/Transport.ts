@@ -24,13 +24,13 @@ export interface TransportSettings {
     readonly hasCountIn: boolean;
 }
 
-export interface TransportState {
+interface TransportState {
     readonly status: TransportStatus;
     /** The timeline time of the last pause or seek. */
     readonly cueMs: number;
 }
 
-export interface TransportListener {
+interface TransportListener {
     onTempoChange(tempoPct: number): void;
     onError(error: unknown): void;
 }
@@ -78,6 +78,11 @@ export class Transport {
         const { loopRange, tempoPct } = this.getPlayerSettings();
         const timeMs = this.getTimeMs() + leadMs * convertTempoToRate(tempoPct);
         return findPosition(this.timeline, loopRange && timeMs >= loopRange.endMs ? loopRange.startMs : timeMs);
+    }
+
+    /** True in the part of a recording that comes before the first measure. */
+    isInLeadIn(): boolean {
+        return this.getTimeMs() < this.timeline.entries[0].startMs;
     }
 
     getCountInBeatNumber(): number | null {

@@ -13,7 +13,7 @@ export interface Beat {
     readonly number: number;
 }
 
-export interface MeasureMeter {
+interface MeasureMeter {
     /** The beats of one complete measure. */
     readonly beats: readonly Beat[];
     /** Quarter notes in one complete measure. */
@@ -34,7 +34,7 @@ function listBeatDurations({ beats, beatType }: TimeFraction): number[] {
 }
 
 /** Music without a meter is counted in common time. */
-export function getMeasureMeter(header: ScoreHeader, position: number): MeasureMeter {
+function getMeasureMeter(header: ScoreHeader, position: number): MeasureMeter {
     const time = header.measures.findLast((measure, index) => index < position && measure.time)?.time;
     const writtenDurations = time?.fractions.flatMap(listBeatDurations).filter((duration) => duration > 0) ?? [];
     const beatDurations = writtenDurations.length > 0 ? writtenDurations : COMMON_TIME.flatMap(listBeatDurations);

@@ -2,7 +2,7 @@ import type { Chord, Part, PartMeasure } from '../notation/model';
 
 const ONSET_TOLERANCE = 1e-6;
 
-export interface SungSyllable {
+interface SungSyllable {
     /** The notes of the chord that carries the syllable. */
     readonly noteIndices: readonly number[];
     /** An index into `Part.verses`. */

@@ -6,7 +6,10 @@ import type { Transport } from '../../playback/Transport';
 import { READING_LEAD_MS } from '../../playback/scroll/scrollGeometry';
 import { listChordBoundaries } from '../../playback/soundingNotes';
 
-export interface CursorState {
+/** What is computed in one frame is shown in the next. */
+const FRAME_MS = 17;
+
+interface CursorState {
     readonly measure: number;
     /** The measure that the score must show. During playback it is slightly ahead, as a musician's eye is. */
     readonly readingMeasure: number;
@@ -74,10 +77,11 @@ function trackTransport(cursor: Cursor, transport: Transport, score: Score, part
 
     function updateCursor(): void {
         cancelAnimationFrame(frameId);
-        const { entry, onset } = transport.getPosition();
         const isPlaying = transport.store.getState().status === 'playing';
         const countInBeatNumber = transport.getCountInBeatNumber();
-        const isSounding = isPlaying && countInBeatNumber === null && transport.getTimeMs() >= entry.startMs;
+        const isMoving = isPlaying && countInBeatNumber === null;
+        const { entry, onset } = isMoving ? transport.getUpcomingPosition(FRAME_MS) : transport.getPosition();
+        const isSounding = isMoving && !transport.isInLeadIn();
         cursor.playhead.set(entry.position + onset / entry.durationQuarters);
         cursor.store.setState({
             measure: entry.position,

@@ -25,7 +25,7 @@ interface FollowingOptions {
     readonly insets: ScoreInsets;
 }
 
-export interface CursorFollowing {
+interface CursorFollowing {
     readonly onDragStart: () => void;
     readonly onDragEnd: () => void;
 }

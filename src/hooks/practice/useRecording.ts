@@ -19,7 +19,7 @@ export type RecordingState =
     | { readonly status: 'offline' }
     | { readonly status: 'failed'; readonly message: string };
 
-export interface RecordingRequest {
+interface RecordingRequest {
     readonly scoreId: string;
     readonly blobKey: string;
     readonly semitones: number;

@@ -15,7 +15,7 @@ interface SynthesizerOptions {
     readonly volumes: ChannelVolumes;
 }
 
-export interface Synthesizer {
+interface Synthesizer {
     /** Null while it is disabled or its samples are loading. */
     readonly player: SynthesizerPlayer | null;
     readonly hasFailed: boolean;

@@ -8,7 +8,7 @@ import { computeNextPassTempo, convertTempoToRate } from '../tempo';
 const POLL_INTERVAL_MS = 80;
 const METRONOME_LOOKAHEAD_MS = 250;
 /** A seek is silent for about twice this long, so starting it early centres the gap on the barline. */
-const SEEK_LEAD_MS = 25;
+const SEEK_LEAD_MS = 40;
 /** Players may come to rest slightly short of the duration that they report. */
 const END_TOLERANCE_MS = 60;
 
@@ -103,8 +103,9 @@ export class RecordingPlayer implements Player {
 
         const trackEndMs = this.track.durationMs - END_TOLERANCE_MS;
         const { loopRange, tempoPct } = playback.settings;
-        if (!loopRange || loopRange.startMs >= trackEndMs) {
-            if (playback.polledMs >= trackEndMs) {
+        const isLoopOutsideTrack = loopRange !== null && (loopRange.startMs >= trackEndMs || loopRange.endMs <= 0);
+        if (!loopRange || isLoopOutsideTrack) {
+            if (isLoopOutsideTrack || playback.polledMs >= trackEndMs) {
                 playback.listener.onEnd();
             } else {
                 playback.timer = setTimeout(() => this.poll(playback), POLL_INTERVAL_MS);

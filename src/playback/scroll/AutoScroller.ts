@@ -31,7 +31,7 @@ export interface ScrollSurface {
     setKeyframes(keyframes: readonly ScrollKeyframe[]): void;
 }
 
-export interface AutoScrollHost {
+interface AutoScrollHost {
     /** Seconds per written measure at 100% tempo. */
     readPace(): readonly number[];
     onObserve(observations: PaceObservations): void;
@@ -44,7 +44,7 @@ export interface AutoScrollSettings {
     readonly trainer: SpeedTrainer | null;
 }
 
-export interface AutoScrollState {
+interface AutoScrollState {
     readonly isRunning: boolean;
     readonly measure: number;
     /** The factor by which nudges have changed the pace in this run. */

@@ -26,7 +26,7 @@ export interface ScrollStep {
     readonly durationMs: number;
 }
 
-export interface ScrollRunListener {
+interface ScrollRunListener {
     onObserve(observations: PaceObservations): void;
     onLoopTurn(): void;
 }

@@ -23,7 +23,7 @@ interface TrimmedSample {
     readonly excerpts: Map<number, AudioGraphBuffer>;
 }
 
-export interface Strike {
+interface Strike {
     /** For an unpitched note, a relative height around 0. */
     readonly midiNoteNumber: number;
     readonly isUnpitched: boolean;

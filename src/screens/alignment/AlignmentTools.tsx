@@ -15,7 +15,7 @@ const CORRECTION_STEP_MS = 20;
 const MIN_START_MS = -60_000;
 const TOOL_HEIGHT = 56;
 
-export interface ToolProps {
+interface ToolProps {
     readonly draft: AlignmentDraft;
     readonly transport: Transport;
     readonly durationMs: number;

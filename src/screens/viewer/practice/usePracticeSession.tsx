@@ -141,11 +141,11 @@ export function usePracticeSession(options: PracticeOptions): PracticeSession {
     );
 
     const hasOverlays = mode !== null && mode !== 'transpose';
-    const pedalTarget = { play: transport, scroll: scroller, loop: null, transpose: null }[mode ?? 'loop'];
     return {
         panel: renderPanel(),
         ...(hasOverlays && { renderSystemUnderlay, renderSystemOverlay }),
-        ...(pedalTarget && { onPedal: () => pedalTarget.toggle() }),
+        ...(mode === 'play' && { onPedal: () => transport.toggle() }),
+        ...(mode === 'scroll' && { onPedal: () => scroller.toggle() }),
         onTap: handleTap,
         onDragStart: () => {
             following.onDragStart();
