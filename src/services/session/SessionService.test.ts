@@ -134,6 +134,14 @@ test('stores a new name and a verification across a restart', async () => {
     expect(getState(phone).user).toMatchObject({ displayName: 'Director', emailVerified: true });
 });
 
+test('picks up a name from another device on foreground', async () => {
+    const phone = await scenario.openDevice();
+    await scenario.user.api.updateCurrentUser({ displayName: 'Director' });
+    phone.services.enterForeground();
+    await waitUntil('the new name', () => getState(phone).user.displayName !== scenario.user.displayName);
+    expect(phone.account.getUser().displayName).toBe('Director');
+});
+
 test('keeps the account when the password for its deletion is wrong', async () => {
     const phone = await scenario.openDevice();
     await expect(phone.session.deleteAccount('wrong password')).rejects.toMatchObject({

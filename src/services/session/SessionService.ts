@@ -196,13 +196,14 @@ export class SessionService {
             await this.closeAccount();
         }
         const credentials = { current: session };
-        const openedAccount = await openAccount(this.config, {
+        const { account, close } = await openAccount(this.config, {
             getUser: () => credentials.current.user,
             getToken: () => credentials.current.token,
             onUnauthorized: () => this.expireSession(credentials),
         });
-        this.active = { ...openedAccount, credentials };
-        await openedAccount.account.sync.start();
+        const unsubscribe = this.config.services.lifecycle.subscribeToForeground(() => void this.refreshUser());
+        this.active = { account, credentials, close: () => close().finally(unsubscribe) };
+        await account.sync.start();
     }
 
     private async closeAccount(): Promise<void> {
