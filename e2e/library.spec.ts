@@ -170,7 +170,9 @@ test('library: score details', async ({ openDevice }) => {
         await pickFiles(addRecording, [createFile('notes.txt', 'Not audio')]);
         await expect(page.getByText('Choose an MP3 or M4A recording.')).toBeVisible();
         await pickFiles(addRecording, [AUDIO_PATH]);
-        await expect(page.getByRole('button', { name: 'Align recording' })).toBeVisible();
+        await pressButton(page, 'Align recording');
+        await expect(page.getByRole('region', { name: 'Alignment' })).toBeVisible();
+        await pressButton(page, 'Close');
     });
 
     await test.step('export the original', async () => {
@@ -229,6 +231,10 @@ test('library: a shared score is marked as new, and deleting it names who loses 
     await pressButton(member, 'Back');
     await expect(getScoreCard(member, 'Shenandoah')).toContainText('Today');
     await expect(newDot).toBeHidden();
+
+    await chooseScoreAction(owner, 'Shenandoah', 'Share');
+    await expect(owner.getByRole('switch', { name: 'Chamber choir' })).toBeChecked();
+    await pressButton(owner.getByRole('dialog', { name: 'Share' }), 'Close');
 
     await chooseScoreAction(owner, 'Shenandoah', 'Rename');
     await submitPrompt(owner, 'Across the Wide Missouri', 'Rename');

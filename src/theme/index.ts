@@ -1,6 +1,6 @@
 export { createThemedStyles } from './createThemedStyles';
 export { FONT_SOURCES } from './fonts';
-export { getHighlightOpacity, HIGHLIGHT_COLORS, INK_COLORS, resolveInkColor, type InkColor } from './inkColors';
+export { getHighlightOpacity, HIGHLIGHT_COLORS, INK_COLORS, resolveInkColor } from './inkColors';
 export { ThemeProvider, useTheme } from './ThemeProvider';
-export { themes, type ColorRole, type Theme, type ThemeName, type ThemePreference } from './themes';
+export { themes, type ColorRole, type Theme, type ThemePreference } from './themes';
 export { fontFamilies, opacities, radii, shadows, sizes, spacing, typography, type TextVariant } from './tokens';

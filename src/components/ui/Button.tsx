@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'danger' | 'dangerSecondary' | 'text' | 'dangerText';
+export type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'danger' | 'dangerSecondary' | 'text';
 
 const VARIANT_COLORS: Record<ButtonVariant, { readonly background?: ColorRole; readonly content: ColorRole }> = {
     primary: { background: 'primary', content: 'onPrimary' },
@@ -14,7 +14,6 @@ const VARIANT_COLORS: Record<ButtonVariant, { readonly background?: ColorRole; r
     danger: { background: 'danger', content: 'onDanger' },
     dangerSecondary: { background: 'dangerContainer', content: 'danger' },
     text: { content: 'primary' },
-    dangerText: { content: 'danger' },
 };
 
 interface ButtonProps {

@@ -8,21 +8,13 @@ interface CardProps {
     readonly onPress?: () => void;
     readonly onLongPress?: () => void;
     readonly accessibilityLabel?: string;
-    readonly isHighlighted?: boolean;
     readonly style?: StyleProp<ViewStyle>;
     readonly children: ReactNode;
 }
 
-export function Card({
-    onPress,
-    onLongPress,
-    accessibilityLabel,
-    isHighlighted,
-    style,
-    children,
-}: CardProps): ReactElement {
+export function Card({ onPress, onLongPress, accessibilityLabel, style, children }: CardProps): ReactElement {
     const styles = useStyles();
-    const cardStyle = [styles.card, isHighlighted && styles.highlighted, style];
+    const cardStyle = [styles.card, style];
     if (!onPress) {
         return <View style={cardStyle}>{children}</View>;
     }
@@ -46,5 +38,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
-    highlighted: { borderColor: colors.primary },
 }));

@@ -18,6 +18,8 @@ import { useHardwareBack } from './useHardwareBack';
 import { useStableCallback } from './useStableCallback';
 
 const ANIMATION_CONFIG = { duration: 220 };
+/** A drag moves the sheet only when it passes these offsets vertically first, so sliders keep horizontal drags. */
+const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 /** The handle, a header with a subtitle, and a footer with one row of buttons. */
 const LIST_CHROME_HEIGHT = 164;
 
@@ -118,6 +120,8 @@ function OpenSheet({
             enableDynamicSizing={!isList}
             snapPoints={isList ? snapPoints : undefined}
             enablePanDownToClose={!hasUnsavedChanges}
+            activeOffsetY={DRAG_THRESHOLDS}
+            failOffsetX={DRAG_THRESHOLDS}
             enableOverDrag={false}
             overDragResistanceFactor={0}
             enableBlurKeyboardOnGesture

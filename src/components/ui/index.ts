@@ -6,13 +6,7 @@ export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { Chip } from './Chip';
 export { ChoiceIndicator, ChoiceRow } from './ChoiceRow';
-export {
-    confirmDiscardChanges,
-    showChoiceDialog,
-    showConfirmDialog,
-    showMessageDialog,
-    showPromptDialog,
-} from './dialogs';
+export { showChoiceDialog, showConfirmDialog, showMessageDialog, showPromptDialog } from './dialogs';
 export { FieldError } from './FieldError';
 export { FormTextField } from './FormTextField';
 export { playHaptic } from './haptics';
@@ -31,7 +25,6 @@ export { EmptyState, ErrorState, LoadingState } from './StateViews';
 export { Stepper } from './Stepper';
 export { SwitchIndicator, SwitchRow } from './SwitchRow';
 export { Text } from './Text';
-export { TextField } from './TextField';
 export { showErrorToast, showToast, showUndoToast } from './Toast';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';

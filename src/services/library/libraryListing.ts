@@ -30,13 +30,19 @@ export interface FolderSummary extends Folder {
     readonly scoreCount: number;
 }
 
+export interface SharedSummary {
+    readonly scoreCount: number;
+    readonly newCount: number;
+}
+
 export interface LibraryListing {
     /** From the top level down to the listed folder. Empty at the root, and when the folder no longer exists. */
     readonly path: readonly Folder[];
     readonly folders: readonly FolderSummary[];
     readonly scores: readonly ScoreSummary[];
     readonly hasMoreScores: boolean;
-    readonly shared: { readonly scoreCount: number; readonly newCount: number };
+    /** Only at the root, and only when something is shared with the user. */
+    readonly shared: SharedSummary | null;
 }
 
 function filterByLocation(account: Account, tree: FolderTree, location: LibraryLocation): SQL | undefined {
@@ -72,12 +78,14 @@ export async function readLibraryListing(
     }
     const tree = readFolderTree(account.db);
     const scores = listScoreSummaries(account.db, filterByLocation(account, tree, location), sortOrder, scoreLimit + 1);
+    const isRoot = location.kind === 'folder' && location.folderId === null;
+    const shared = isRoot ? countSharedScores(account.db, account.userId) : null;
     return {
         path: location.kind === 'folder' ? getFolderPath(tree, location.folderId) : [],
         folders: location.kind === 'folder' ? summarizeChildFolders(account, tree, location.folderId) : [],
         scores: scores.slice(0, scoreLimit),
         hasMoreScores: scores.length > scoreLimit,
-        shared: countSharedScores(account.db, account.userId),
+        shared: shared?.scoreCount ? shared : null,
     };
 }
 

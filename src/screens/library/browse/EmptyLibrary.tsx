@@ -12,7 +12,7 @@ interface EmptyLibraryProps {
 
 export function EmptyLibrary({ location, onImport, onBack }: EmptyLibraryProps): ReactElement {
     const account = useAccount();
-    const { isOnline, isSyncing, hasSyncedOnce, errorCode } = useSyncStatus();
+    const { isOnline, hasSyncedOnce, errorCode } = useSyncStatus();
 
     if (location.kind === 'shared') {
         return (
@@ -45,7 +45,7 @@ export function EmptyLibrary({ location, onImport, onBack }: EmptyLibraryProps):
             />
         );
     }
-    if (!hasSyncedOnce && isSyncing) {
+    if (!hasSyncedOnce && isOnline) {
         return <LoadingState label="Fetching your library" />;
     }
     return (

@@ -1,50 +1,49 @@
-import type { FolderSummary, LibraryListing } from '../../../services/library/libraryListing';
+import type { FolderSummary, LibraryListing, SharedSummary } from '../../../services/library/libraryListing';
 import type { ScoreSummary } from '../../../storage/library/scoreLists';
 import { splitIntoRows } from '../CardRow';
 
-export const SHARED_FOLDER = 'shared';
-
 /** The list's items. A row holds several cards, since folders and scores have different column counts. */
 export type LibraryRow =
-    | { readonly kind: 'foldersHeader'; readonly key: string }
-    | { readonly kind: 'firstFolder'; readonly key: string }
-    | { readonly kind: 'scoresHeader'; readonly key: string }
-    | {
-          readonly kind: 'folders';
-          readonly key: string;
-          readonly folders: readonly (FolderSummary | typeof SHARED_FOLDER)[];
-      }
-    | { readonly kind: 'scores'; readonly key: string; readonly scores: readonly ScoreSummary[] };
+    | { readonly kind: 'foldersHeader' | 'firstFolder' | 'scoresHeader' }
+    | { readonly kind: 'shared'; readonly shared: SharedSummary }
+    | { readonly kind: 'folders'; readonly folders: readonly FolderSummary[] }
+    | { readonly kind: 'scores'; readonly scores: readonly ScoreSummary[] };
 
-interface RowOptions {
-    readonly isRoot: boolean;
+export interface ColumnCounts {
     readonly folderColumnCount: number;
     readonly scoreColumnCount: number;
 }
 
-function buildFolderSection(listing: LibraryListing, { isRoot, folderColumnCount }: RowOptions): LibraryRow[] {
-    const folders =
-        isRoot && listing.shared.scoreCount > 0 ? ([SHARED_FOLDER, ...listing.folders] as const) : listing.folders;
-    if (folders.length === 0) {
-        return isRoot ? [{ kind: 'firstFolder', key: 'firstFolder' }] : [];
+export function buildLibraryRows(
+    { shared, folders, scores }: LibraryListing,
+    isRoot: boolean,
+    columns: ColumnCounts,
+): LibraryRow[] {
+    const rows: LibraryRow[] = shared ? [{ kind: 'shared', shared }] : [];
+    if (folders.length > 0) {
+        rows.push({ kind: 'foldersHeader' });
+        splitIntoRows(folders, columns.folderColumnCount).forEach((cards) =>
+            rows.push({ kind: 'folders', folders: cards }),
+        );
+    } else if (isRoot && scores.length > 0) {
+        rows.push({ kind: 'firstFolder' });
     }
-    const rows = splitIntoRows(folders, folderColumnCount).map((rowFolders, index): LibraryRow => ({
-        kind: 'folders',
-        key: `folders-${index}`,
-        folders: rowFolders,
-    }));
-    return [{ kind: 'foldersHeader', key: 'foldersHeader' }, ...rows];
+    if (scores.length > 0) {
+        rows.push({ kind: 'scoresHeader' });
+        splitIntoRows(scores, columns.scoreColumnCount).forEach((cards) =>
+            rows.push({ kind: 'scores', scores: cards }),
+        );
+    }
+    return rows;
 }
 
-function buildScoreSection(listing: LibraryListing, { scoreColumnCount }: RowOptions): LibraryRow[] {
-    const rows = splitIntoRows(listing.scores, scoreColumnCount).map((scores): LibraryRow => ({
-        kind: 'scores',
-        key: scores[0].id,
-        scores,
-    }));
-    return rows.length > 0 ? [{ kind: 'scoresHeader', key: 'scoresHeader' }, ...rows] : [];
-}
-
-export function buildLibraryRows(listing: LibraryListing, options: RowOptions): LibraryRow[] {
-    return [...buildFolderSection(listing, options), ...buildScoreSection(listing, options)];
+export function getRowKey(row: LibraryRow): string {
+    switch (row.kind) {
+        case 'folders':
+            return row.folders[0].id;
+        case 'scores':
+            return row.scores[0].id;
+        default:
+            return row.kind;
+    }
 }

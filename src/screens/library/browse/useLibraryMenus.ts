@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { showActionSheet, type SheetAction } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
-import type { LibraryLocation } from '../../../services/library/libraryListing';
+import type { LibraryItems } from '../../../services/library/libraryEdits';
 import { canEditScore } from '../../../services/permissions';
 import type { Folder } from '../../../storage/library/folderTree';
 import type { ScoreSummary } from '../../../storage/library/scoreLists';
 import { confirmAndDeleteItems, promptNewFolder, promptRenameFolder, promptRenameScore } from '../libraryDialogs';
 import type { LibraryNavigation } from '../routes';
 import type { LibrarySheets } from '../useLibrarySheets';
-import { NO_ITEMS, type Selection } from './useSelection';
+import { NO_ITEMS } from './useSelection';
 
 interface LibraryMenus {
     showScoreMenu(score: ScoreSummary): void;
@@ -16,11 +16,14 @@ interface LibraryMenus {
     showLocationMenu(folder: Folder | undefined, hasItems: boolean): void;
 }
 
-export function useLibraryMenus(location: LibraryLocation, selection: Selection, sheets: LibrarySheets): LibraryMenus {
+export function useLibraryMenus(
+    folderId: string | null,
+    sheets: LibrarySheets,
+    onSelect: (items: LibraryItems) => void,
+): LibraryMenus {
     const account = useAccount();
     const navigation = useNavigation<LibraryNavigation>();
     const rootNavigation = useNavigation();
-    const folderId = location.kind === 'folder' ? location.folderId : null;
 
     function showScoreMenu(score: ScoreSummary): void {
         const items = { folderIds: [], scoreIds: [score.id] };
@@ -45,7 +48,7 @@ export function useLibraryMenus(location: LibraryLocation, selection: Selection,
                     icon: 'folder-open-outline',
                     onPress: () => sheets.openMoveSheet(items, folderId),
                 },
-                { label: 'Select', icon: 'checkbox-outline', onPress: () => selection.setItems(items) },
+                { label: 'Select', icon: 'checkbox-outline', onPress: () => onSelect(items) },
                 isOwner && {
                     label: 'Delete',
                     icon: 'trash-outline',
@@ -82,7 +85,7 @@ export function useLibraryMenus(location: LibraryLocation, selection: Selection,
             title: folder?.name ?? 'Library',
             actions: [
                 { label: 'New folder', icon: 'add', onPress: () => promptNewFolder(account, folderId) },
-                hasItems && { label: 'Select', icon: 'checkbox-outline', onPress: () => selection.setItems(NO_ITEMS) },
+                hasItems && { label: 'Select', icon: 'checkbox-outline', onPress: () => onSelect(NO_ITEMS) },
                 ...(folder ? listFolderActions(folder) : rootActions),
             ],
         });

@@ -8,7 +8,8 @@ export const NO_ITEMS: LibraryItems = { folderIds: [], scoreIds: [] };
 export interface Selection {
     /** Null outside selection mode. */
     readonly items: LibraryItems | null;
-    setItems(items: LibraryItems | null): void;
+    setItems(items: LibraryItems): void;
+    stopSelecting(): void;
     /** Enters selection mode if needed. */
     toggleItem(kind: keyof LibraryItems, id: string): void;
 }
@@ -16,7 +17,8 @@ export interface Selection {
 export function useSelection(): Selection {
     const [items, setItems] = useState<LibraryItems | null>(null);
     const isFocused = useIsFocused();
-    useHardwareBack(() => setItems(null), items !== null && isFocused);
+    const stopSelecting = (): void => setItems(null);
+    useHardwareBack(stopSelecting, items !== null && isFocused);
 
     function toggleItem(kind: keyof LibraryItems, id: string): void {
         playHaptic('selection');
@@ -30,5 +32,5 @@ export function useSelection(): Selection {
         });
     }
 
-    return { items, setItems, toggleItem };
+    return { items, setItems, stopSelecting, toggleItem };
 }

@@ -6,18 +6,14 @@ import { Card, Chip, Text } from '../../../components/ui';
 import { useScoreCardState } from '../../../hooks/library/useScoreCardState';
 import type { ScoreRecord } from '../../../storage/entities';
 import { spacing } from '../../../theme';
-
-function formatDuration(durationMs: number): string {
-    const seconds = Math.round(durationMs / 1000);
-    return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
+import { formatTime } from '../../alignment/formatTime';
 
 export function ScoreOverview({ score }: { readonly score: ScoreRecord }): ReactElement {
     const opening = useScoreCardState(score.id).data?.opening ?? null;
     const facts = [
         formatCount(score.measureCount, 'measure'),
         `${score.writtenTempoBpm} bpm`,
-        score.durationMs > 0 && formatDuration(score.durationMs),
+        score.durationMs > 0 && formatTime(score.durationMs),
     ];
     return (
         <>
