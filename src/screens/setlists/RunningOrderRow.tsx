@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { SetlistEntryCard } from '../../components/ensemble/SetlistEntryCard';
 import { Icon, playHaptic } from '../../components/ui';
@@ -20,31 +21,14 @@ interface RunningOrderRowProps {
 }
 
 export function RunningOrderRow({ entry, index, isMovable, onPress, onMove }: RunningOrderRowProps): ReactElement {
-    const startDrag = useReorderableDrag();
     const isDragged = useIsActive();
-
-    // Screen readers get the move actions instead of the handle.
-    const handle = (
-        <View
-            aria-hidden
-            testID={`drag-handle-${index}`}
-            onStartShouldSetResponder={() => true}
-            onResponderGrant={() => {
-                playHaptic('drag');
-                startDrag();
-            }}
-            style={styles.handle}
-        >
-            <Icon name="reorder-three-outline" size={24} color="textSecondary" />
-        </View>
-    );
     return (
         <View style={styles.row}>
             <SetlistEntryCard
                 entry={entry}
                 index={index}
                 isDragged={isDragged}
-                accessory={isMovable && handle}
+                accessory={isMovable && <DragHandle index={index} />}
                 accessibilityActions={isMovable ? MOVE_ACTIONS : undefined}
                 onAccessibilityAction={({ nativeEvent }) =>
                     onMove(index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
@@ -52,6 +36,28 @@ export function RunningOrderRow({ entry, index, isMovable, onPress, onMove }: Ru
                 onPress={onPress}
             />
         </View>
+    );
+}
+
+/** Lifts the card on touch, without a long press. Screen readers get the card's move actions instead. */
+function DragHandle({ index }: { readonly index: number }): ReactElement {
+    const startDrag = useReorderableDrag();
+    const touch = useMemo(
+        () =>
+            Gesture.Tap()
+                .runOnJS(true)
+                .onBegin(() => {
+                    playHaptic('drag');
+                    startDrag();
+                }),
+        [startDrag],
+    );
+    return (
+        <GestureDetector gesture={touch}>
+            <View aria-hidden collapsable={false} testID={`drag-handle-${index}`} style={styles.handle}>
+                <Icon name="reorder-three-outline" size={24} color="textSecondary" />
+            </View>
+        </GestureDetector>
     );
 }
 
