@@ -32,6 +32,7 @@ const B4_HZ = 493.9;
 const E5_HZ = 659.3;
 /** A real piano is not tuned as exactly as a test tone. */
 const PIANO_TOLERANCE_CENTS = 20;
+const TOP_BAR_HEIGHT_PX = 56;
 const FAST_POLLING = { intervals: [100] };
 
 async function locateMeasureCenter(page: Page, source, measure: number) {
@@ -139,19 +140,23 @@ test('auto-scroll keeps the measure at one third, pauses on a tap, follows a dra
 }) => {
     const page = await openDevice(await createUser(), { hasTouch: true });
     await importAndOpen(page, createStudy(200, 240));
-    const isMeasureNearThird = async () => {
+    const isSystemAtOneThird = async () => {
         const panel = await page.getByRole('region', { name: 'Auto-scroll' }).boundingBox();
-        const center = await page
+        const thirdY = TOP_BAR_HEIGHT_PX + (panel.y - TOP_BAR_HEIGHT_PX) / 3;
+        return page
             .getByTestId(/^measure-highlight/)
             .evaluateAll(
-                (views) => views.map((view) => view.getBoundingClientRect()).map((box) => box.y + box.height / 2)[0],
+                (highlights, y) =>
+                    highlights
+                        .map((highlight) => highlight.parentElement.getBoundingClientRect())
+                        .some((system) => system.top <= y && y <= system.bottom),
+                thirdY,
             );
-        return Math.abs(center - (56 + (panel.y - 56) / 3)) < 30;
     };
 
     await getButton(page, 'Scroll').click();
     await expect.poll(() => getScrollOffset(page), FAST_POLLING).toBeGreaterThan(50);
-    await expect.poll(isMeasureNearThird, FAST_POLLING).toBe(true);
+    await expect.poll(isSystemAtOneThird, FAST_POLLING).toBe(true);
     await tapPoint(page, { x: 200, y: 400 });
     await expect(getButton(page, 'Resume')).toBeVisible();
 
@@ -172,7 +177,7 @@ test('auto-scroll keeps the measure at one third, pauses on a tap, follows a dra
     const listMeasures = await recordMeasures(page);
     await expect.poll(async () => countLoopTurns(await listMeasures()), FAST_POLLING).toBeGreaterThanOrEqual(2);
     expect(new Set(await listMeasures())).toEqual(new Set([draggedMeasure, draggedMeasure + 1]));
-    await expect.poll(isMeasureNearThird, FAST_POLLING).toBe(true);
+    await expect.poll(isSystemAtOneThird, FAST_POLLING).toBe(true);
 });
 
 test('the piano plays offline with a mixer, a transposition and the right verse on each pass', async ({
@@ -215,9 +220,7 @@ test('the piano plays offline with a mixer, a transposition and the right verse 
     await expectPitch(page, B4_HZ, PIANO_TOLERANCE_CENTS);
 });
 
-test('a tap seeks, a handle drags across systems, and the trainer speeds up, and a call pauses', async ({
-    openDevice,
-}) => {
+test('a tap seeks, a handle drags across systems, the trainer speeds up, and a call pauses', async ({ openDevice }) => {
     const page = await openDevice(await createUser());
     const study = createStudy(12, 300);
     await importAndOpen(page, study);
