@@ -200,7 +200,7 @@ test('highlights, the pen and the eraser', async ({ openDevice }) => {
         await selectTool(page, 'Pen');
         await page.getByRole('radio', { name: 'Bold' }).click();
         await page.getByRole('radio', { name: 'Other colour' }).click();
-        await tapPoint(page, await getCenter(page.getByRole('slider', { name: 'Hue' })));
+        await page.getByRole('slider', { name: 'Hue' }).click();
         await getButton(page, 'Use this colour').click();
         await waitForSheetToClose(page);
         await expect(page.getByRole('radio', { name: 'Other colour' })).toBeChecked();

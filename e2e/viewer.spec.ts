@@ -27,7 +27,7 @@ async function getTopMeasures(page) {
 }
 
 async function getSystemHeight(page) {
-    return (await waitUntilStable(getSystems(page).last())).height;
+    return (await waitUntilStable(getSystems(page).nth(1))).height;
 }
 
 test('acceptance 3: a text mark stays above measure 12 when rotating changes the line breaks', async ({

@@ -4,7 +4,7 @@ import { parseScore } from '../../src/notation/musicxml/parseScore';
 import { createFile, importScore, openScore } from './library';
 import { locateMeasure, waitForScore } from './viewer';
 
-export const STUDY_TITLE = 'Study';
+const STUDY_TITLE = 'Study';
 const MEASURE_COUNT = 60;
 const REHEARSAL_MARK_MEASURE = 33;
 

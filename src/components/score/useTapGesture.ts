@@ -5,6 +5,8 @@ import { useStableCallback } from '../ui';
 import type { ContentPoint } from './scoreViewTypes';
 
 const MAX_TAP_DISTANCE_PX = 10;
+// A long press has no other meaning on the score, so a slow, careful tap still counts.
+const MAX_TAP_DURATION_MS = 5000;
 
 /** A tap that gives way to `competingGesture` when that activates first. */
 export function useTapGesture(
@@ -15,6 +17,7 @@ export function useTapGesture(
     return useMemo(() => {
         const tap = Gesture.Tap()
             .maxDistance(MAX_TAP_DISTANCE_PX)
+            .maxDuration(MAX_TAP_DURATION_MS)
             .onEnd(({ x, y }, isSuccessful) => {
                 if (isSuccessful) {
                     scheduleOnRN(handleTap, { x, y });

@@ -56,6 +56,10 @@ function display(score, part, { semitones, isFullScore, ...options }, annotation
     });
 }
 
+function getMusicalTime({ measure, timeFraction }) {
+    return measure + timeFraction;
+}
+
 function getBeatX({ note, placedSystem }) {
     return findTimeX(findMeasureBounds(placedSystem.system, note.measure), note.timeFraction);
 }
@@ -110,10 +114,12 @@ function checkAlignment(score, testCase) {
     const part = parts[testCase.partSeed % parts.length].id;
     const measure = (testCase.measureSeed % measures.length) + 1;
     const made = display(score, part, testCase.madeOn, [], measure, measure);
-    const notes = made.systems[0].system.bounds.notes.filter((note) => note.part === part && note.kind === 'notehead');
+    const notes = made.systems[0].system.bounds.notes.filter((note) => note.part === part);
     fc.pre(notes.length > 0);
     const firstNote = notes[testCase.firstNoteSeed % notes.length];
-    const laterNotes = notes.filter((note) => isSameStaff(note, firstNote) && note.x >= firstNote.x);
+    const laterNotes = notes.filter(
+        (note) => isSameStaff(note, firstNote) && getMusicalTime(note) >= getMusicalTime(firstNote),
+    );
     const lastNote = laterNotes[testCase.lastNoteSeed % laterNotes.length];
     const findEnds = (sheet) => [firstNote, lastNote].map((note) => sheet.findNote(note.measure, note.noteIndex, part));
     const annotations = createAnnotations(made.systems, ...(findEnds(made) as [unknown, unknown]), testCase);

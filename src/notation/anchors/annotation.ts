@@ -1,16 +1,16 @@
 import { z } from 'zod';
+import { MAX_MEASURE_COUNT } from '../musicxml/limits';
 import { ANNOTATION_SYMBOL_NAMES } from './symbols';
 
 export const MAX_TEXT_LENGTH = 500;
 export const MAX_STROKE_POINT_COUNT = 2000;
 export const DEFAULT_STROKE_WIDTH = 0.28;
 // Shared annotations come from other people's devices, so their numbers are bounded before anything is sized by them.
-const MAX_MEASURE = 100_000;
 const MAX_STAFF_OFFSET = 400;
 const MAX_STROKE_WIDTH = 4;
 const DEFAULT_COLOR = '#1565C0';
 
-const measureSchema = z.number().int().min(1).max(MAX_MEASURE);
+const measureSchema = z.number().int().min(1).max(MAX_MEASURE_COUNT);
 const timeSchema = z.number().min(0).max(1);
 const staffSchema = z.object({ part: z.string(), staffIndex: z.number().int().min(0).default(0) });
 

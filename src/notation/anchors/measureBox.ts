@@ -60,7 +60,7 @@ export function findAnchorNote(
     );
 }
 
-/** Four decimals are finer than a pixel in the widest measure, and keep payloads short. */
+/** Six decimals tell 1024th notes apart in the longest measure, and keep payloads short. */
 export function roundTime(timeFraction: number): number {
-    return roundToDecimals(timeFraction, 4);
+    return roundToDecimals(timeFraction, 6);
 }

@@ -1,5 +1,5 @@
-import { DISPLAY_UNITS_PER_SPACE } from '../fonts/glyphs';
 import { escapeXml, SVG_FONT_ATTRIBUTES } from '../engraving/svg';
+import { DISPLAY_UNITS_PER_SPACE } from '../fonts/glyphs';
 import { buildHighlightPath, buildStrokePath, type AnnotationShape } from './shapes';
 
 const HIGHLIGHT_OPACITY = 0.38;

@@ -1,5 +1,5 @@
-import { DISPLAY_UNITS_PER_SPACE } from '../fonts/glyphs';
 import type { Box } from '../engraving/engravedSystem';
+import { DISPLAY_UNITS_PER_SPACE } from '../fonts/glyphs';
 import type { TextFont } from '../fonts/textMetrics';
 import type { Point } from './geometry';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, IconButton } from '../../components/ui';
 import type { ReadyScore } from '../../hooks/viewer/useOpenScore';
-import { describeShownParts } from './partNames';
 import { TitleBar } from './TopBar';
+import { describeShownParts } from './partNames';
 
 interface ReadingBarProps {
     readonly score: ReadyScore;

@@ -23,7 +23,6 @@ import { ReadingBar } from './ReadingBar';
 import { Scrubber } from './Scrubber';
 import { SlidingBar } from './SlidingBar';
 import { Toolbar } from './Toolbar';
-import { useBarInsets } from './useBarInsets';
 import { ViewerSheets, type ViewerSheetName } from './ViewerSheets';
 import { AnnotationBar } from './annotate/AnnotationBar';
 import { AnnotationPanel } from './annotate/AnnotationPanel';
@@ -33,6 +32,7 @@ import { useAnnotationEditor } from './annotate/useAnnotationEditor';
 import { useTapMenu } from './annotate/useTapMenu';
 import { usePracticeSession } from './practice/usePracticeSession';
 import type { PracticeMode } from './practiceContract';
+import { useBarInsets } from './useBarInsets';
 import { useGoTo } from './useGoTo';
 import { usePinchToResize } from './usePinchToResize';
 

@@ -1,10 +1,10 @@
 import { useState, type RefObject } from 'react';
 import type { ContentPoint, ScoreScroll, ScoreViewHandle } from '../../../components/score/scoreViewTypes';
 import { playHaptic } from '../../../components/ui';
-import { useViewerPreference } from '../../../hooks/viewer/useViewerPreference';
 import { useAnnotationIndex } from '../../../hooks/viewer/useAnnotationIndex';
 import { useDeferredWhile } from '../../../hooks/viewer/useDeferredWhile';
 import type { ReadyScore } from '../../../hooks/viewer/useOpenScore';
+import { useViewerPreference } from '../../../hooks/viewer/useViewerPreference';
 import { createSymbol } from '../../../notation/anchors/createAnchor';
 import { findShapesNear } from '../../../notation/anchors/findShapes';
 import type { ScoreHit } from '../../../notation/anchors/hitTest';
