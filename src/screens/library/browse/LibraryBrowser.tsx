@@ -122,5 +122,5 @@ export function LibraryBrowser({ location }: { readonly location: LibraryLocatio
 
 const styles = StyleSheet.create({
     search: { paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
-    listHeader: { gap: spacing.xs, paddingBottom: spacing.xs },
+    listHeader: { gap: spacing.xs, paddingBottom: spacing.sm },
 });
