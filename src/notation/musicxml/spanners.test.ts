@@ -106,6 +106,14 @@ describe('lyrics', () => {
         expect([listChords(score)[0].lyrics[0].text, score.lyricsText]).toEqual(['che‿il', 'che il']);
     });
 
+    test.each([
+        ['print-lyric="no"', ''],
+        ['print-object="no"', 'river'],
+    ])('takes a note with %s to have the lyrics "%s"', (attribute, lyricsText) => {
+        const note = writeNote('C4', 48, '<lyric><text>river</text></lyric>').replace('<note', `<note ${attribute}`);
+        expect(parseMeasures(note).lyricsText).toBe(lyricsText);
+    });
+
     test('joins syllables whose hyphen was typed', () => {
         const notes = ['riv-', 'er'].map((text) => writeNote('C4', 24, `<lyric><text>${text}</text></lyric>`));
         expect(parseMeasures(notes.join('')).lyricsText).toBe('river');

@@ -32,10 +32,11 @@ function readSyllabic(element: XmlElement, hasTypedHyphen: boolean): Lyric['syll
     return continuesWord ? 'end' : undefined;
 }
 
-export function readLyric(element: XmlElement, chordDraft: ChordDraft, part: PartDraft): void {
+/** The lyrics of a hidden note stay visible: editors carry extra verses on such notes. */
+export function readLyric(element: XmlElement, note: XmlElement, chordDraft: ChordDraft, part: PartDraft): void {
     const typedText = joinSyllables(element);
     part.lyricSyllableCount += typedText ? 1 : 0;
-    if (isHidden(element)) {
+    if (isHidden(element) || note.attributes['print-lyric'] === 'no') {
         return;
     }
     const text = typedText.replace(TYPED_HYPHEN, '$1');

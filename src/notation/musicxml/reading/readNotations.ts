@@ -38,7 +38,6 @@ const UNDRAWN_MARKS = new Map([
     ['other-articulation', 'Custom symbols'],
     ['other-ornament', 'Custom symbols'],
     ['other-technical', 'Custom symbols'],
-    ['accidental-mark', 'Accidentals above or below a note'],
 ]);
 
 /** Exporters repeat a chord's marks on each of its notes; one is kept. */

@@ -197,8 +197,6 @@ function readRepeatedChild(
             child.text.trim();
     } else if (child.name === 'notations') {
         readNotations(child, { chordDraft, noteDraft, noteIndex: context.noteIndex, context });
-    } else if (child.name === 'lyric') {
-        readLyric(child, chordDraft, context.part);
     } else if (noteDraft) {
         noteDraft.startsTie ||= child.attributes.type === 'start';
         noteDraft.stopsTie ||= child.attributes.type === 'stop';
@@ -226,6 +224,10 @@ export function readNote(element: XmlElement, context: NoteContext): void {
         chordDraft.chord.notes.push(noteDraft.note);
     }
     for (const child of fields.repeatedChildren) {
-        readRepeatedChild(child, chordDraft, noteDraft, context);
+        if (child.name === 'lyric') {
+            readLyric(child, element, chordDraft, context.part);
+        } else {
+            readRepeatedChild(child, chordDraft, noteDraft, context);
+        }
     }
 }
