@@ -63,7 +63,7 @@ export function DeleteAccountScreen(): ReactElement {
         <Screen title="Delete account" onBack={navigation.goBack}>
             <Text color="textSecondary">
                 Your scores, recordings, marks, setlists and rehearsals are removed from the cloud and from this device.
-                Anyone you shared them with loses them too.
+                Anyone you shared them with loses them too, also in other people’s workspaces.
             </Text>
             <OwnedWorkspaces />
             <FormTextField control={form.control} name="password" label="Password" {...CURRENT_PASSWORD_INPUT} />
