@@ -1,5 +1,6 @@
 import type { TimeFraction, TimeSignature } from './attributes';
 import type { BeatUnit } from './directions';
+import type { SpannerPoint } from './spanners';
 
 // Divisible by every ordinary note value and tuplet, so that their times lie exactly on the grid.
 const TICKS_PER_QUARTER = 2 ** 10 * 3 ** 3 * 5 ** 2 * 7 * 11 * 13;
@@ -29,4 +30,9 @@ export function getMeterDuration(time: TimeSignature | undefined): number | null
         }
     }
     return duration > 0 ? snapTime(duration) : null;
+}
+
+/** Negative when `first` is earlier than `second`. */
+export function compareTimes(first: SpannerPoint, second: SpannerPoint): number {
+    return first.position - second.position || first.onset - second.onset;
 }

@@ -1,4 +1,5 @@
 import type { Spanner } from '../../model';
+import { compareTimes } from '../../model/time';
 import type { RowItem } from '../rows';
 import type { StaffCanvas } from '../staffCanvas';
 import { containsMeasure, findPointX, type SpannerOfKind, type SystemContext } from '../systemContext';
@@ -16,6 +17,7 @@ const HOOK_LENGTH = 0.9;
 const TEXT_GAP = 0.45;
 const END_GAP = 0.4;
 const MIN_LENGTH = 1.5;
+const MIN_DASHES_LENGTH = 1;
 // Text this near to an end of a line counts as standing at that end.
 const END_REACH = 1.5;
 
@@ -46,12 +48,40 @@ function findHairpinOpenings(type: 'crescendo' | 'diminuendo', hasStart: boolean
     return type === 'crescendo' ? [narrow, wide] : [wide, narrow];
 }
 
-/** A hairpin, dashes or a bracket. Undefined when the line ends on the first beat of the system. */
-export function createLineItem(
+/** Dashes only prolong a word, so they give way to the next sign. The result may be empty. */
+function trimDashes(left: number, right: number, items: readonly RowItem[]): [number, number] {
+    let [trimmedLeft, trimmedRight] = [left, right];
+    for (const item of [...items].sort((first, second) => first.left - second.left)) {
+        if (item.left < trimmedLeft + END_REACH) {
+            trimmedLeft = Math.max(trimmedLeft, item.right + TEXT_GAP);
+        } else {
+            trimmedRight = Math.min(trimmedRight, item.left - TEXT_GAP);
+        }
+    }
+    return [trimmedLeft, trimmedRight];
+}
+
+function isDashes(line: DirectionLine): boolean {
+    return line.kind === 'line' && line.lineStyle === 'dashed' && !line.startHook && !line.endHook;
+}
+
+/** Exporters repeat a hairpin for each voice. */
+function repeatsHairpin(line: DirectionLine, previous: DirectionLine | undefined): boolean {
+    return (
+        line.kind === 'hairpin' &&
+        previous?.kind === 'hairpin' &&
+        line.type === previous.type &&
+        compareTimes(line.start, previous.start) === 0 &&
+        compareTimes(line.end, previous.end) === 0
+    );
+}
+
+/** Undefined when nothing of the line is left on this system. */
+function createLineItem(
     context: SystemContext,
     staff: StaffCanvas,
     line: DirectionLine,
-    textItems: readonly RowItem[],
+    neighbours: readonly RowItem[],
 ): RowItem | undefined {
     const hasStart = containsMeasure(context, line.start.position);
     const endsAtBreak = line.end.position === context.lastMeasure + 1 && line.end.onset === 0;
@@ -61,7 +91,10 @@ export function createLineItem(
     }
     const endX = findPointX(context, line.end) - END_GAP;
     const startX = Math.min(findPointX(context, line.start), endX - MIN_LENGTH);
-    const [left, right] = trimToText(startX, endX, textItems);
+    const [left, right] = (isDashes(line) ? trimDashes : trimToText)(startX, endX, neighbours);
+    if (right - left < MIN_DASHES_LENGTH) {
+        return undefined;
+    }
     const draw = (baseline: number): void => {
         const y = baseline - LINE_RISE;
         if (line.kind === 'hairpin') {
@@ -78,4 +111,20 @@ export function createLineItem(
     };
     const reach = line.kind === 'line' && (line.startHook || line.endHook) ? HOOK_LENGTH : HAIRPIN_HALF_OPENING;
     return { left, right, ascent: LINE_RISE + reach, descent: reach - LINE_RISE, draw };
+}
+
+/** The hairpins, brackets and dashes on one side of a staff, fitted between its `textItems`. */
+export function createLineItems(
+    context: SystemContext,
+    staff: StaffCanvas,
+    lines: readonly DirectionLine[],
+    textItems: readonly RowItem[],
+): RowItem[] {
+    const solidItems = lines
+        .filter((line, index) => !isDashes(line) && !repeatsHairpin(line, lines[index - 1]))
+        .flatMap((line) => createLineItem(context, staff, line, textItems) ?? []);
+    const dashItems = lines
+        .filter(isDashes)
+        .flatMap((line) => createLineItem(context, staff, line, [...textItems, ...solidItems]) ?? []);
+    return [...solidItems, ...dashItems];
 }

@@ -1,5 +1,6 @@
 import { getGlyph, type GlyphName } from '../../fonts/glyphs';
 import { ABOVE, BELOW } from '../../layout/staffGeometry';
+import { compareTimes } from '../../model/time';
 import { drawRows, type RowStyle } from '../rows';
 import {
     clampLeft,
@@ -12,6 +13,8 @@ import {
     type SystemContext,
 } from '../systemContext';
 import { drawStyledLine, LINE_THICKNESS } from './lines';
+
+type OctaveShift = SpannerOfKind<'octaveShift'>;
 
 const LABEL_SCALE = 0.75;
 const LABEL_GAP = 0.3;
@@ -26,7 +29,7 @@ const LABELS: Readonly<Record<number, GlyphName | undefined>> = {
 };
 
 /** Just after the last shifted note, so that the hook never seems to include the next one. */
-function findRight(context: SystemContext, part: PlacedPart, { start, end }: SpannerOfKind<'octaveShift'>): number {
+function findRight(context: SystemContext, part: PlacedPart, { start, end }: OctaveShift): number {
     const position = end.onset === 0 ? end.position - 1 : end.position;
     const shifted = findPartMeasure(part, position)?.chords.filter(
         ({ layout }) =>
@@ -38,7 +41,7 @@ function findRight(context: SystemContext, part: PlacedPart, { start, end }: Spa
     return Math.max(...shifted.map(({ x, layout }) => x + layout.width)) + OVERHANG;
 }
 
-function drawOctaveShift(context: SystemContext, part: PlacedPart, shift: SpannerOfKind<'octaveShift'>): void {
+function drawOctaveShift(context: SystemContext, part: PlacedPart, shift: OctaveShift): void {
     const { start, end } = shift;
     const lastPosition = end.onset === 0 ? end.position - 1 : end.position;
     if (lastPosition < context.firstMeasure) {
@@ -67,6 +70,19 @@ function drawOctaveShift(context: SystemContext, part: PlacedPart, shift: Spanne
     );
 }
 
+/** Where two shifts of a staff overlap, the notes follow the later one. */
+function trimToNextShift(shift: OctaveShift, shifts: readonly OctaveShift[]): OctaveShift {
+    const next = shifts.find(
+        ({ start, end }) =>
+            start.staffIndex === shift.start.staffIndex &&
+            compareTimes(shift.start, start) < 0 &&
+            compareTimes(start, shift.end) < 0 &&
+            compareTimes(shift.end, end) <= 0,
+    );
+    return next ? { ...shift, end: next.start } : shift;
+}
+
 export function drawOctaveShifts(context: SystemContext, part: PlacedPart): void {
-    listSpanners(part, 'octaveShift').forEach((shift) => drawOctaveShift(context, part, shift));
+    const shifts = listSpanners(part, 'octaveShift');
+    shifts.forEach((shift) => drawOctaveShift(context, part, trimToNextShift(shift, shifts)));
 }

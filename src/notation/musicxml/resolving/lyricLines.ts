@@ -1,8 +1,9 @@
 import type { Lyric, SpannerPoint, Verse } from '../../model';
 import type { Draft } from '../../model/draft';
 import { leavesWordOpen, takeOpenWord } from '../../model/lyrics';
+import { compareTimes } from '../../model/time';
 import type { ChordDraft, LyricDraft, MeasureDraft } from '../reading/drafts';
-import { addSpanner, compareTimes } from './spannerList';
+import { addSpanner } from './spannerList';
 import type { SpannerList } from './spannerList';
 
 interface Syllable {

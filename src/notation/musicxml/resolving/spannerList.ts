@@ -25,8 +25,3 @@ export function addSpanner(
         (list.measures[position - 1].spanners ??= []).push(spanner);
     }
 }
-
-/** Negative when `first` is earlier than `second`. */
-export function compareTimes(first: SpannerPoint, second: SpannerPoint): number {
-    return first.position - second.position || first.onset - second.onset;
-}

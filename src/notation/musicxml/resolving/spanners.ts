@@ -1,6 +1,7 @@
 import type { MeasureSummary, SpannerPoint, SpannerShape } from '../../model';
+import { compareTimes } from '../../model/time';
 import type { SpannerMark } from '../reading/drafts';
-import { addSpanner, compareTimes } from './spannerList';
+import { addSpanner } from './spannerList';
 import type { SpannerList } from './spannerList';
 
 interface LocatedMark {
