@@ -1,12 +1,13 @@
-import type { Spring } from '../layout/measureLayout';
-import { measureSlot, MULTI_MEASURE_REST_SPRING } from '../layout/measureSlots';
+import type { MeasureSpacing } from '../layout/measureLayout';
+import { endsMovement, measureSlot, MULTI_MEASURE_REST_SPRING } from '../layout/measureSlots';
+import { TIGHT_DENSITY } from '../layout/measureSpacing';
 import type { PartSelection } from '../layout/partSelection';
 import { getSpringLength, solveStretch, sumSpringLengths } from '../layout/springs';
 import { SIDE_MARGIN } from '../layout/systemFrame';
 import type { MeasureRange } from './engravedSystem';
 import type { PlacedMeasure } from './systemContext';
 
-// The last system stays short when, at this stretch, it would fill less than this fraction of the width.
+// The last system of a movement stays short when, at this stretch, it would fill less than this fraction of the width.
 const MIN_FINAL_FILL = 0.7;
 const SHORT_SYSTEM_STRETCH = 1.3;
 
@@ -17,6 +18,21 @@ export interface HorizontalLayout {
     readonly measures: readonly PlacedMeasure[];
 }
 
+/** `room` is the width that the system has for the springs of all its slots. */
+function getSlotSpacing(
+    selection: PartSelection,
+    { firstMeasure, lastMeasure }: MeasureRange,
+    room: number,
+): MeasureSpacing {
+    if (lastMeasure > firstMeasure) {
+        const onsets = [0, selection.score.header.measures[firstMeasure - 1].duration];
+        return { ...selection.getSpacing(firstMeasure), onsets, springs: [MULTI_MEASURE_REST_SPRING] };
+    }
+    return selection.getContentWidths(firstMeasure).minimum > room
+        ? selection.computeSpacing(firstMeasure, TIGHT_DENSITY)
+        : selection.getSpacing(firstMeasure);
+}
+
 /** Justifies the slots of one system between `staffLeft` and the right margin. */
 export function placeMeasures(
     selection: PartSelection,
@@ -25,52 +41,42 @@ export function placeMeasures(
     requestedWidth: number,
 ): HorizontalLayout {
     const summaries = selection.score.header.measures;
-    const entries = slots.map((slot, index) => {
-        const widths = measureSlot(selection, slot);
-        const signs = selection.getSignatureWidths(slot.firstMeasure);
-        const ownSpacing = selection.getSpacing(slot.firstMeasure);
-        const onsets = [0, summaries[slot.firstMeasure - 1].duration];
-        const isFolded = slot.lastMeasure > slot.firstMeasure;
-        return {
-            slot,
-            widths,
-            spacing: isFolded ? { ...ownSpacing, onsets, springs: [MULTI_MEASURE_REST_SPRING] } : ownSpacing,
-            startWidth: index === 0 ? widths.systemStart : widths.inlineStart,
-            signsWidth: index === 0 ? signs.opening : signs.signatureChanges,
-        };
-    });
-    const { slot: lastSlot, widths: lastWidths } = entries[entries.length - 1];
-    const springs = ([] as Spring[]).concat(...entries.map(({ spacing }) => spacing.springs));
-    const fixedWidth = entries.reduce(
-        (sum, { startWidth, widths }) => sum + startWidth + widths.end,
-        staffLeft + lastWidths.courtesy + SIDE_MARGIN,
+    const slotWidths = slots.map((slot) => measureSlot(selection, slot));
+    const startWidths = slotWidths.map((widths, index) => (index === 0 ? widths.systemStart : widths.inlineStart));
+    const { courtesy } = slotWidths[slots.length - 1];
+    const fixedWidth = slotWidths.reduce(
+        (sum, { end }, index) => sum + startWidths[index] + end,
+        staffLeft + courtesy + SIDE_MARGIN,
     );
+    const spacings = slots.map((slot) => getSlotSpacing(selection, slot, requestedWidth - fixedWidth));
+    const springs = spacings.flatMap((spacing) => spacing.springs);
     const width = Math.max(requestedWidth, fixedWidth + sumSpringLengths(springs, 0));
-
     const isShort =
-        lastSlot.lastMeasure === summaries.length &&
+        endsMovement(summaries, slots[slots.length - 1].lastMeasure) &&
         fixedWidth + sumSpringLengths(springs, SHORT_SYSTEM_STRETCH) < width * MIN_FINAL_FILL;
     const stretch = isShort ? SHORT_SYSTEM_STRETCH : solveStretch(springs, width - fixedWidth);
 
     let x = staffLeft;
-    const measures = entries.map(({ slot, widths, spacing, startWidth, signsWidth }): PlacedMeasure => {
+    const measures = slots.map(({ firstMeasure, lastMeasure }, index): PlacedMeasure => {
         const left = x;
-        const columnXs = [(x += startWidth)];
+        const spacing = spacings[index];
+        const signs = selection.getSignatureWidths(firstMeasure);
+        const signsRight = left + (index === 0 ? signs.opening : signs.signatureChanges);
+        const columnXs = [(x += startWidths[index])];
         for (const spring of spacing.springs) {
             columnXs.push((x += getSpringLength(spring, stretch)));
         }
-        x += widths.end;
-        const summary = summaries[slot.firstMeasure - 1];
+        x += slotWidths[index].end;
         return {
-            firstMeasure: slot.firstMeasure,
-            lastMeasure: slot.lastMeasure,
-            summary,
+            firstMeasure,
+            lastMeasure,
+            summary: summaries[firstMeasure - 1],
             spacing,
             left,
-            signsRight: left + signsWidth,
+            signsRight,
             columnXs,
             right: x,
         };
     });
-    return { width, staffRight: x + lastWidths.courtesy, measures };
+    return { width, staffRight: x + courtesy, measures };
 }

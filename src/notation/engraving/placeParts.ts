@@ -1,5 +1,6 @@
 import type { ChordLayout, PartLayout } from '../layout/measureLayout';
 import type { PartSelection } from '../layout/partSelection';
+import { HEAD_HALF_HEIGHT } from '../layout/passes/chords';
 import { STEM_THICKNESS } from '../layout/passes/noteCollisions';
 import { ABOVE, getStaffGeometry } from '../layout/staffGeometry';
 import type { SystemFrame } from '../layout/systemFrame';
@@ -11,7 +12,6 @@ import type { PlacedChord, PlacedMeasure, PlacedPart, PlacedPartMeasure } from '
 
 // Scores up to a string quartet or a choir keep every staff, so that each reader's line stays in its position.
 const MIN_PART_COUNT_TO_HIDE_STAVES = 6;
-const HEAD_HALF_HEIGHT = 0.5;
 
 function hasContent({ source, chords, syllables }: PartLayout): boolean {
     return (

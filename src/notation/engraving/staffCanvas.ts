@@ -1,5 +1,6 @@
 import type { StaffGeometry } from '../layout/staffGeometry';
 import { Canvas } from './canvas';
+import type { Curve } from './elements/curves';
 import type { Box, ElementKind } from './engravedSystem';
 import { Skyline } from './skyline';
 
@@ -28,6 +29,10 @@ export interface LineGap {
 export class StaffCanvas extends Canvas {
     readonly elements: DrawnElement[] = [];
     readonly lineGaps: LineGap[] = [];
+    /** The ties and slurs so far, which longer slurs have to clear. */
+    readonly curves: Curve[] = [];
+    /** Words and dynamics, which interrupt the barlines between staves. */
+    readonly textBoxes: Box[] = [];
     /** The x of each stem or arpeggio that runs on to the staff above, and to the staff below. */
     readonly crossingsAbove: number[] = [];
     readonly crossingsBelow: number[] = [];

@@ -1,5 +1,6 @@
 import type { ChordLayout, HeadLayout, MeasureSpacing, PartLayout, SelectedPart } from '../layout/measureLayout';
 import type { PartSelection } from '../layout/partSelection';
+import { ABOVE, type Side } from '../layout/staffGeometry';
 import type { SystemFrame } from '../layout/systemFrame';
 import type { MeasureSummary, Spanner, SpannerPoint } from '../model';
 import type { MeasureRange } from './engravedSystem';
@@ -169,4 +170,8 @@ export function extendChord(chord: PlacedChord, y: number): void {
 
 export function getChordCenterX({ x, layout }: PlacedChord): number {
     return x + layout.width / 2;
+}
+
+export function getChordEdgeY({ top, bottom }: PlacedChord, side: Side): number {
+    return side === ABOVE ? top : bottom;
 }

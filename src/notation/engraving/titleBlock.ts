@@ -21,6 +21,8 @@ const BLOCK_GAP = 0.6;
 const LINE_HEIGHT = 1.22;
 const MIN_WIDTH = 20;
 
+const MOVEMENT_NUMBER = /^((No|Nr)\.? ?)?(\d+|[IVX]+)[.:]? +/;
+
 const TITLE: BlockStyle = { font: 'serifBold', fontSize: 3, alignment: 0.5, maxLineCount: 4 };
 const SUBTITLE: BlockStyle = { font: 'serif', fontSize: 1.95, alignment: 0.5, maxLineCount: 3 };
 const COMPOSER: BlockStyle = { font: 'serifItalic', fontSize: 1.85, alignment: 1, maxLineCount: 3 };
@@ -29,6 +31,10 @@ const LYRICIST: BlockStyle = { ...COMPOSER, alignment: 0 };
 function wrapBlock(text: string, { font, fontSize, maxLineCount }: BlockStyle, maxWidth: number): string[] {
     const lines = wrapText(text, font, fontSize, maxWidth).filter((line) => line !== '');
     return lines.length > maxLineCount ? [...lines.slice(0, maxLineCount - 1), `${lines[maxLineCount - 1]}…`] : lines;
+}
+
+function repeatsTitle(subtitle: string, title: string): boolean {
+    return title.toLowerCase().includes(subtitle.replace(MOVEMENT_NUMBER, '').toLowerCase());
 }
 
 export function engraveTitleBlock({ title, subtitle, composer, lyricist }: ScoreTitles, widthPx: number): Drawing {
@@ -49,7 +55,7 @@ export function engraveTitleBlock({ title, subtitle, composer, lyricist }: Score
     }
 
     const titleBottom = addBlock(title, TITLE, TOP_MARGIN, textWidth);
-    const creditsTop = addBlock(title.includes(subtitle) ? '' : subtitle, SUBTITLE, titleBottom, textWidth);
+    const creditsTop = addBlock(repeatsTitle(subtitle, title) ? '' : subtitle, SUBTITLE, titleBottom, textWidth);
     const creditWidth = composer && lyricist ? (textWidth - MARGIN) / 2 : textWidth;
     const height = Math.max(
         addBlock(lyricist, LYRICIST, creditsTop, creditWidth),

@@ -24,6 +24,7 @@ const FALLBACK_ADVANCE = 0.75;
 const FALLBACK_WIDE_ADVANCE = 1.02;
 const FIRST_WIDE_CODE_UNIT = 0x2600;
 const IRREGULAR_SPACE = /[\n\t]| {2}/;
+const WORD_PIECE = /[^-_]*[-_]|[^-_]+/g;
 const FIRST_COMBINING_MARK = 0x0300;
 const LAST_COMBINING_MARK = 0x036f;
 
@@ -60,6 +61,14 @@ export function measureText(text: string, font: TextFont, fontSize: number): num
     return width * fontSize;
 }
 
+/** A word that is wider than `maxWidth` may break after a hyphen or an underscore, and failing that anywhere. */
+function splitWord(word: string, font: TextFont, fontSize: number, maxWidth: number): string[] {
+    const fits = (piece: string): boolean => measureText(piece, font, fontSize) <= maxWidth;
+    return fits(word)
+        ? [word]
+        : (word.match(WORD_PIECE) ?? []).flatMap((piece) => (fits(piece) ? [piece] : Array.from(piece)));
+}
+
 /** Breaks text at newlines and spaces, and inside a word that is wider than `maxWidth` by itself. */
 export function wrapText(text: string, font: TextFont, fontSize: number, maxWidth: number): string[] {
     if (!IRREGULAR_SPACE.test(text) && measureText(text, font, fontSize) <= maxWidth) {
@@ -70,8 +79,7 @@ export function wrapText(text: string, font: TextFont, fontSize: number, maxWidt
         let line = '';
         let lineWidth = 0;
         for (const word of paragraph.trim().split(/[ \t]+/)) {
-            const isOversized = measureText(word, font, fontSize) > maxWidth;
-            (isOversized ? Array.from(word) : [word]).forEach((piece, pieceIndex) => {
+            splitWord(word, font, fontSize, maxWidth).forEach((piece, pieceIndex) => {
                 const addition = line !== '' && pieceIndex === 0 ? ` ${piece}` : piece;
                 const additionWidth = measureText(addition, font, fontSize);
                 if (line !== '' && lineWidth + additionWidth > maxWidth) {

@@ -1,6 +1,6 @@
 import { breakSystems } from './breakSystems';
 
-const options = { firstWidth: 40, width: 40, endsScore: false };
+const options = { firstWidth: 40, width: 40 };
 
 function createSlots(count, overrides = {}) {
     const slot = { systemStart: 0, inlineStart: 0, minimum: 9, ideal: 10, end: 0, courtesy: 0, endsSection: false };

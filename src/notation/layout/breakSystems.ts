@@ -4,14 +4,13 @@ import type { SlotWidths } from './measureSlots';
 const SYSTEM_COST = 0.2;
 const SECTION_BREAK_BONUS = 0.06;
 const COMPRESSION_WEIGHT = 2.5;
-// The last system of a score may stay short.
+// The last system of a movement may stay short.
 const FINAL_SYSTEM_WEIGHT = 0.6;
 
 export interface BreakOptions {
     /** The staff length of the window's first system, and of the others. */
     readonly firstWidth: number;
     readonly width: number;
-    readonly endsScore: boolean;
 }
 
 function computeCost(stretch: number, isFinal: boolean): number {
@@ -23,7 +22,7 @@ function computeCost(stretch: number, isFinal: boolean): number {
  * Chooses the breaks that keep all systems closest to their ideal spacing, and returns the index of each system's
  * first slot. A slot that fits no system gets one of its own.
  */
-export function breakSystems(slots: readonly SlotWidths[], { firstWidth, width, endsScore }: BreakOptions): number[] {
+export function breakSystems(slots: readonly SlotWidths[], { firstWidth, width }: BreakOptions): number[] {
     // The cheapest way to set the first n slots, and where its last system starts.
     const costs = new Array<number>(slots.length + 1).fill(Infinity);
     const starts = new Array<number>(slots.length + 1).fill(0);
@@ -37,7 +36,7 @@ export function breakSystems(slots: readonly SlotWidths[], { firstWidth, width, 
             room -= (last === first ? slot.systemStart : slot.inlineStart) + slot.end;
             minimum += slot.minimum;
             ideal += slot.ideal;
-            if (last > first && minimum > room) {
+            if (last > first && (minimum > room || slots[last - 1].endsMovement)) {
                 break;
             }
             if (last > first && minimum > room - slot.courtesy) {
@@ -45,9 +44,7 @@ export function breakSystems(slots: readonly SlotWidths[], { firstWidth, width, 
             }
             const stretch = Math.max(minimum, room - slot.courtesy) / ideal;
             const cost =
-                costs[first] +
-                computeCost(stretch, endsScore && last === slots.length - 1) -
-                (slot.endsSection ? SECTION_BREAK_BONUS : 0);
+                costs[first] + computeCost(stretch, slot.endsMovement) - (slot.endsSection ? SECTION_BREAK_BONUS : 0);
             if (cost < costs[last + 1]) {
                 costs[last + 1] = cost;
                 starts[last + 1] = first;

@@ -17,7 +17,7 @@ export interface SelectedPart {
 
 export interface HeadLayout {
     readonly note: Note;
-    /** Absent for a tablature digit and for the notehead shape "none". */
+    /** Absent for a tablature digit, the notehead shape "none" and a hidden note that keeps its stem. */
     readonly glyph: Glyph | undefined;
     readonly width: number;
     readonly y: number;

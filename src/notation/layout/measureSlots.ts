@@ -1,4 +1,5 @@
 import type { MeasureRange } from '../engraving/engravedSystem';
+import type { MeasureSummary } from '../model';
 import type { Spring } from './measureLayout';
 import type { ContentWidths, PartSelection } from './partSelection';
 import { getClosingBarline, getOpeningBarline, measureBarline } from './symbols/barlines';
@@ -11,6 +12,7 @@ const COURTESY_END_GAP = 0.4;
 // After the opening signs: room for the end of a tie, a slur or a lyric hyphen from the previous system.
 const CONTINUATION_ROOM = 0.4;
 const LYRIC_CONTINUATION_ROOM = 2;
+const FIRST_MEASURE_LABELS = ['0', '1'];
 
 /** The widths that make up a slot, from left to right. */
 export interface SlotWidths {
@@ -26,6 +28,18 @@ export interface SlotWidths {
     readonly courtesy: number;
     /** The closing barline is a double bar or a repeat, which makes a good place for a break. */
     readonly endsSection: boolean;
+    /** The next slot starts a new system. */
+    readonly endsMovement: boolean;
+}
+
+/** True for the score's last measure, and at a final barline after which the numbering starts again. */
+export function endsMovement(measures: readonly MeasureSummary[], position: number): boolean {
+    return (
+        position === measures.length ||
+        (measures[position - 1].rightBarline === 'light-heavy' &&
+            FIRST_MEASURE_LABELS.includes(measures[position].label) &&
+            !FIRST_MEASURE_LABELS.includes(measures[position - 1].label))
+    );
 }
 
 /** For each measure, how many of the selected parts rest from it into the next one. */
@@ -72,7 +86,8 @@ export function measureSlot(selection: PartSelection, { firstMeasure, lastMeasur
     const content = selection.getContentWidths(firstMeasure);
     const { minimum, ideal } = lastMeasure > firstMeasure ? MULTI_MEASURE_REST_SPRING : content;
     const signs = selection.getSignatureWidths(firstMeasure);
-    const nextSigns = lastMeasure < measures.length ? selection.getSignatureWidths(lastMeasure + 1) : undefined;
+    const isFinal = endsMovement(measures, lastMeasure);
+    const nextSigns = isFinal ? undefined : selection.getSignatureWidths(lastMeasure + 1);
     const openingBarlineWidth = measureBarline(getOpeningBarline(measures[firstMeasure - 1]));
     const addOpeningBarline = (signsWidth: number): number =>
         signsWidth + openingBarlineWidth + (signsWidth > 0 && openingBarlineWidth > 0 ? BARLINE_SIGN_GAP : 0);
@@ -85,6 +100,7 @@ export function measureSlot(selection: PartSelection, { firstMeasure, lastMeasur
         ideal,
         end: clefWidth + measureBarline(closingBarline),
         endsSection: closingBarline.length > 1,
+        endsMovement: isFinal,
         courtesy: nextSigns?.signatureChanges ? nextSigns.signatureChanges + COURTESY_END_GAP : 0,
     };
 }

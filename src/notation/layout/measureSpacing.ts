@@ -11,8 +11,19 @@ import { arrangeNoteColumns } from './passes/noteColumns';
 import { positionRests } from './passes/restPositions';
 import { assignStemSides } from './passes/stemDirections';
 
-const NOTE_GAP = 0.42;
-const GAP_BEFORE_BARLINE = 0.7;
+/** How closely the notes of a measure may be set. */
+export interface Density {
+    readonly noteGap: number;
+    readonly gapBeforeBarline: number;
+    /** The least fraction of its ideal width that a column keeps. */
+    readonly minStretch: number;
+}
+
+/** The closest setting in which the columns still show the rhythm. */
+export const NORMAL_DENSITY: Density = { noteGap: 0.42, gapBeforeBarline: 0.7, minStretch: 0.72 };
+/** For a measure that is wider than the screen: crowded notes are easier to read than small ones. */
+export const TIGHT_DENSITY: Density = { noteGap: 0.16, gapBeforeBarline: 0.4, minStretch: 0.3 };
+
 const GAP_AFTER_BARLINE = 1;
 const ACCIDENTAL_GAP_AFTER_BARLINE = 0.55;
 // Keeps room for a whole-measure rest or a repeat sign.
@@ -25,8 +36,14 @@ interface MeasureLanes {
 }
 
 /** The passes over one part's measure, in order. */
-function layOutPart(source: PartMeasure, position: number, columns: Columns, lanes: MeasureLanes): PartLayout {
-    const staffLanes = source.staves.map(() => createLane(columns, NOTE_GAP, GAP_BEFORE_BARLINE));
+function layOutPart(
+    source: PartMeasure,
+    position: number,
+    columns: Columns,
+    lanes: MeasureLanes,
+    density: Density,
+): PartLayout {
+    const staffLanes = source.staves.map(() => createLane(columns, density.noteGap, density.gapBeforeBarline));
     lanes.notes.push(...staffLanes);
 
     const { voices, chords } = createChords(source, columns);
@@ -47,15 +64,16 @@ export function computeMeasureSpacing(
     measures: readonly PartMeasure[],
     position: number,
     duration: number,
+    density: Density,
 ): MeasureSpacing {
     const columns = collectColumns(measures, duration);
     const lanes: MeasureLanes = { notes: [], lyrics: [], symbols: [] };
-    const parts = measures.map((measure) => layOutPart(measure, position, columns, lanes));
+    const parts = measures.map((measure) => layOutPart(measure, position, columns, lanes, density));
     const noteLead = lanes.notes.reduce(
         (lead, lane) => Math.max(lead, (lane.left[0] ?? 0) + ACCIDENTAL_GAP_AFTER_BARLINE),
         GAP_AFTER_BARLINE,
     );
-    const springs = createSprings(columns, measures);
+    const springs = createSprings(columns, measures, density.minStretch);
     if (springs.length === 1) {
         springs[0].minimum = Math.max(springs[0].minimum, MIN_CONTENT_WIDTH);
     }

@@ -7,7 +7,7 @@ import {
     type MeasureSignatures,
     sumSignWidths,
 } from './measureSignatures';
-import { computeMeasureSpacing } from './measureSpacing';
+import { computeMeasureSpacing, type Density, NORMAL_DENSITY } from './measureSpacing';
 import { sumSpringLengths } from './springs';
 
 // Bounds the cached layout of notes, whatever the number of staves.
@@ -58,13 +58,13 @@ export class PartSelection {
     }
 
     getSpacing(position: number): MeasureSpacing {
-        return this.spacings.getOrCreate(position, () =>
-            computeMeasureSpacing(
-                this.readMeasures(position),
-                position,
-                this.score.header.measures[position - 1].duration,
-            ),
-        );
+        return this.spacings.getOrCreate(position, () => this.computeSpacing(position, NORMAL_DENSITY));
+    }
+
+    /** Not cached. */
+    computeSpacing(position: number, density: Density): MeasureSpacing {
+        const { duration } = this.score.header.measures[position - 1];
+        return computeMeasureSpacing(this.readMeasures(position), position, duration, density);
     }
 
     getSignatures(position: number): MeasureSignatures {

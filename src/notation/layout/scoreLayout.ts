@@ -61,7 +61,6 @@ export function createScoreLayout(score: Score, options: ScoreLayoutOptions): Sc
             {
                 firstWidth: width - SIDE_MARGIN - (window.firstMeasure === 1 ? firstFrame : laterFrame).staffLeft,
                 width: width - SIDE_MARGIN - laterFrame.staffLeft,
-                endsScore: window.lastMeasure === score.header.measures.length,
             },
         );
         return joinSlots(windowSlots, startIndices);

@@ -2,7 +2,13 @@ import { getGlyph } from '../../fonts/glyphs';
 import { STEM_THICKNESS } from '../../layout/passes/noteCollisions';
 import { ABOVE, getOppositeSide, getOutermost, type Side, toSide } from '../../layout/staffGeometry';
 import type { NoteMark } from '../../model';
-import { extendChord, getChordCenterX, type PlacedChord, type PlacedPartMeasure } from '../systemContext';
+import {
+    extendChord,
+    getChordCenterX,
+    getChordEdgeY,
+    type PlacedChord,
+    type PlacedPartMeasure,
+} from '../systemContext';
 import { ARTICULATION_GLYPHS, type GlyphPair, SIDE_MARK_GLYPHS } from './markGlyphs';
 
 const GAP = 0.35;
@@ -23,7 +29,7 @@ function drawArticulation(chord: PlacedChord, glyphs: GlyphPair, side: Side): vo
     const height = glyph.bottom - glyph.top;
     const isSmall = height <= MAX_HEIGHT_IN_SPACE;
     const staffEdge = staff.skyline.getStaffEdge(side);
-    const chordEdge = side === ABOVE ? chord.top : chord.bottom;
+    const chordEdge = getChordEdgeY(chord, side);
     let centerY = (isSmall ? chordEdge : getOutermost(side, chordEdge, staffEdge)) + side * (GAP + height / 2);
     if (isSmall && side * (centerY - staffEdge) < 0.5) {
         // The middle of the next space.

@@ -21,6 +21,7 @@ import { STAFF_LINE_THICKNESS } from './staffLines';
 
 const DASH_PATTERNS = { dashed: { dash: 0.55, period: 0.86 }, dotted: { dash: 0.2, period: 0.54 } };
 const REPEAT_COUNT_FONT_SIZE = 1.6;
+const TEXT_CLEARANCE = 0.2;
 
 /** Adjacent staves that one barline runs through. */
 type StaffRun = readonly StaffCanvas[];
@@ -60,6 +61,29 @@ function drawStaffStroke(canvas: Canvas, stroke: 'repeatDots' | 'tick' | 'short'
     }
 }
 
+/** The stretches of a barline at `x` between `top` and `bottom` that no text covers, from top to bottom. */
+function listUncoveredRanges(run: StaffRun, x: number, top: number, bottom: number): [number, number][] {
+    const covered: [number, number][] = [];
+    for (const staff of run.length > 1 ? run : []) {
+        for (const box of staff.textBoxes) {
+            const y = staff.y + box.y;
+            if (x > box.x - TEXT_CLEARANCE && x < box.x + box.width && y > top && y < bottom) {
+                covered.push([y - TEXT_CLEARANCE, y + box.height + TEXT_CLEARANCE]);
+            }
+        }
+    }
+    const ranges: [number, number][] = [];
+    let y = top;
+    for (const [coveredTop, coveredBottom] of covered.sort((first, second) => first[0] - second[0])) {
+        if (coveredTop > y) {
+            ranges.push([y, coveredTop]);
+        }
+        y = Math.max(y, coveredBottom);
+    }
+    ranges.push([y, bottom]);
+    return ranges;
+}
+
 function drawStroke(canvas: Canvas, stroke: BarlineStroke, x: number, run: StaffRun): void {
     if (stroke === 'repeatDots' || stroke === 'tick' || stroke === 'short') {
         run.forEach((staff) => drawStaffStroke(canvas, stroke, x, staff));
@@ -70,8 +94,10 @@ function drawStroke(canvas: Canvas, stroke: BarlineStroke, x: number, run: Staff
     const bottom = last.y + last.barlineBottom + STAFF_LINE_THICKNESS / 2;
     const { dash, period } =
         stroke === 'dashed' || stroke === 'dotted' ? DASH_PATTERNS[stroke] : { dash: Infinity, period: Infinity };
-    for (let y = top; y < bottom; y += period) {
-        canvas.drawVerticalLine(x, y, Math.min(bottom, y + dash), STROKE_WIDTHS[stroke]);
+    for (const [fromY, toY] of listUncoveredRanges(run, x, top, bottom)) {
+        for (let y = fromY; y < toY; y += period) {
+            canvas.drawVerticalLine(x, y, Math.min(toY, y + dash), STROKE_WIDTHS[stroke]);
+        }
     }
 }
 

@@ -1,5 +1,5 @@
-import { ABOVE, getOutermost, type Side } from '../../layout/staffGeometry';
-import type { PlacedChord } from '../systemContext';
+import { getOutermost, type Side } from '../../layout/staffGeometry';
+import { getChordEdgeY, type PlacedChord } from '../systemContext';
 import { getStemBaseY, getTremoloExtension } from './stems';
 
 export const BEAM_THICKNESS = 0.5;
@@ -74,7 +74,7 @@ export function findBeamLine(
         y = getOutermost(side, y, reachY - (chord.stemX - x) * slope);
     }
     for (const rest of rests) {
-        const edgeY = (side === ABOVE ? rest.top : rest.bottom) + side * (REST_CLEARANCE + stackHeight);
+        const edgeY = getChordEdgeY(rest, side) + side * (REST_CLEARANCE + stackHeight);
         y = getOutermost(side, y, edgeY - (rest.x - x) * slope);
     }
     const steppedY = side * Math.ceil((side * y) / POSITION_STEP - 0.01) * POSITION_STEP;

@@ -1,8 +1,12 @@
 import { engraveAll, engraveFirst, listCurves, listElements } from '../../../../test/engraving';
-import { parseVoice } from '../../../../test/fixtures/scores';
+import { parseMeasures, parseVoice, writeNote } from '../../../../test/fixtures/scores';
 
 // So narrow that each measure is a system.
 const NARROW = { widthPx: 150 };
+
+function writeSlur(type, number = 1) {
+    return `<notations><slur type="${type}" number="${number}" placement="above"/></notations>`;
+}
 
 function listSides(voice) {
     return listCurves(engraveFirst(parseVoice(voice))).map(({ side }) => side);
@@ -15,6 +19,11 @@ describe('ties', () => {
 
     test('curve outwards from a chord', () => {
         expect(listSides('E4+A4:2~ E4+A4').sort()).toEqual(['above', 'below']);
+    });
+
+    test('leave from the side of a notehead that has an articulation', () => {
+        const system = engraveFirst(parseVoice("D5:2'~ D5"));
+        expect(listCurves(system)[0].x).toBeGreaterThan(listElements(system, 'notehead')[0].right);
     });
 
     test('continue on the next system', () => {
@@ -46,5 +55,41 @@ describe('slurs', () => {
             ['above'],
             ['above'],
         ]);
+    });
+
+    test('pass outside a tie that ends on their last note', () => {
+        const [tie, slur] = listCurves(engraveFirst(parseVoice('F5:16( F5:2.~ F5:8.)')));
+        expect(slur.middleY).toBeLessThan(tie.middleY - 0.3);
+    });
+
+    test('are drawn once when the file repeats them on each note of a chord', () => {
+        const writeChord = (type) =>
+            writeNote('C5', 24, writeSlur(type, 1)) +
+            writeNote('E5', 24, writeSlur(type, 2)).replace('<note>', '<note><chord/>');
+        expect(listCurves(engraveFirst(parseMeasures(writeChord('start') + writeChord('stop'))))).toHaveLength(1);
+    });
+});
+
+describe('slurs between two staves', () => {
+    const TWO_STAVES = '<attributes><staves>2</staves></attributes>';
+    const writeStaffNote = (pitch, duration, staff, content = '') =>
+        writeNote(pitch, duration, `<voice>1</voice><stem>down</stem><staff>${staff}</staff>${content}`);
+
+    test('start at their note however steep they are', () => {
+        const notes =
+            writeStaffNote('A3', 12, 2, writeSlur('start')) +
+            writeStaffNote('C5', 12, 1) +
+            writeStaffNote('D5', 24, 1, writeSlur('stop'));
+        const system = engraveFirst(parseMeasures(TWO_STAVES + notes));
+        const lowHead = listElements(system, 'notehead').find(({ staffIndex }) => staffIndex === 1);
+        expect(lowHead.y - listCurves(system)[0].y).toBeLessThan(1.5);
+    });
+
+    test('resume on the staff where they began', () => {
+        const score = parseMeasures(
+            TWO_STAVES + writeStaffNote('C5', 12, 1, writeSlur('start')) + writeStaffNote('C5', 12, 1).repeat(3),
+            writeStaffNote('C5', 12, 1).repeat(3) + writeStaffNote('A3', 12, 2, writeSlur('stop')),
+        );
+        expect(listCurves(engraveAll(score, NARROW)[1])[0].y).toBeLessThan(1);
     });
 });

@@ -101,3 +101,71 @@ test('stacks the fingerings of a chord in the order of its notes', () => {
     expect([thumb.noteIndex, little.noteIndex]).toEqual([0, 1]);
     expect(little.bottom).toBeLessThan(thumb.y);
 });
+
+test('puts the fingering of the higher voice above, whichever way its stem points', () => {
+    const finger = '<notations><technical><fingering>1</fingering></technical></notations>';
+    const melody = writeNote('E5', 48, `<voice>1</voice><type>half</type><stem>down</stem>${finger}`);
+    const bass = writeNote('E4', 48, `<voice>2</voice>${finger}`);
+    const system = engraveFirst(parseMeasures(`${melody}<backup><duration>48</duration></backup>${bass}`));
+    expect(listElements(system, 'fingering').map(({ noteIndex, y }) => [noteIndex, y < 0])).toEqual([
+        [0, true],
+        [1, false],
+    ]);
+});
+
+test('draws an editorial accidental above its note', () => {
+    const system = engraveFirst(
+        parseMeasures(writeNote('F4', 48, '<notations><accidental-mark>sharp</accidental-mark></notations>')),
+    );
+    expect(listGlyphs(system, 'accidentalSharp').map(({ y }) => y < 0)).toEqual([true]);
+});
+
+test('leaves out dashes that have no room after their word', () => {
+    const start = writeDirection(
+        '<words>crescendo molto</words></direction-type><direction-type><dashes type="start"/>',
+    );
+    const system = engraveFirst(
+        parseMeasures(start + writeNote('G4', 12) + writeDirection('<dashes type="stop"/>') + writeNote('G4', 36)),
+    );
+    expect(listBands(system)).toEqual([]);
+});
+
+test('draws a hairpin once when the file repeats it', () => {
+    const writeWedges = (type) =>
+        [1, 2].map((number) => writeDirection(`<wedge type="${type}" number="${number}"/>`)).join('');
+    const system = engraveFirst(parseMeasures(writeWedges('crescendo') + writeNote('G4', 48) + writeWedges('stop')));
+    expect(listBands(system)).toHaveLength(2);
+});
+
+test('sets a paragraph near the end of a system on wide lines', () => {
+    const words = writeDirection(`<words>${'sempre legato '.repeat(6)}</words>`);
+    const system = engraveFirst(parseMeasures(writeNote('G4', 6).repeat(7) + words + writeNote('G4', 6)), {
+        widthPx: 320,
+    });
+    expect(listTexts(system)).toHaveLength(2);
+});
+
+test('ends an octave line where the next one starts', () => {
+    const writeShift = (type, number) => writeDirection(`<octave-shift type="${type}" number="${number}"/>`);
+    const [high, low] = [writeNote('C6', 6).repeat(4), writeNote('C3', 6).repeat(2)];
+    const system = engraveFirst(
+        parseMeasures(
+            writeShift('down', 1) +
+                high +
+                writeShift('up', 2) +
+                low +
+                writeShift('stop', 1) +
+                low +
+                writeShift('stop', 2),
+        ),
+    );
+    const upperDashes = listBands(system).filter(({ y }) => y < 0);
+    expect(upperDashes.at(-1).right).toBeLessThan(listElements(system, 'notehead')[4].x);
+});
+
+test('sets a Ped. without a release on the line of the other pedal marks', () => {
+    const [down, up] = ['start', 'stop'].map((type) => writeDirection(`<pedal type="${type}" line="no"/>`, 'below'));
+    const system = engraveFirst(parseMeasures(down + writeNote('F3', 48) + up, down + writeNote('G4', 48)));
+    const [first, second] = listGlyphs(system, 'keyboardPedalPed');
+    expect(second.y).toBe(first.y);
+});

@@ -1,11 +1,12 @@
 import { NOTEHEAD_WIDTH } from '../../layout/passes/chords';
 import { ABOVE, BELOW, getOppositeSide, type Side, SIDES } from '../../layout/staffGeometry';
-import { isDynamic, setDirectionText } from '../../layout/symbols/directionText';
+import { getPedalSign, isDynamic, setDirectionText } from '../../layout/symbols/directionText';
+import type { InlineText } from '../../layout/symbols/inlineText';
 import type { Direction, Placement, Spanner } from '../../model';
 import { drawRows, type RowItem, type RowStyle } from '../rows';
 import type { StaffCanvas } from '../staffCanvas';
 import { clampLeft, findOnsetX, type PlacedMeasure, type PlacedPart, type SystemContext } from '../systemContext';
-import { createLineItem, isDirectionLine } from './directionLines';
+import { createLineItems, isDirectionLine } from './directionLines';
 import { LINE_THICKNESS } from './lines';
 
 const DIRECTION_ROW: RowStyle = { maxGap: 2.5, padding: 0.4, staffPadding: 0.8 };
@@ -17,6 +18,8 @@ const MAX_WORD_SHIFT = 4.5;
 // Directions of one moment share a line up to this width.
 const MAX_LINE_WIDTH = 32;
 const MIN_WRAP_WIDTH = 16;
+// Two lines of words.
+const MAX_WRAPPED_HEIGHT = 5;
 // A tempo mark starts over the time signature.
 const TIME_SIGNATURE_WIDTH = 2;
 const TEXT_MARGIN = 3;
@@ -40,7 +43,7 @@ function isRightAligned({ role, onset }: Direction, measure: PlacedMeasure): boo
 function findPreferredLeft(context: SystemContext, { direction, measure }: PlacedDirection, width: number): number {
     const x = findOnsetX(measure, direction.onset);
     if (isRightAligned(direction, measure)) {
-        return measure.right - width;
+        return measure.right - width - (direction.role ? 0 : WORD_GAP);
     }
     if (isSectionSign(direction)) {
         return measure === context.measures[0] ? measure.signsRight - width / 2 : measure.left - width / 2;
@@ -55,10 +58,11 @@ function findPreferredLeft(context: SystemContext, { direction, measure }: Place
     return Math.max(left, measure.left + WORD_GAP / 2);
 }
 
-/** Words near the end of a system wrap rather than move back to an earlier beat. */
-function findMaxWidth({ width }: SystemContext, { direction, measure }: PlacedDirection): number {
+/** Words near the end of a system wrap rather than move back to an earlier beat, unless that takes many lines. */
+function setWrappedText({ width }: SystemContext, { direction, measure }: PlacedDirection): InlineText {
     const room = isRightAligned(direction, measure) ? Infinity : width - findOnsetX(measure, direction.onset);
-    return Math.min(width - TEXT_MARGIN, Math.max(MIN_WRAP_WIDTH, room));
+    const text = setDirectionText(direction, Math.min(width - TEXT_MARGIN, Math.max(MIN_WRAP_WIDTH, room)));
+    return text.ascent + text.descent > MAX_WRAPPED_HEIGHT ? setDirectionText(direction, width - TEXT_MARGIN) : text;
 }
 
 function drawEnclosure(staff: StaffCanvas, x: number, y: number, width: number, height: number): void {
@@ -76,7 +80,7 @@ function createTextItem(
     isSimultaneous: boolean,
 ): RowItem | undefined {
     const { direction, measure } = placed;
-    const text = setDirectionText(direction, findMaxWidth(context, placed));
+    const text = setWrappedText(context, placed);
     if (text.width === 0) {
         return undefined;
     }
@@ -96,7 +100,9 @@ function createTextItem(
         const [y, height] = [baseline - ascent, ascent + descent];
         const kind = isDynamic(direction) ? 'dynamic' : 'direction';
         staff.drawText(text, left + padding, baseline);
-        staff.elements.push({ kind, measure: measure.firstMeasure, x: left, y, width, height });
+        const element = { kind, measure: measure.firstMeasure, x: left, y, width, height } as const;
+        staff.elements.push(element);
+        staff.textBoxes.push(element);
         if (isEnclosed) {
             drawEnclosure(staff, left, y, width, height);
         }
@@ -144,7 +150,10 @@ function isSung({ staves, measures }: PlacedPart): boolean {
 /** Words, dynamics, hairpins and dashes. They go above a sung staff, and avoid stems that cross between staves. */
 export function drawDirections(context: SystemContext, part: PlacedPart): void {
     const directions = part.measures.flatMap(
-        ({ measure, layout }) => layout.source.directions?.map((direction) => ({ direction, measure })) ?? [],
+        ({ measure, layout }) =>
+            layout.source.directions
+                ?.filter((direction) => !getPedalSign(direction))
+                .map((direction) => ({ direction, measure })) ?? [],
     );
     const lines = part.spanners.filter(isDirectionLine);
     if (directions.length === 0 && lines.length === 0) {
@@ -161,10 +170,10 @@ export function drawDirections(context: SystemContext, part: PlacedPart): void {
                 ({ direction }) => direction.staffIndex === staff.staffIndex && getSide(direction.placement) === side,
             );
             const textItems = createTextItems(context, staff, ownDirections);
-            const lineItems = lines
-                .filter((line) => line.start.staffIndex === staff.staffIndex && getLineSide(line) === side)
-                .flatMap((line) => createLineItem(context, staff, line, textItems) ?? []);
-            for (const item of [...textItems, ...lineItems]) {
+            const ownLines = lines.filter(
+                (line) => line.start.staffIndex === staff.staffIndex && getLineSide(line) === side,
+            );
+            for (const item of [...textItems, ...createLineItems(context, staff, ownLines, textItems)]) {
                 items[isCrossed(staff, side, item) ? getOppositeSide(side) : side].push(item);
             }
         }

@@ -52,10 +52,29 @@ function drawFingering(
     }
 }
 
+/** Where voices share a staff, pitch decides and not the stem, so that no number stands beyond another voice's note. */
+function findDefaultSide({ layout }: PlacedChord, chords: readonly PlacedChord[]): Side {
+    if (!layout.voiceSide) {
+        return layout.staffIndex > 0 ? BELOW : ABOVE;
+    }
+    const { onset } = layout.chord;
+    const offsets = chords
+        .filter(
+            ({ layout: { voice, staffIndex, heads, chord } }) =>
+                voice !== layout.voice &&
+                staffIndex === layout.staffIndex &&
+                heads.length > 0 &&
+                chord.onset <= onset &&
+                chord.onset + chord.duration > onset,
+        )
+        .map((other) => layout.heads[0].y - other.layout.heads[0].y);
+    const balance = offsets.reduce((sum, offset) => sum + Math.sign(offset), 0);
+    return balance === 0 ? layout.voiceSide : balance < 0 ? ABOVE : BELOW;
+}
+
 /** The numbers of a chord are stacked in the order of its notes. */
-function drawChordFingerings(context: SystemContext, chord: PlacedChord): void {
-    const { heads, voiceSide, staffIndex } = chord.layout;
-    const defaultSide = voiceSide ?? (staffIndex > 0 ? BELOW : ABOVE);
+function drawChordFingerings(context: SystemContext, chord: PlacedChord, defaultSide: Side): void {
+    const { heads } = chord.layout;
     for (const side of SIDES) {
         for (const { note } of side === ABOVE ? [...heads].reverse() : heads) {
             for (const fingering of note.fingerings ?? []) {
@@ -72,7 +91,7 @@ export function drawFingerings(context: SystemContext, part: PlacedPart): void {
         for (const chord of chords) {
             // On tablature, a finger number would read as a fret.
             if (!chord.layout.geometry.isTablature && chord.layout.heads.some((head) => head.note.fingerings)) {
-                drawChordFingerings(context, chord);
+                drawChordFingerings(context, chord, findDefaultSide(chord, chords));
             }
         }
     }

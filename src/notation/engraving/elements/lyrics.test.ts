@@ -72,3 +72,11 @@ test('gives two voices that sing at once a line each', () => {
     const [high, low] = listElements(system, 'lyric');
     expect(low.y).toBeGreaterThan(high.bottom);
 });
+
+test('hangs a verse number to the left of the centred syllable', () => {
+    const [plain, numbered] = ['The', '1.The'].map((syllable) => {
+        const system = engraveFirst(parseVoice('r:2 G4', { lyrics: [syllable] }));
+        return listElements(system, 'lyric')[0].right - listElements(system, 'notehead')[0].centerX;
+    });
+    expect(numbered).toBeCloseTo(plain);
+});

@@ -180,14 +180,12 @@ function drawLines(lines: LyricLine[], side: Side): void {
         syllables.forEach((syllable) => drawSyllable(staff, syllable, baseline));
         connectors.forEach((connector) => drawConnector(staff, connector, baseline));
         // The whole line is reserved, so that nothing from the next staff reaches in between two syllables.
-        if (syllables.length > 0) {
-            staff.skyline.add(
-                syllables[0].left,
-                Math.max(...syllables.map(({ right }) => right)),
-                baseline - ASCENT,
-                baseline + DESCENT,
-            );
-        }
+        const items = [...syllables, ...connectors];
+        const [left, right] = [
+            Math.min(...items.map((item) => item.left)),
+            Math.max(...items.map((item) => item.right)),
+        ];
+        staff.skyline.add(left, right, baseline - ASCENT, baseline + DESCENT);
     });
 }
 

@@ -53,3 +53,13 @@ test('interrupts the string of a tablature for the fret number', () => {
     expect(listElements(system, 'notehead')[0].centerY).toBeCloseTo(1.4);
     expect(listRectangles(system, 'staffLines')).toHaveLength(7);
 });
+
+test('keeps the stem of a beamed note that is hidden to share a longer note’s head', () => {
+    const writeEighth = (pitch, beam) =>
+        writeNote(pitch, 6, `<voice>1</voice><type>eighth</type><beam number="1">${beam}</beam>`);
+    const beamed = writeEighth('E4', 'begin').replace('<note>', '<note print-object="no">') + writeEighth('G4', 'end');
+    const system = engraveFirst(
+        parseMeasures(`${beamed}<backup><duration>12</duration></backup>${writeNote('E4', 24, '<voice>2</voice>')}`),
+    );
+    expect([listStems(system).length, listElements(system, 'notehead').length]).toEqual([3, 2]);
+});

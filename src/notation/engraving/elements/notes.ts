@@ -124,7 +124,9 @@ export function drawNotes({ chords }: PlacedPartMeasure): void {
             drawRest(chord, rest, chord.layout.chord.rest.noteIndex);
         }
         for (const head of heads) {
-            (head.note.fret === undefined ? drawHead : drawFret)(chord, head);
+            if (!head.note.isHidden) {
+                (head.note.fret === undefined ? drawHead : drawFret)(chord, head);
+            }
         }
         if (heads.length > 0 && !geometry.isTablature && geometry.lineCount > 1) {
             if (heads[0].y <= -1) {

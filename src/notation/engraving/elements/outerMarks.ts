@@ -24,9 +24,11 @@ import { FERMATA_GLYPHS, NORMAL_FERMATA, OUTER_MARK_GLYPHS } from './markGlyphs'
 const MARK_PADDING = 0.4;
 const MARK_SCALE = 0.88;
 const ACCIDENTAL_SCALE = 0.6;
+const EDITORIAL_ACCIDENTAL_SCALE = 0.75;
 const TEXT_FONT_SIZE = 1.4;
 const MAX_TEXT_WIDTH = 12;
 const BREATH_OFFSET = 1.3;
+const TRILL_SIGN_GAP = 0.1;
 const TRILL_LINE_GAP = 0.6;
 const TRILL_LINE_RISE = 0.45;
 const TRILL_ROW: RowStyle = { maxGap: 0, padding: MARK_PADDING, staffPadding: 0.6 };
@@ -61,6 +63,9 @@ function findMarkSide({ layout }: PlacedChord, mark: NoteMark): Side {
 }
 
 function findMarkGlyph(mark: NoteMark, side: Side): Glyph | undefined {
+    if (mark.name === 'accidental-mark') {
+        return findAccidentalGlyph(mark.text ?? '', EDITORIAL_ACCIDENTAL_SCALE);
+    }
     const pair =
         mark.kind === 'fermata' ? (FERMATA_GLYPHS.get(mark.name) ?? NORMAL_FERMATA) : OUTER_MARK_GLYPHS.get(mark.name);
     return pair && getGlyph(pair[side === ABOVE ? 0 : 1], MARK_SCALE);
@@ -111,7 +116,7 @@ function drawTrillLine(
     const sign = getGlyph('ornamentTrill', MARK_SCALE);
     const hasSign = hasTrillSign(start);
     const left = start ? start.x : findPointX(context, line.start);
-    const lineLeft = hasSign ? left + sign.right + 0.1 : left;
+    const lineLeft = hasSign ? left + sign.right + TRILL_SIGN_GAP : left;
     const endX = end ? findTrillEndX(start, end) : findPointX(context, line.end);
     const right = Math.max(lineLeft, endX - TRILL_LINE_GAP);
     const draw = (baseline: number): void => {

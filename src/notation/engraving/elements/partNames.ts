@@ -1,7 +1,7 @@
 import { measureText } from '../../fonts/textMetrics';
 import { ABOVE } from '../../layout/staffGeometry';
 import { setText } from '../../layout/symbols/inlineText';
-import { PART_NAME_FONT_SIZE, PART_NAME_GAP } from '../../layout/systemFrame';
+import { PART_NAME_FONT_SIZE, PART_NAME_GAP, SIDE_MARGIN } from '../../layout/systemFrame';
 import { type Canvas, getTextExtent } from '../canvas';
 import type { PlacedPart, SystemContext } from '../systemContext';
 
@@ -10,19 +10,31 @@ const CAP_HALF_HEIGHT = PART_NAME_FONT_SIZE * 0.33;
 const ABOVE_STAFF_FONT_SIZE = 1.35;
 // Clears the top of a G clef.
 const ABOVE_STAFF_INDENT = 3.7;
+const MIN_ABOVE_STAFF_INDENT = 0.8;
 const ABOVE_STAFF_PADDING = 0.1;
+const NOTE_CLEARANCE = 0.3;
 
 /** On a narrow screen a name stands over the start of its staff, where it takes no width from the music. */
 export function drawPartNameAboveStaff(
-    { frame, width }: SystemContext,
+    { frame, width, measures }: SystemContext,
     { nameLines, staves: [staff] }: PlacedPart,
 ): void {
     if (frame.areNamesInMargin || nameLines.length === 0) {
         return;
     }
-    const left = frame.staffLeft + ABOVE_STAFF_INDENT;
-    const text = setText(nameLines[0], 'serif', ABOVE_STAFF_FONT_SIZE, width - left - 1);
-    staff.drawText(text, left, staff.findFreeBaseline(ABOVE, getTextExtent(text, left), ABOVE_STAFF_PADDING));
+    const indentedLeft = frame.staffLeft + ABOVE_STAFF_INDENT;
+    const text = setText(nameLines[0], 'serif', ABOVE_STAFF_FONT_SIZE, width - indentedLeft - SIDE_MARGIN);
+    const findBaseline = (x: number): number =>
+        staff.findFreeBaseline(ABOVE, getTextExtent(text, x), ABOVE_STAFF_PADDING);
+    // High notes at the start of the system would lift the name away from its staff, so it may move over the clef.
+    const outdentedLeft = Math.max(
+        frame.staffLeft + MIN_ABOVE_STAFF_INDENT,
+        measures[0].signsRight - text.width - NOTE_CLEARANCE,
+    );
+    const left = findBaseline(outdentedLeft) > findBaseline(indentedLeft) ? outdentedLeft : indentedLeft;
+    const baseline = findBaseline(left);
+    staff.drawText(text, left, baseline);
+    staff.textBoxes.push({ x: left, y: baseline - text.ascent, width: text.width, height: text.ascent });
 }
 
 export function drawPartNamesInMargin({ frame, parts }: SystemContext, canvas: Canvas): void {

@@ -1,11 +1,12 @@
 import { getGlyph, type Glyph } from '../../fonts/glyphs';
 import { BELOW } from '../../layout/staffGeometry';
-import { PEDAL_SCALE } from '../../layout/symbols/directionText';
+import { getPedalSign } from '../../layout/symbols/directionText';
 import { drawRows, type RowItem, type RowStyle } from '../rows';
 import type { StaffCanvas } from '../staffCanvas';
 import {
     clampLeft,
     containsMeasure,
+    findOnsetX,
     findPointX,
     listSpanners,
     type PlacedPart,
@@ -17,6 +18,7 @@ import { LINE_THICKNESS } from './lines';
 type Pedal = SpannerOfKind<'pedal'>;
 
 const ROW: RowStyle = { maxGap: Infinity, padding: 0.5, staffPadding: 1.2 };
+const SIGN_SCALE = 0.75;
 const HOOK_LENGTH = 1;
 const NOTCH_HALF_WIDTH = 0.4;
 const SIGN_GAP = 0.25;
@@ -61,35 +63,51 @@ function createLineItem(
     return extent.right > extent.left ? [{ ...extent, draw }] : [];
 }
 
+function createDownItem(context: SystemContext, staff: StaffCanvas, x: number): RowItem {
+    const glyph = getGlyph('keyboardPedalPed', SIGN_SCALE);
+    return createSignItem(staff, glyph, clampLeft(context, x - RELEASE_GAP, glyph.right));
+}
+
+function createUpItem(context: SystemContext, staff: StaffCanvas, x: number, minLeft: number): RowItem {
+    const glyph = getGlyph('keyboardPedalUp', SIGN_SCALE);
+    const left = Math.max(x - glyph.right - RELEASE_GAP, minLeft + 2 * SIGN_GAP) - SIGN_GAP;
+    return createSignItem(staff, glyph, clampLeft(context, left, glyph.right));
+}
+
+function createUnpairedItems(context: SystemContext, part: PlacedPart, staff: StaffCanvas): RowItem[] {
+    const items: RowItem[] = [];
+    for (const { measure, layout } of part.measures) {
+        for (const direction of layout.source.directions ?? []) {
+            const sign = getPedalSign(direction);
+            if (sign) {
+                const x = findOnsetX(measure, direction.onset);
+                items.push(sign === 'down' ? createDownItem(context, staff, x) : createUpItem(context, staff, x, 0));
+            }
+        }
+    }
+    return items;
+}
+
 /** Below the lowest staff of the part, all on one line. */
 export function drawPedals(context: SystemContext, part: PlacedPart): void {
     const staff = part.staves[part.staves.length - 1];
-    const pedals = listSpanners(part, 'pedal');
-    const [down, up] = [getGlyph('keyboardPedalPed', PEDAL_SCALE), getGlyph('keyboardPedalUp', PEDAL_SCALE)];
     const items: RowItem[] = [];
     const releases: RowItem[] = [];
-    for (const pedal of pedals) {
-        const hasSign = !pedal.hasLine || (pedal.hasSign && !pedal.startsWithChange);
-        const sign =
-            hasSign && containsMeasure(context, pedal.start.position)
-                ? createSignItem(
-                      staff,
-                      down,
-                      clampLeft(context, findPointX(context, pedal.start) - RELEASE_GAP, down.right),
-                  )
-                : undefined;
-        items.push(
-            ...(sign ? [sign] : []),
-            ...(pedal.hasLine ? createLineItem(context, staff, pedal, sign?.right) : []),
-        );
-        if (!pedal.hasLine && containsMeasure(context, pedal.end.position)) {
-            const left = Math.max(
-                findPointX(context, pedal.end) - up.right - RELEASE_GAP - SIGN_GAP,
-                (sign?.right ?? 0) + SIGN_GAP,
-            );
-            releases.push(createSignItem(staff, up, clampLeft(context, left, up.right)));
+    for (const pedal of listSpanners(part, 'pedal')) {
+        const hasSign =
+            (!pedal.hasLine || (pedal.hasSign && !pedal.startsWithChange)) &&
+            containsMeasure(context, pedal.start.position);
+        const sign = hasSign ? createDownItem(context, staff, findPointX(context, pedal.start)) : undefined;
+        if (sign) {
+            items.push(sign);
+        }
+        if (pedal.hasLine) {
+            items.push(...createLineItem(context, staff, pedal, sign?.right));
+        } else if (containsMeasure(context, pedal.end.position)) {
+            releases.push(createUpItem(context, staff, findPointX(context, pedal.end), sign?.right ?? 0));
         }
     }
+    items.push(...createUnpairedItems(context, part, staff));
     // Where there is no room for a release, the next Ped. implies it.
     const isClear = (release: RowItem): boolean =>
         items.every((item) => item.left >= release.right + SIGN_GAP / 2 || item.right + SIGN_GAP / 2 <= release.left);

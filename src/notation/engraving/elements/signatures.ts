@@ -1,5 +1,6 @@
 import type { SignColumn } from '../../layout/measureSignatures';
 
+import { endsMovement } from '../../layout/measureSlots';
 import type { GlyphGroup } from '../../layout/symbols/glyphGroup';
 import type { StaffCanvas } from '../staffCanvas';
 import type { SystemContext } from '../systemContext';
@@ -38,7 +39,7 @@ export function drawSignatures(context: SystemContext): void {
         context.firstMeasure,
     );
     for (const { lastMeasure, columnXs, right } of context.measures) {
-        if (lastMeasure === selection.score.header.measures.length) {
+        if (endsMovement(selection.score.header.measures, lastMeasure)) {
             return;
         }
         const widths = selection.getSignatureWidths(lastMeasure + 1);

@@ -42,9 +42,11 @@ function findTieSide({ chord, head }: TieEnd): Side {
     return offsetFromMiddle < 0 ? ABOVE : BELOW;
 }
 
+/** Whether the tie can leave from above or below the notehead, where an articulation may stand. */
 function isOuterHead({ chord, head }: TieEnd, side: Side): boolean {
-    const { heads } = chord.layout;
-    return head === heads[side === ABOVE ? 0 : heads.length - 1];
+    const { heads, stemSide } = chord.layout;
+    const hasArticulation = side !== stemSide && chord.layout.chord.marks?.some(({ kind }) => kind === 'articulation');
+    return !hasArticulation && head === heads[side === ABOVE ? 0 : heads.length - 1];
 }
 
 function findStartX(end: TieEnd, side: Side, isOuter: boolean): number {
@@ -86,7 +88,11 @@ function drawTie(note: TieEnd, start: TieEnd | number, end: TieEnd | number, sid
     const from = { x: left, y: note.head.y + offsetY };
     const to = { x: right, y: (typeof end === 'number' ? note : end).head.y + offsetY };
     const height = findHeight(right - left, from.y, side, note.chord.layout.geometry.height);
-    drawCurve(note.chord.staff, { from, to, side, height }, lineStyle);
+    const curve = { from, to, side, height };
+    drawCurve(note.chord.staff, curve, lineStyle);
+    if (isOuter) {
+        note.chord.staff.curves.push(curve);
+    }
     for (const tieEnd of isOuter ? [start, end] : []) {
         if (typeof tieEnd !== 'number') {
             extendChord(tieEnd.chord, from.y + (side * height) / 2);

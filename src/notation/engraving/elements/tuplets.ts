@@ -3,7 +3,7 @@ import { isVisible } from '../../layout/passes/chords';
 import { ABOVE, BELOW, getOutermost, type Side, toSide } from '../../layout/staffGeometry';
 import { type GlyphGroup, setGlyphRow } from '../../layout/symbols/glyphGroup';
 import type { Tuplet } from '../../model';
-import { extendChord, type PlacedChord, type PlacedPartMeasure } from '../systemContext';
+import { extendChord, getChordEdgeY, type PlacedChord, type PlacedPartMeasure } from '../systemContext';
 import { LINE_THICKNESS } from './lines';
 
 const NUMBER_SCALE = 0.75;
@@ -32,7 +32,7 @@ function isSpannedByOneBeam(chords: readonly PlacedChord[]): boolean {
 }
 
 function getEdgeY(chord: PlacedChord, side: Side): number {
-    return getOutermost(side, side === ABOVE ? chord.top : chord.bottom, chord.staff.skyline.getStaffEdge(side));
+    return getOutermost(side, getChordEdgeY(chord, side), chord.staff.skyline.getStaffEdge(side));
 }
 
 function drawLabel({ staff }: PlacedChord, label: GlyphGroup, centerX: number, centerY: number): void {
@@ -55,7 +55,8 @@ function drawBracket(chords: readonly PlacedChord[], label: GlyphGroup, side: Si
     const [first, last] = [chords[0], chords[chords.length - 1]];
     const { staff } = first;
     const [left, right] = [first.x - LINE_THICKNESS, last.x + last.layout.width + LINE_THICKNESS];
-    const rise = getEdgeY(last, side) - getEdgeY(first, side);
+    // A rest has no pitch for the bracket to follow.
+    const rise = first.layout.rest || last.layout.rest ? 0 : getEdgeY(last, side) - getEdgeY(first, side);
     const slope = Math.max(-MAX_SLOPE, Math.min(MAX_SLOPE, rise / (right - left)));
     let leftY = -side * Infinity;
     for (let x = left; x < right; x++) {

@@ -7,6 +7,7 @@ import { ABOVE, getStaffGeometry, type StaffGeometry } from '../staffGeometry';
 import { layOutAccidental } from '../symbols/accidentals';
 import { getRestName } from '../symbols/durations';
 import { findNotehead } from '../symbols/noteheads';
+import { findNotesOnSharedHeads } from './sharedHeads';
 
 const BLACK_NOTEHEAD = getGlyph('noteheadBlack');
 export const NOTEHEAD_WIDTH = BLACK_NOTEHEAD.right;
@@ -14,12 +15,14 @@ export const FRET_FONT = 'sansMedium';
 export const FRET_FONT_SIZE = 1.6;
 const GRACE_SCALE = 0.66;
 const CUE_SCALE = 0.75;
-const BREVE_DURATION = 8;
+export const BREVE_DURATION = 8;
+export const HEAD_HALF_HEIGHT = 0.5;
 
 interface ChordContext {
     readonly measure: PartMeasure;
     readonly columns: Columns;
     readonly geometries: readonly StaffGeometry[];
+    readonly notesOnSharedHeads: ReadonlySet<Note> | undefined;
     /** Receives every chord of the part. */
     readonly chords: ChordLayout[];
 }
@@ -33,7 +36,12 @@ export function formatFret(note: Note): string {
 function createHead(note: Note, chord: Chord, geometry: StaffGeometry, scale: number): HeadLayout {
     const isFret = note.fret !== undefined;
     const isOrdinary = chord.value > 2 && scale === 1 && !note.notehead;
-    const glyph = isFret ? undefined : isOrdinary ? BLACK_NOTEHEAD : findNotehead(chord.value, note.notehead, scale);
+    const glyph =
+        isFret || note.isHidden
+            ? undefined
+            : isOrdinary
+              ? BLACK_NOTEHEAD
+              : findNotehead(chord.value, note.notehead, scale);
     const glyphWidth = glyph ? glyph.right : NOTEHEAD_WIDTH * scale;
     return {
         note,
@@ -41,7 +49,7 @@ function createHead(note: Note, chord: Chord, geometry: StaffGeometry, scale: nu
         width: isFret ? measureText(formatFret(note), FRET_FONT, FRET_FONT_SIZE * scale) : glyphWidth,
         y: (note.staffPosition / 2) * geometry.lineSpacing,
         x: 0,
-        accidental: note.accidental && !isFret ? layOutAccidental(note.accidental, scale) : undefined,
+        accidental: note.accidental && !isFret && !note.isHidden ? layOutAccidental(note.accidental, scale) : undefined,
         accidentalX: 0,
         dotY: undefined,
     };
@@ -67,7 +75,8 @@ function createChord(
     const heads: HeadLayout[] = [];
     let width = 0;
     for (const note of chord.notes) {
-        if (!isReplaced && !note.isHidden && (note.staffIndex ?? chord.staffIndex) === staffIndex) {
+        const isShown = !note.isHidden || context.notesOnSharedHeads?.has(note);
+        if (!isReplaced && isShown && (note.staffIndex ?? chord.staffIndex) === staffIndex) {
             const head = createHead(note, chord, geometry, scale);
             heads.push(head);
             width = Math.max(width, head.width);
@@ -124,7 +133,13 @@ function createChordOnEachStaff(context: ChordContext, voice: Voice, chord: Chor
 
 /** Chooses the glyph of every note and rest of a part. Later passes position them. */
 export function createChords(measure: PartMeasure, columns: Columns): { voices: VoiceLayout[]; chords: ChordLayout[] } {
-    const context: ChordContext = { measure, columns, geometries: measure.staves.map(getStaffGeometry), chords: [] };
+    const context: ChordContext = {
+        measure,
+        columns,
+        geometries: measure.staves.map(getStaffGeometry),
+        notesOnSharedHeads: findNotesOnSharedHeads(measure),
+        chords: [],
+    };
     const voices = measure.voices.map((voice) => ({
         voice,
         chords: voice.chords.map((chord) => createChordOnEachStaff(context, voice, chord)),

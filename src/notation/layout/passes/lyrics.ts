@@ -11,6 +11,7 @@ export const ELISION_WIDTH = 0.7;
 const LINES_PER_VOICE = 1000;
 const WORD_GAP = 0.55;
 const HYPHEN_ROOM = 0.35;
+const VERSE_NUMBER = /^\d+\.\s*(?=\D)/;
 
 export function measureSyllable(text: string): number {
     if (!text.includes(ELISION)) {
@@ -57,14 +58,16 @@ class LyricLanes {
 
 function createSyllable(chord: ChordLayout, lyric: Lyric, lineOffset: number): SyllableLayout {
     const width = measureSyllable(lyric.text);
-    const centredX = (chord.width - width) / 2;
+    // A verse number hangs to the left, so that the syllable itself is under its note.
+    const numberWidth = measureSyllable(VERSE_NUMBER.exec(lyric.text)?.[0] ?? '');
+    const centredX = (chord.width - width + numberWidth) / 2;
     return {
         chord,
         text: lyric.text,
         verseIndex: lyric.verseIndex,
         side: lyric.placement ? ABOVE : BELOW,
         line: lyric.verseIndex + lineOffset,
-        x: chord.offsetX + (lyric.hasExtender ? Math.max(centredX, -WORD_GAP / 2) : centredX),
+        x: chord.offsetX - numberWidth + (lyric.hasExtender ? Math.max(centredX, -WORD_GAP / 2) : centredX),
         width,
     };
 }

@@ -9,6 +9,7 @@ const CROSSED_VOICE_SHIFT = 0.35;
 export const FRET_GAP = 0.5;
 const LEDGER_LINE_OVERHANG = 0.18;
 const UNISON_GAP = 0.15;
+const MAX_SEPARATED_VOICES = 4;
 
 /** Centres fret numbers. Several on one string, which cannot be played, stand side by side. */
 function alignFrets({ heads, width }: ChordLayout): void {
@@ -119,9 +120,11 @@ function separateParallelChords(first: ChordLayout, second: ChordLayout): void {
 
 /** Shifts simultaneous chords of one staff sideways until every notehead can be read. */
 export function separateVoices(chords: readonly ChordLayout[]): void {
-    const sounding = chords.filter((chord) => chord.heads.length > 0 && !chord.geometry.isTablature);
+    const sounding = chords.filter(
+        ({ heads, geometry }) => heads.some(({ note }) => !note.isHidden) && !geometry.isTablature,
+    );
     // With three voices or more, one shift can cause a new collision with an earlier chord.
-    for (let round = 1; round < Math.min(sounding.length, 4); round++) {
+    for (let round = 1; round < Math.min(sounding.length, MAX_SEPARATED_VOICES); round++) {
         sounding.forEach((chord, index) => {
             for (const earlier of sounding.slice(0, index)) {
                 if (round > 1 && Math.abs(chord.offsetX - earlier.offsetX) >= chord.width - STEM_THICKNESS) {

@@ -1,15 +1,16 @@
 import type { Glyph } from '../../fonts/glyphs';
+import { ONSET_TOLERANCE } from '../columns';
 import type { ChordLayout } from '../measureLayout';
 import { ABOVE, BELOW, getOppositeSide, type Side } from '../staffGeometry';
+import { BREVE_DURATION, HEAD_HALF_HEIGHT } from './chords';
 
 const REST_CLEARANCE = 0.3;
-const HEAD_HALF_HEIGHT = 0.5;
+
 const STEM_REACH = 3;
-const OVERLAP_TOLERANCE = 1e-6;
 
 /** A whole rest hangs from the line above the middle one. */
 function getDefaultY({ chord, geometry }: ChordLayout): number {
-    const isWholeRest = chord.rest?.isWholeMeasure ? chord.duration < 8 : chord.value === 1;
+    const isWholeRest = chord.rest?.isWholeMeasure ? chord.duration < BREVE_DURATION : chord.value === 1;
     const middleLine = Math.ceil(geometry.middle / geometry.lineSpacing) * geometry.lineSpacing;
     if (geometry.isTablature && chord.value > 2 && !isWholeRest) {
         return geometry.middle;
@@ -19,7 +20,7 @@ function getDefaultY({ chord, geometry }: ChordLayout): number {
 
 function isSimultaneous({ chord: rest }: ChordLayout, { chord: other }: ChordLayout): boolean {
     const hasStarted = rest.rest?.isWholeMeasure || other.onset <= rest.onset;
-    return hasStarted && other.onset + other.duration > rest.onset + OVERLAP_TOLERANCE;
+    return hasStarted && other.onset + other.duration > rest.onset + ONSET_TOLERANCE;
 }
 
 /** A rest leaves the side of its voice when the only other notes at its onset have their stems there. */

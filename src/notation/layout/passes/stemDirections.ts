@@ -1,3 +1,4 @@
+import { ONSET_TOLERANCE } from '../columns';
 import type { ChordLayout, VoiceLayout } from '../measureLayout';
 import { ABOVE, BELOW, getOppositeSide, type Side } from '../staffGeometry';
 import { isVisible, spansStaves } from './chords';
@@ -10,8 +11,6 @@ interface VoiceSpan {
     /** The side of all the stems that the file gives, if they agree. */
     readonly writtenSide: Side | undefined;
 }
-
-const OVERLAP_TOLERANCE = 1e-6;
 
 function getWrittenSide({ chord }: ChordLayout): Side | undefined {
     if (chord.stem === 'down') {
@@ -54,7 +53,7 @@ function assignVoiceSides(spans: readonly VoiceSpan[]): void {
             const { onset, duration } = layout.chord;
             const isShared = others.some(
                 ({ start, end }) =>
-                    onset < end - OVERLAP_TOLERANCE && (onset >= start || onset + duration > start + OVERLAP_TOLERANCE),
+                    onset < end - ONSET_TOLERANCE && (onset >= start || onset + duration > start + ONSET_TOLERANCE),
             );
             if (isShared) {
                 layout.voiceSide = getWrittenSide(layout) ?? side;

@@ -7,7 +7,7 @@ import { type InlineText, InlineTextBuilder } from './inlineText';
 type ItemOfKind<Kind> = Extract<DirectionItem, { kind: Kind }>;
 
 const WORDS_FONT_SIZE = 1.8;
-export const PEDAL_SCALE = 0.75;
+
 const TEMPO_FONT_SIZE = 1.95;
 const DYNAMIC_SCALE = 0.88;
 const NAVIGATION_SIGN_SCALE = 0.75;
@@ -99,9 +99,6 @@ function addItem(builder: InlineTextBuilder, item: DirectionItem, direction: Dir
         case 'coda':
             builder.addGlyph(getGlyph(item.kind, NAVIGATION_SIGN_SCALE));
             break;
-        case 'pedal':
-            builder.addGlyph(getGlyph(item.type === 'down' ? 'keyboardPedalPed' : 'keyboardPedalUp', PEDAL_SCALE));
-            break;
     }
 }
 
@@ -134,4 +131,9 @@ export function setDirectionText(direction: Direction, maxWidth: number): Inline
 
 export function isDynamic({ items }: Direction): boolean {
     return items.length > 0 && items.every((item) => item.kind === 'dynamic');
+}
+
+/** A pedal sign without a partner is a direction of its own, but is drawn on the line of the pedal marks. */
+export function getPedalSign({ items: [item] }: Direction): 'down' | 'up' | undefined {
+    return item?.kind === 'pedal' ? item.type : undefined;
 }
