@@ -18,8 +18,10 @@ import { useHardwareBack } from './useHardwareBack';
 import { useStableCallback } from './useStableCallback';
 
 const ANIMATION_CONFIG = { duration: 220 };
-/** A drag moves the sheet only when it passes these offsets vertically first, so sliders keep horizontal drags. */
-const DRAG_THRESHOLDS: [number, number] = [-8, 8];
+/** Beyond the 10 pt at which a child's own drag activates on iOS, so that the colour picker keeps vertical drags. */
+const ACTIVATION_OFFSETS_Y: [number, number] = [-12, 12];
+/** A drag that passes these first stays with the child, such as a slider. */
+const FAILURE_OFFSETS_X: [number, number] = [-8, 8];
 /** The handle, a header with a subtitle, and a footer with one row of buttons. */
 const LIST_CHROME_HEIGHT = 164;
 
@@ -120,8 +122,8 @@ function OpenSheet({
             enableDynamicSizing={!isList}
             snapPoints={isList ? snapPoints : undefined}
             enablePanDownToClose={!hasUnsavedChanges}
-            activeOffsetY={DRAG_THRESHOLDS}
-            failOffsetX={DRAG_THRESHOLDS}
+            activeOffsetY={ACTIVATION_OFFSETS_Y}
+            failOffsetX={FAILURE_OFFSETS_X}
             enableOverDrag={false}
             overDragResistanceFactor={0}
             enableBlurKeyboardOnGesture
