@@ -54,6 +54,20 @@ function listAnchoredMeasures(annotation: Annotation): number[] {
     return [firstMeasure, lastMeasure];
 }
 
+/** The runs of two or more measures that are in both lists. */
+function intersectRestRanges(ranges: readonly MeasureRange[], otherRanges: readonly MeasureRange[]): MeasureRange[] {
+    return ranges
+        .flatMap((range) =>
+            otherRanges
+                .filter((other) => doRangesOverlap(range, other))
+                .map((other) => ({
+                    firstMeasure: Math.max(range.firstMeasure, other.firstMeasure),
+                    lastMeasure: Math.min(range.lastMeasure, other.lastMeasure),
+                })),
+        )
+        .filter(({ firstMeasure, lastMeasure }) => lastMeasure > firstMeasure);
+}
+
 /** The annotated measures, ascending, that would otherwise disappear into a multi-measure rest. */
 export function listUnfoldedMeasures(
     index: AnnotationIndex,
@@ -63,14 +77,10 @@ export function listUnfoldedMeasures(
     const restRangesByPart = header.parts
         .filter((part) => partIds.includes(part.id))
         .map((part) => part.restRanges.map(({ first, last }) => ({ firstMeasure: first, lastMeasure: last })));
-    const overlapsAny = (range: MeasureRange, others: readonly MeasureRange[]): boolean =>
-        others.some((other) => doRangesOverlap(range, other));
-    const restRanges = restRangesByPart[0].filter((range) =>
-        restRangesByPart.every((others) => overlapsAny(range, others)),
-    );
+    const restRanges = restRangesByPart.reduce(intersectRestRanges);
     const annotatedRanges = restRanges.length > 0 ? index.listRanges() : [];
     const measures = restRanges
-        .filter((range) => overlapsAny(range, annotatedRanges))
+        .filter((range) => annotatedRanges.some((annotatedRange) => doRangesOverlap(range, annotatedRange)))
         .flatMap((range) =>
             index
                 .listInRange(range)

@@ -28,7 +28,8 @@ import {
 } from './measureBox';
 
 // In staff spaces.
-const POINT_SPACING = 0.3;
+const MIN_POINT_DISTANCE = 0.15;
+const MAX_POINT_DISTANCE = 0.4;
 const MAX_RIGID_SIZE = 9;
 const MIN_NOTE_CAPTURE_RADIUS = 2;
 // Any stroke this narrow is a letter or a sign, however dense the notes beneath it.
@@ -68,19 +69,28 @@ function findCenterStaff(
     return (hit?.note && staves.find(({ staff }) => staff === hit.staff)) ?? findNearestStaff(staves, centerPx.y);
 }
 
-/** Drops points that are nearly on top of each other and subdivides long edges, which must bend when notes move. */
-function resamplePoints(points: readonly Point[], spacing: number): Point[] {
-    const resampled = [points[0]];
+/** Drops points that are nearly on top of each other, and more of them until the stroke is within the point limit. */
+function thinPoints(points: readonly Point[], minDistance: number): Point[] {
+    const thinned = [points[0]];
     points.slice(1).forEach((point, index) => {
-        const previous = resampled[resampled.length - 1];
-        const distance = Math.hypot(point.x - previous.x, point.y - previous.y);
-        const isLast = index === points.length - 2;
-        const stepCount = distance < spacing / 2 && !isLast ? 0 : Math.ceil(distance / spacing);
-        for (let step = 1; step <= stepCount; step++) {
-            resampled.push(interpolatePoint(previous, point, step / stepCount));
+        const previous = thinned[thinned.length - 1];
+        if (index === points.length - 2 || Math.hypot(point.x - previous.x, point.y - previous.y) >= minDistance) {
+            thinned.push(point);
         }
     });
-    return resampled.length > MAX_STROKE_POINT_COUNT ? resamplePoints(points, spacing * 2) : resampled;
+    return thinned.length > MAX_STROKE_POINT_COUNT ? thinPoints(thinned, minDistance * 2) : thinned;
+}
+
+/** Long edges are subdivided, because they must bend between notes and divide at barlines. */
+function subdividePoints(points: readonly Point[], maxDistance: number): Point[] {
+    const subdivided = points.flatMap((point, index) => {
+        const previous = points[index - 1] ?? point;
+        const stepCount = Math.max(1, Math.ceil(Math.hypot(point.x - previous.x, point.y - previous.y) / maxDistance));
+        return Array.from({ length: stepCount }, (_, step) =>
+            interpolatePoint(previous, point, (step + 1) / stepCount),
+        );
+    });
+    return subdivided.length > MAX_STROKE_POINT_COUNT ? subdividePoints(points, maxDistance * 2) : subdivided;
 }
 
 function encodePoint(time: number, offsetX: number, staffOffsetY: number): InkPoint {
@@ -167,7 +177,8 @@ export function createInk(
     const staves = listPlacedStaves(placedSystems);
     const boxPx = getBoundingBox(strokePx);
     const centerStaff = findCenterStaff(placedSystems, staves, getBoxCenter(boxPx));
-    const pointsPx = resamplePoints(strokePx, POINT_SPACING * centerStaff.system.staffSpacePx);
+    const { staffSpacePx } = centerStaff.system;
+    const pointsPx = thinPoints(strokePx, MIN_POINT_DISTANCE * staffSpacePx);
     const points = pointsPx.map((point) => convertToSystemPoint(centerStaff, point));
     // Only the staves that the stroke reaches share it, so one that stays in a gap is never torn in two.
     const crossedStaves = staves.filter(
@@ -176,6 +187,9 @@ export function createInk(
     if (isRigid(centerStaff, getBoundingBox(points))) {
         return createRigidInk(centerStaff, points, width);
     }
-    const segments = splitIntoSegments(crossedStaves.length > 0 ? crossedStaves : [centerStaff], pointsPx);
+    const segments = splitIntoSegments(
+        crossedStaves.length > 0 ? crossedStaves : [centerStaff],
+        subdividePoints(pointsPx, MAX_POINT_DISTANCE * staffSpacePx),
+    );
     return createInkFromSegments(segments, width);
 }

@@ -128,6 +128,9 @@ describe('index', () => {
             ),
         );
         expect([3, 4, 5, 6, 7].map((measure) => listInRange(measure, measure).length)).toEqual([0, 1, 1, 1, 0]);
+        expect(createAnnotationIndex(account.db, score, []).listRanges()).toEqual([
+            { firstMeasure: 4, lastMeasure: 6 },
+        ]);
     });
 
     test('leaves out hidden layers', () => {

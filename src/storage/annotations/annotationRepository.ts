@@ -22,12 +22,18 @@ export interface EditionFilter {
     readonly editionVersion: number;
 }
 
+function selectLiveRows(columns: SQL, scoreId: string, condition: SQL): SQL {
+    return sql`select ${columns} from ${annotations} where score_id = ${scoreId} and deleted = 0 and ${condition}`;
+}
+
 /** SQLite returns all rows as one JSON value, which is several times quicker to read than column by column. */
-function selectAsJson<Row>(db: Database, scoreId: string, rowJson: SQL, condition: SQL): Row[] {
-    const { json } = db.get<{ json: string }>(
-        sql`select json_group_array(${rowJson}) as json from ${annotations} where score_id = ${scoreId} and deleted = 0 and ${condition}`,
-    );
+function readAsJson<Row>(db: Database, rowJson: SQL, query: SQL): Row[] {
+    const { json } = db.get<{ json: string }>(sql`select json_group_array(${rowJson}) as json from (${query})`);
     return JSON.parse(json) as Row[];
+}
+
+function readRecords(db: Database, scoreId: string, condition: SQL): LiveAnnotationRecord[] {
+    return readAsJson(db, RECORD_JSON, selectLiveRows(sql`*`, scoreId, condition));
 }
 
 function isOnCurrentEdition({ editionVersion }: EditionFilter): SQL {
@@ -35,12 +41,12 @@ function isOnCurrentEdition({ editionVersion }: EditionFilter): SQL {
 }
 
 export function listAnnotationRecords(db: Database, scoreId: string): LiveAnnotationRecord[] {
-    return selectAsJson(db, scoreId, RECORD_JSON, sql`true`);
+    return readRecords(db, scoreId, sql`true`);
 }
 
 /** The annotations made on a file that has since been replaced, whose stored measures may have moved. */
 export function listOutdatedAnnotationRecords(db: Database, filter: EditionFilter): LiveAnnotationRecord[] {
-    return selectAsJson(db, filter.scoreId, RECORD_JSON, sql`not ${isOnCurrentEdition(filter)}`);
+    return readRecords(db, filter.scoreId, sql`not ${isOnCurrentEdition(filter)}`);
 }
 
 export function listAnnotationRecordsInRange(
@@ -49,10 +55,11 @@ export function listAnnotationRecordsInRange(
     range: MeasureRange,
 ): LiveAnnotationRecord[] {
     const isInRange = sql`${FIRST_MEASURE} <= ${range.lastMeasure} and ${LAST_MEASURE} >= ${range.firstMeasure}`;
-    return selectAsJson(db, filter.scoreId, RECORD_JSON, sql`${isInRange} and ${isOnCurrentEdition(filter)}`);
+    return readRecords(db, filter.scoreId, sql`${isInRange} and ${isOnCurrentEdition(filter)}`);
 }
 
 export function listAnnotationRanges(db: Database, filter: EditionFilter): MeasureRange[] {
-    const rangeJson = sql`distinct json_object('firstMeasure', ${FIRST_MEASURE}, 'lastMeasure', ${LAST_MEASURE})`;
-    return selectAsJson(db, filter.scoreId, rangeJson, isOnCurrentEdition(filter));
+    const columns = sql`distinct ${FIRST_MEASURE} as first_measure, ${LAST_MEASURE} as last_measure`;
+    const rangeJson = sql`json_object('firstMeasure', first_measure, 'lastMeasure', last_measure)`;
+    return readAsJson(db, rangeJson, selectLiveRows(columns, filter.scoreId, isOnCurrentEdition(filter)));
 }
