@@ -6,8 +6,8 @@ import { localFiles, outboxOps } from '../storage/schema';
 import { FIRST_REVOCATION_RANK, getOpRecord, type OutboxOp } from './outbox';
 import { isAttemptDue } from './retryPolicy';
 
-// Half the server's limit of 500, so that handling one batch does not hold the thread for long.
-const MAX_BATCH_OPS = 250;
+// Well under the server's limit of 500, so that handling one batch does not hold the thread for long.
+const MAX_BATCH_OPS = 100;
 // A character takes at most 3 bytes of UTF-8, which keeps a batch under the server's 4 MB.
 const MAX_BATCH_CHARACTERS = 1_000_000;
 

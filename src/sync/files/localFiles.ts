@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { LocalStore } from '../../storage/LocalStore';
 import { inList, type Database } from '../../storage/database';
 import type { ScoreRecord } from '../../storage/entities';
@@ -10,6 +10,11 @@ import { getBlobDirectoryPath } from './filePaths';
 export type LocalFile = typeof localFiles.$inferSelect;
 
 export type FileIdentity = Pick<LocalFile, 'blobKey' | 'scoreId' | 'kind' | 'fileName'>;
+
+/** A condition on `local_files`: the score's record names this file. */
+export const IS_CURRENT_FILE = sql`exists (
+    select 1 from scores where scores.id = local_files.score_id and local_files.blob_key in (xml_blob_key, audio_blob_key)
+)`;
 
 export function getXmlIdentity(score: ScoreRecord): FileIdentity {
     return { blobKey: score.xmlBlobKey, scoreId: score.id, kind: 'xml', fileName: score.xmlFileName };

@@ -6,7 +6,7 @@ import { localFiles } from '../../storage/schema';
 import type { SyncContext } from '../SyncContext';
 import { getAreaPath, getBlobDirectoryPath } from './filePaths';
 import { KEEP_ALL_OFFLINE } from './filePreferences';
-import { deleteLocalFiles, updateLocalFiles } from './localFiles';
+import { deleteLocalFiles, IS_CURRENT_FILE, updateLocalFiles } from './localFiles';
 
 const RETENTION_DAYS = 30;
 
@@ -47,10 +47,6 @@ export function queueRetainedDownloads(context: SyncContext): void {
         queuedFiles.map((file) => file.scoreId),
     );
 }
-
-const IS_CURRENT_FILE = sql`exists (
-    select 1 from scores where scores.id = local_files.score_id and local_files.blob_key in (xml_blob_key, audio_blob_key)
-)`;
 
 /** Deletes the files of scores that left the device, replaced recordings, and downloads that are no longer needed. */
 export function deleteRevokedFiles(context: SyncContext): void {
