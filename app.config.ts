@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, withAndroidStyles } from 'expo/config-plugins';
 
 const BUNDLE_IDENTIFIER = 'app.rastrum.mobile';
 const BRAND_COLOR = '#5B21E0';
@@ -119,4 +120,28 @@ const config: ExpoConfig = {
     ],
 };
 
-export default config;
+/** A page-turn pedal changes the `navigation` configuration when it connects, which would restart the activity. */
+function withNavigationConfigChange(baseConfig: ExpoConfig): ExpoConfig {
+    return withAndroidManifest(baseConfig, (manifestConfig) => {
+        const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults).$;
+        const configChanges = new Set(attributes['android:configChanges']?.split('|')).add('navigation');
+        attributes['android:configChanges'] = [...configChanges].join('|');
+        return manifestConfig;
+    });
+}
+
+/** After a key press Android tints the focused view, and the pedal's listener view covers the whole score. */
+function withoutFocusHighlight(baseConfig: ExpoConfig): ExpoConfig {
+    return withAndroidStyles(baseConfig, (stylesConfig) => {
+        stylesConfig.modResults = AndroidConfig.Styles.assignStylesValue(stylesConfig.modResults, {
+            add: true,
+            parent: AndroidConfig.Styles.getAppThemeGroup(),
+            name: 'android:defaultFocusHighlightEnabled',
+            value: 'false',
+            targetApi: '26',
+        });
+        return stylesConfig;
+    });
+}
+
+export default withoutFocusHighlight(withNavigationConfigChange(config));
