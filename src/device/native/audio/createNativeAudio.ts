@@ -1,12 +1,13 @@
 import { Asset } from 'expo-asset';
 import { setAudioModeAsync } from 'expo-audio';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 import type { AudioServices, PianoSample } from '../../audio';
 import { openAudioTrack } from './openAudioTrack';
 import { PIANO_SAMPLE_ASSETS, type PianoSampleAsset } from './pianoSampleAssets';
+import { watchAndroidHeadphones } from './watchAndroidHeadphones';
 
-function subscribeToInterruptions(listener: () => void): () => void {
+function subscribeToSystemInterruptions(listener: () => void): () => void {
     const subscriptions = [
         AudioManager.addSystemEventListener('interruption', (event) => {
             if (event.type === 'began') {
@@ -36,6 +37,8 @@ export function createNativeAudio(): AudioServices {
     let context: AudioContext | null = null;
     let isAudioModeSet = false;
     let lastSessionChange = Promise.resolve();
+    let stopWatchingHeadphones: (() => void) | null = null;
+    const interruptionListeners = new Set<() => void>();
 
     function getGraph(): AudioContext {
         context ??= new AudioContext();
@@ -59,9 +62,16 @@ export function createNativeAudio(): AudioServices {
         AudioManager.observeAudioInterruptions('gain');
         await AudioManager.setAudioSessionActivity(true);
         await getGraph().resume();
+        if (Platform.OS === 'android') {
+            stopWatchingHeadphones ??= watchAndroidHeadphones(() =>
+                interruptionListeners.forEach((listener) => listener()),
+            );
+        }
     }
 
     async function deactivateSession(): Promise<void> {
+        stopWatchingHeadphones?.();
+        stopWatchingHeadphones = null;
         // An interrupted iOS engine restarts only on a resume that follows a suspend.
         await context?.suspend();
         AudioManager.observeAudioInterruptions(false);
@@ -72,6 +82,15 @@ export function createNativeAudio(): AudioServices {
     function enqueueSessionChange(change: () => Promise<void>): Promise<void> {
         lastSessionChange = lastSessionChange.then(change, change);
         return lastSessionChange;
+    }
+
+    function subscribeToInterruptions(listener: () => void): () => void {
+        const unsubscribeFromSystem = subscribeToSystemInterruptions(listener);
+        interruptionListeners.add(listener);
+        return () => {
+            unsubscribeFromSystem();
+            interruptionListeners.delete(listener);
+        };
     }
 
     return {
