@@ -124,3 +124,29 @@ test('marks, setlists and rehearsals follow a replaced file with two inserted me
     expect(Math.abs(mark.x - notes[0].x)).toBeLessThan(8);
     expect(Math.abs(mark.y - top)).toBeLessThan(50);
 });
+
+test('an open editor keeps its text when the rehearsal is deleted elsewhere', async ({ openDevice }) => {
+    const director = await createUser({ displayName: 'Director' });
+    const rehearsal = draftRehearsal(director.id, {
+        workspaceId: null,
+        setlistId: null,
+        location: 'Parish hall',
+        notes: '',
+        items: [],
+    });
+    await pushRecords(director, 'rehearsal', [rehearsal]);
+    const page = await openDevice(director);
+    await openTab(page, 'Rehearsals');
+    await page.getByText('Parish hall').click();
+    await page.getByRole('button', { name: /^Edit/ }).click();
+    await page.getByRole('textbox', { name: 'Notes' }).fill('Bring pencils');
+
+    const deletion = { ...rehearsal, deleted: true };
+    await pushRecords(director, 'rehearsal', [deletion]);
+    await getButton(page, 'Save as new').click();
+
+    await expect(page.getByText('Planned 1 rehearsal')).toBeVisible();
+    await expect
+        .poll(async () => (await pullRecords(director, 'rehearsal')).filter((record) => !record?.deleted))
+        .toMatchObject([{ location: 'Parish hall', notes: 'Bring pencils' }]);
+});

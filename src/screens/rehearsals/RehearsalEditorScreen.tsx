@@ -5,10 +5,15 @@ import { Controller, useForm } from 'react-hook-form';
 import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
 import { runEdit } from '../../components/ensemble/editErrors';
 import { formatCount } from '../../components/library/libraryText';
-import { Button, FormTextField, Screen, showErrorToast, showToast, useDiscardGuard } from '../../components/ui';
+import { Banner, Button, FormTextField, Screen, showErrorToast, showToast, useDiscardGuard } from '../../components/ui';
 import { useRehearsal } from '../../hooks/ensemble/useRehearsals';
 import { useAccount } from '../../hooks/useAccount';
-import { convertToValues, createRehearsals, updateRehearsal } from '../../services/rehearsals/rehearsalEdits';
+import {
+    clearUnreadableLinks,
+    convertToValues,
+    createRehearsals,
+    updateRehearsal,
+} from '../../services/rehearsals/rehearsalEdits';
 import { suggestRehearsalValues, type Rehearsal } from '../../services/rehearsals/rehearsalQueries';
 import { rehearsalSchema, type RehearsalValues } from '../../services/rehearsals/rehearsalSchema';
 import { LinkFields } from './LinkFields';
@@ -23,19 +28,33 @@ export function RehearsalEditorScreen({
 }: NativeStackScreenProps<RehearsalsStackParamList, 'RehearsalEditor'>): ReactElement {
     const rehearsalId = route.params?.rehearsalId ?? null;
     const query = useRehearsal(rehearsalId);
-    if (rehearsalId !== null && !query.data) {
+    // Once open, the form outlives the rehearsal, so that a deletion on another device loses no typed text.
+    const [hasLoaded, setHasLoaded] = useState(false);
+    if (query.data && !hasLoaded) {
+        setHasLoaded(true);
+    }
+    if (rehearsalId !== null && !hasLoaded) {
         return <UnavailableScreen query={query} noun="rehearsal" onBack={navigation.popToTop} />;
     }
-    return <RehearsalForm rehearsal={query.data ?? null} onClose={navigation.goBack} />;
+    const isGone = hasLoaded && !query.data;
+    return (
+        <RehearsalForm
+            rehearsal={query.data ?? null}
+            isGone={isGone}
+            onClose={isGone ? navigation.popToTop : navigation.goBack}
+        />
+    );
 }
 
 interface RehearsalFormProps {
-    /** Null for a new rehearsal. */
+    /** Null when saving creates a rehearsal. */
     readonly rehearsal: Rehearsal | null;
+    /** True when the edited rehearsal was deleted, or became unreadable, after the form opened. */
+    readonly isGone: boolean;
     readonly onClose: () => void;
 }
 
-function RehearsalForm({ rehearsal, onClose }: RehearsalFormProps): ReactElement {
+function RehearsalForm({ rehearsal, isGone, onClose }: RehearsalFormProps): ReactElement {
     const account = useAccount();
     const [initialValues] = useState(() =>
         rehearsal ? convertToValues(rehearsal) : suggestRehearsalValues(account, new Date()),
@@ -63,7 +82,7 @@ function RehearsalForm({ rehearsal, onClose }: RehearsalFormProps): ReactElement
 
     // The end date has no text input that the form could focus, and may be scrolled out of view.
     const submitForm = handleSubmit(
-        (values) => runEdit(() => saveRehearsal(values)),
+        (values) => runEdit(() => saveRehearsal(isGone ? clearUnreadableLinks(account, values) : values)),
         (errors) => errors.repeatUntil?.message && showErrorToast(errors.repeatUntil.message),
     );
 
@@ -73,8 +92,18 @@ function RehearsalForm({ rehearsal, onClose }: RehearsalFormProps): ReactElement
             backIcon="close"
             backLabel="Cancel"
             onBack={onClose}
-            actions={<Button isPill label="Save" isBusy={formState.isSubmitting} onPress={submitForm} />}
+            actions={
+                <Button
+                    isPill
+                    label={isGone ? 'Save as new' : 'Save'}
+                    isBusy={formState.isSubmitting}
+                    onPress={submitForm}
+                />
+            }
         >
+            {isGone && (
+                <Banner message="This rehearsal was deleted, or you no longer have access to it. You can save what is here as a new one." />
+            )}
             <LinkFields
                 control={control}
                 canChangeWorkspace={rehearsal === null || rehearsal.ownerId === account.userId}

@@ -8,7 +8,13 @@ import { createSetlist } from '../setlists/setlistEdits';
 import { findSetlist } from '../setlists/setlistQueries';
 import { createWorkspace } from '../workspaces/workspaceEdits';
 import { serializeCalendar } from './calendarExport';
-import { convertToValues, createRehearsals, deleteRehearsal, updateRehearsal } from './rehearsalEdits';
+import {
+    clearUnreadableLinks,
+    convertToValues,
+    createRehearsals,
+    deleteRehearsal,
+    updateRehearsal,
+} from './rehearsalEdits';
 import { listRehearsals, resolvePassages, suggestRehearsalValues } from './rehearsalQueries';
 import { rehearsalSchema } from './rehearsalSchema';
 
@@ -113,4 +119,14 @@ test('exports line breaks and separators in notes as text', () => {
     const lines = serializeCalendar(listRehearsals(account)).split('\r\n');
     expect(lines).toContain('LOCATION:Hall\\; left\\, up');
     expect(lines).toContain('DESCRIPTION:Pencil\\nEND:VEVENT');
+});
+
+test('clears only the links that the user cannot read', () => {
+    const values = convertToValues(planRehearsals({ notes: 'Bring pencils' })[0]);
+    const workspaceId = createWorkspace(account, 'Choir').id;
+    expect(clearUnreadableLinks(account, { ...values, workspaceId, setlistId: 'unknown' })).toEqual({
+        ...values,
+        workspaceId,
+    });
+    expect(clearUnreadableLinks(account, { ...values, workspaceId: 'unknown' })).toEqual(values);
 });

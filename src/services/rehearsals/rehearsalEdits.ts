@@ -5,8 +5,9 @@ import { findRecord, getRecord } from '../../storage/records';
 import { deleteRecords, restoreRecords, saveRecords, updateRecord } from '../../sync/edits';
 import type { Account } from '../account/Account';
 import { moveSetlistToWorkspace } from '../setlists/setlistEdits';
+import { findSetlist } from '../setlists/setlistQueries';
 import { RuleViolationError } from '../workspaces/RuleViolationError';
-import { assertPermission } from '../workspaces/workspaceQueries';
+import { assertPermission, findWorkspace } from '../workspaces/workspaceQueries';
 import { listFollowingRehearsals } from './rehearsalQueries';
 import { itemSchema, rehearsalSchema, type RehearsalValues } from './rehearsalSchema';
 import { listWeeklyStarts } from './weeklyRepeat';
@@ -30,6 +31,13 @@ export function convertToValues(rehearsal: RehearsalRecord): RehearsalValues {
         notes,
         repeatUntil: null,
     };
+}
+
+/** Unlinks a workspace or setlist that was deleted, or that the user can no longer read. */
+export function clearUnreadableLinks(account: Account, values: RehearsalValues): RehearsalValues {
+    const workspace = findWorkspace(account, values.workspaceId);
+    const setlist = values.setlistId === null ? null : findSetlist(account, values.setlistId);
+    return { ...values, workspaceId: workspace?.id ?? null, setlistId: setlist?.id ?? null };
 }
 
 /** Members can open a linked setlist only when it is in their workspace. */
