@@ -19,3 +19,10 @@ test('starts a movement on a new system, without courtesy signs', () => {
         [3, 1],
     ]);
 });
+
+test('widens a multi-measure rest for the tempo mark over it', () => {
+    const [plain, marked] = [undefined, { text: 'Allegro ma non troppo', bpm: 120 }].map((tempo) => {
+        return listElements(engraveFirst(parseVoice('R | R | R | G4:1', { tempo })), 'rest')[0].width;
+    });
+    expect(marked).toBeGreaterThan(plain + 5);
+});

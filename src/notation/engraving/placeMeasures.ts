@@ -1,5 +1,5 @@
 import type { MeasureSpacing } from '../layout/measureLayout';
-import { endsMovement, measureSlot, MULTI_MEASURE_REST_SPRING } from '../layout/measureSlots';
+import { createRestSpring, endsMovement, measureSlot } from '../layout/measureSlots';
 import { TIGHT_DENSITY } from '../layout/measureSpacing';
 import type { PartSelection } from '../layout/partSelection';
 import { getSpringLength, solveStretch, sumSpringLengths } from '../layout/springs';
@@ -25,8 +25,12 @@ function getSlotSpacing(
     room: number,
 ): MeasureSpacing {
     if (lastMeasure > firstMeasure) {
-        const onsets = [0, selection.score.header.measures[firstMeasure - 1].duration];
-        return { ...selection.getSpacing(firstMeasure), onsets, springs: [MULTI_MEASURE_REST_SPRING] };
+        const summary = selection.score.header.measures[firstMeasure - 1];
+        return {
+            ...selection.getSpacing(firstMeasure),
+            onsets: [0, summary.duration],
+            springs: [createRestSpring(summary)],
+        };
     }
     return selection.getContentWidths(firstMeasure).minimum > room
         ? selection.computeSpacing(firstMeasure, TIGHT_DENSITY)

@@ -175,3 +175,8 @@ export function getChordCenterX({ x, layout }: PlacedChord): number {
 export function getChordEdgeY({ top, bottom }: PlacedChord, side: Side): number {
     return side === ABOVE ? top : bottom;
 }
+
+/** The x at which the chord stops sounding. */
+export function findChordEndX({ measure, layout }: PlacedChord): number {
+    return findOnsetX(measure, layout.chord.onset + layout.chord.duration);
+}

@@ -5,6 +5,8 @@ import type { TextRun } from './displayList';
 
 // Kana, CJK ideographs and Hangul syllables.
 const UNJOINED_SCRIPT = /[\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff\uac00-\ud7a3]/;
+// Phones shape a run before they position it, so a final "f" would form a ligature with the next word's first letter.
+const WORD_FINAL_F = /f( |$)/;
 
 /** Scripts that join or reorder their letters must be shaped as a whole by the platform. */
 function canPositionCharacters({ text, font }: TextSpan): boolean {
@@ -47,7 +49,7 @@ export function createTextRuns(spans: readonly TextSpan[], offsetY: number): Tex
     const separateLines: TextSpan[][] = [];
     const mergeableLines: TextSpan[][] = [];
     for (const span of spans) {
-        const isMergeable = canPositionCharacters(span);
+        const isMergeable = canPositionCharacters(span) && !WORD_FINAL_F.test(span.text);
         const line = isMergeable ? mergeableLines.findLast((other) => isOnSameLine(other[0], span)) : undefined;
         if (line) {
             line.push(span);

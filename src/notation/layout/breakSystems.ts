@@ -1,6 +1,6 @@
 import type { SlotWidths } from './measureSlots';
 
-// Each further system costs as much as one that is stretched by about half, so close calls go to the shorter layout.
+// Each further system costs as much as one that is stretched by about half, so that of two nearly equal layouts the shorter one is chosen.
 const SYSTEM_COST = 0.2;
 const SECTION_BREAK_BONUS = 0.06;
 const COMPRESSION_WEIGHT = 2.5;

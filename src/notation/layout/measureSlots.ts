@@ -3,10 +3,12 @@ import type { MeasureSummary } from '../model';
 import type { Spring } from './measureLayout';
 import type { ContentWidths, PartSelection } from './partSelection';
 import { getClosingBarline, getOpeningBarline, measureBarline } from './symbols/barlines';
+import { setDirectionText } from './symbols/directionText';
 
 // A slot is what stands between two barlines: one measure, or a multi-measure rest.
 
-export const MULTI_MEASURE_REST_SPRING: Readonly<Spring> = { ideal: 10, minimum: 7 };
+const MULTI_MEASURE_REST_SPRING: Readonly<Spring> = { ideal: 10, minimum: 7 };
+const MAX_REST_WIDTH_FOR_TEXT = 20;
 export const BARLINE_SIGN_GAP = 0.5;
 const COURTESY_END_GAP = 0.4;
 // After the opening signs: room for the end of a tie, a slur or a lyric hyphen from the previous system.
@@ -74,6 +76,16 @@ export function listSlots(selection: PartSelection, unfoldedMeasures: ReadonlySe
     return slots;
 }
 
+/** A multi-measure rest is as wide as the tempo mark over it, which would otherwise run on over the next one. */
+export function createRestSpring({ systemDirections = [] }: MeasureSummary): Spring {
+    const textWidth = systemDirections.reduce(
+        (width, direction) => width + setDirectionText(direction, Infinity).width,
+        0,
+    );
+    const minimum = Math.max(MULTI_MEASURE_REST_SPRING.minimum, Math.min(MAX_REST_WIDTH_FOR_TEXT, textWidth));
+    return { ideal: Math.max(MULTI_MEASURE_REST_SPRING.ideal, minimum), minimum };
+}
+
 function measureLead(signsWidth: number, { noteLead, lyricLead }: ContentWidths, isSystemStart: boolean): number {
     return Math.max(
         signsWidth + noteLead + (isSystemStart ? CONTINUATION_ROOM : 0),
@@ -84,7 +96,7 @@ function measureLead(signsWidth: number, { noteLead, lyricLead }: ContentWidths,
 export function measureSlot(selection: PartSelection, { firstMeasure, lastMeasure }: MeasureRange): SlotWidths {
     const { measures } = selection.score.header;
     const content = selection.getContentWidths(firstMeasure);
-    const { minimum, ideal } = lastMeasure > firstMeasure ? MULTI_MEASURE_REST_SPRING : content;
+    const { minimum, ideal } = lastMeasure > firstMeasure ? createRestSpring(measures[firstMeasure - 1]) : content;
     const signs = selection.getSignatureWidths(firstMeasure);
     const isFinal = endsMovement(measures, lastMeasure);
     const nextSigns = isFinal ? undefined : selection.getSignatureWidths(lastMeasure + 1);

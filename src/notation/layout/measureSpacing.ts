@@ -1,5 +1,6 @@
 import type { PartMeasure } from '../model';
-import { collectColumns, type Columns, createLane, createSprings, type Lane, separateLanes } from './columns';
+import { collectColumns, type Columns, createSprings } from './columns';
+import { createLane, type Lane, separateLanes } from './lanes';
 import type { MeasureSpacing, PartLayout } from './measureLayout';
 import { layOutChordSymbols } from './passes/chordSymbols';
 import { createChords } from './passes/chords';

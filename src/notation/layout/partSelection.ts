@@ -37,7 +37,7 @@ export class PartSelection {
     private readonly signatures: LruCache<number, MeasureSignatures>;
     // Most measures have the signatures of the one that was asked for before them.
     private latest: { measures: readonly PartMeasure[]; signatures: MeasureSignatures } | undefined;
-    // A few numbers per measure, kept for good so that a reflow breaks lines without reading the score again.
+    // A few numbers per measure, never evicted so that a reflow breaks lines without reading the score again.
     private readonly contentWidths = new Map<number, ContentWidths>();
     private readonly signatureWidths = new Map<number, SignatureWidths>();
 

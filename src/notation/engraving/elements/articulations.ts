@@ -14,6 +14,10 @@ import { ARTICULATION_GLYPHS, type GlyphPair, SIDE_MARK_GLYPHS } from './markGly
 const GAP = 0.35;
 // Taller marks go outside the staff.
 const MAX_HEIGHT_IN_SPACE = 0.5;
+// A mark moves outwards to the middle of a space, unless it is at most 0.1 beyond one.
+const SPACE_ROUNDING = 0.6;
+// A wider mark is centred on the notehead even at the end of a stem.
+const MAX_WIDTH_ON_STEM = 1;
 const SIDE_MARK_SCALE = 0.66;
 const SIDE_MARK_GAP = 0.2;
 const ARTICULATION_ORDER = Array.from(ARTICULATION_GLYPHS.keys());
@@ -33,9 +37,9 @@ function drawArticulation(chord: PlacedChord, glyphs: GlyphPair, side: Side): vo
     let centerY = (isSmall ? chordEdge : getOutermost(side, chordEdge, staffEdge)) + side * (GAP + height / 2);
     if (isSmall && side * (centerY - staffEdge) < 0.5) {
         // The middle of the next space.
-        centerY = side * (Math.ceil(side * centerY - 0.6) + 0.5);
+        centerY = side * (Math.ceil(side * centerY - SPACE_ROUNDING) + 0.5);
     }
-    const isOnStem = layout.hasStem && layout.stemSide === side && glyph.right < 1;
+    const isOnStem = layout.hasStem && layout.stemSide === side && glyph.right < MAX_WIDTH_ON_STEM;
     const x = (isOnStem ? chord.stemX + STEM_THICKNESS / 2 : getChordCenterX(chord)) - glyph.right / 2;
     const top = centerY - height / 2;
     staff.drawGlyph(glyph, x, top - glyph.top);

@@ -1,6 +1,5 @@
 import { getGlyph } from '../../fonts/glyphs';
 import { BARLINE_SIGN_GAP } from '../../layout/measureSlots';
-import { ABOVE } from '../../layout/staffGeometry';
 import {
     type BarlineShape,
     type BarlineStroke,
@@ -11,16 +10,12 @@ import {
     STROKE_GAP,
     STROKE_WIDTHS,
 } from '../../layout/symbols/barlines';
-import { setText } from '../../layout/symbols/inlineText';
-
-import { type Canvas, getTextExtent } from '../canvas';
+import type { Canvas } from '../canvas';
 import type { StaffCanvas } from '../staffCanvas';
 import type { SystemContext } from '../systemContext';
-import { stackGlyph } from './outerMarks';
 import { STAFF_LINE_THICKNESS } from './staffLines';
 
 const DASH_PATTERNS = { dashed: { dash: 0.55, period: 0.86 }, dotted: { dash: 0.2, period: 0.54 } };
-const REPEAT_COUNT_FONT_SIZE = 1.6;
 const TEXT_CLEARANCE = 0.2;
 
 /** Adjacent staves that one barline runs through. */
@@ -137,23 +132,6 @@ export function drawBarlines(context: SystemContext, canvas: Canvas): void {
                 : []) {
                 drawShape(canvas, getInnerBarline(barline), measure.columnXs[column] + offsetX, [staves]);
             }
-        }
-    }
-}
-
-/** Fermatas on barlines, and the count of a section that is played more than twice. */
-export function drawBarlineMarks(context: SystemContext): void {
-    const { header } = context.selection.score;
-    const [staff] = context.staves;
-    for (const { lastMeasure, right } of context.measures) {
-        const { hasBarlineFermata, repeatCount = 0, ending } = header.measures[lastMeasure - 1];
-        if (hasBarlineFermata) {
-            stackGlyph(context, staff, getGlyph('fermataAbove'), right, ABOVE);
-        }
-        if (repeatCount > 2 && !ending) {
-            const text = setText(`${repeatCount}×`, 'serifBold', REPEAT_COUNT_FONT_SIZE);
-            const left = right - text.width;
-            staff.drawText(text, left, staff.findFreeBaseline(ABOVE, getTextExtent(text, left), BARLINE_SIGN_GAP));
         }
     }
 }

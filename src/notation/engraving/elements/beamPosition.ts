@@ -14,6 +14,7 @@ const RISE_PER_SPACE = 0.5;
 const REST_CLEARANCE = 0.4;
 // Beam ends sit on, straddle or hang from a staff line, so they move in quarter spaces.
 const POSITION_STEP = 0.25;
+const ROUNDING_TOLERANCE = 0.01;
 const CROSS_STAFF_CLEARANCE = 1.5;
 
 /** The outer edge of the primary beam. */
@@ -77,7 +78,7 @@ export function findBeamLine(
         const edgeY = getChordEdgeY(rest, side) + side * (REST_CLEARANCE + stackHeight);
         y = getOutermost(side, y, edgeY - (rest.x - x) * slope);
     }
-    const steppedY = side * Math.ceil((side * y) / POSITION_STEP - 0.01) * POSITION_STEP;
+    const steppedY = side * Math.ceil((side * y) / POSITION_STEP - ROUNDING_TOLERANCE) * POSITION_STEP;
     // A level beam centred in a space would leave two slivers of white beside the staff lines.
     const isInSpace = slope === 0 && Math.abs((steppedY - (side * BEAM_THICKNESS) / 2) % 1) === 0.5;
     const isOnStaff = steppedY > 0 && steppedY < geometry.height;

@@ -14,6 +14,8 @@ import {
 } from './stems';
 
 const HOOK_LENGTH = 1.1;
+// Of the distance to the next stem.
+const MAX_HOOK_FRACTION = 0.6;
 // The room that a stem reaching up to a beam on the staff above reserves on its own staff.
 const CROSS_STAFF_STEM_ROOM = 2.1;
 
@@ -38,7 +40,7 @@ function drawHook(beam: Beam, level: number, chords: readonly PlacedChord[], ind
     const { stemX, layout } = chords[index];
     const isForward = index === 0 || (index < chords.length - 1 && layout.chord.beams?.[level] === 'forward hook');
     const room = Math.abs(chords[index + (isForward ? 1 : -1)].stemX - stemX);
-    const length = Math.min(HOOK_LENGTH * beam.scale, room * 0.6);
+    const length = Math.min(HOOK_LENGTH * beam.scale, room * MAX_HOOK_FRACTION);
     drawSegment(beam, level, isForward ? stemX : stemX - length, isForward ? stemX + length : stemX + STEM_THICKNESS);
 }
 

@@ -15,7 +15,8 @@ const SQUARE_DEPTH = 0.55;
 
 // Stretching the outline is slow, so nearly equal heights share one.
 const BRACE_HEIGHT_STEP = 0.25;
-const braceOutlines = new LruCache<number, string>(128);
+const CACHED_BRACE_COUNT = 128;
+const braceOutlines = new LruCache<number, string>(CACHED_BRACE_COUNT);
 
 function stretchBrace(height: number): string {
     const brace = getGlyph('brace');

@@ -5,6 +5,8 @@ import type { Canvas } from '../canvas';
 export const LINE_THICKNESS = 0.12;
 export const WAVE_HALF_HEIGHT = 0.3;
 const DASH_PATTERNS = { dashed: { dash: 0.55, period: 1.05 }, dotted: { dash: 0.16, period: 0.55 } };
+// The fraction of a wave by which a line may run past its end.
+const MAX_WAVE_OVERRUN = 0.2;
 const WAVE = getGlyph('wiggleTrill');
 const WAVE_CENTER_Y = (WAVE.top + WAVE.bottom) / 2;
 
@@ -21,7 +23,7 @@ export function drawWavyLine(canvas: Canvas, from: Point, to: Point): void {
     }
     const [cosine, sine] = [(to.x - from.x) / length, (to.y - from.y) / length];
     const outline = cosine === 1 ? WAVE.outline : transformOutline('wiggleTrill', [cosine, sine, -sine, cosine]);
-    const waveCount = Math.max(1, Math.floor(length / WAVE.advance + 0.2));
+    const waveCount = Math.max(1, Math.floor(length / WAVE.advance + MAX_WAVE_OVERRUN));
     for (let wave = 0; wave < waveCount; wave++) {
         const x = from.x + wave * WAVE.advance * cosine;
         const y = from.y + wave * WAVE.advance * sine;

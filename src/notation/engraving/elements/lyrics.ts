@@ -1,110 +1,30 @@
 import { LYRIC_FONT_SIZE, TEXT_ASCENT, TEXT_DESCENT } from '../../fonts/textMetrics';
-import type { SyllableLayout } from '../../layout/measureLayout';
 import { ELISION, ELISION_WIDTH, measureSyllable } from '../../layout/passes/lyrics';
 import { ABOVE, BELOW, getOutermost, type Side, SIDES } from '../../layout/staffGeometry';
-import type { SpannerPoint } from '../../model';
 import type { StaffCanvas } from '../staffCanvas';
-import {
-    findChord,
-    findPointX,
-    getBreakX,
-    getResumeX,
-    type PlacedChord,
-    type PlacedPart,
-    type SpannerOfKind,
-    type SystemContext,
-} from '../systemContext';
+import type { PlacedPart, SystemContext } from '../systemContext';
 import { drawCurve } from './curves';
+import {
+    type Connector,
+    EXTENDER_GAP,
+    HYPHEN_LENGTH,
+    listLyricLines,
+    type LyricLine,
+    type PlacedSyllable,
+} from './lyricLines';
 
 const ASCENT = LYRIC_FONT_SIZE * TEXT_ASCENT;
 const DESCENT = LYRIC_FONT_SIZE * TEXT_DESCENT;
 const LINE_SPACING = LYRIC_FONT_SIZE * 1.12;
 const INK_PADDING = 0.35;
 const STAFF_PADDING = 0.9;
-const HYPHEN_LENGTH = 0.55;
+// Of the room between two syllables.
+const MAX_HYPHEN_FRACTION = 0.7;
 const HYPHEN_RISE = 0.48;
 const HYPHEN_THICKNESS = 0.12;
 const MAX_HYPHEN_DISTANCE = 10;
-const CONTINUATION_LENGTH = 1.3;
-const EXTENDER_GAP = 0.2;
 const MIN_EXTENDER_LENGTH = 0.5;
 const EXTENDER_THICKNESS = 0.1;
-
-interface PlacedSyllable {
-    readonly layout: SyllableLayout;
-    readonly chord: PlacedChord;
-    readonly left: number;
-    readonly right: number;
-}
-
-interface Connector {
-    readonly kind: 'lyricHyphen' | 'lyricExtender';
-    readonly left: number;
-    readonly right: number;
-}
-
-/** One verse on one side of a staff. */
-interface LyricLine {
-    readonly staff: StaffCanvas;
-    readonly side: Side;
-    readonly order: number;
-    readonly syllables: PlacedSyllable[];
-    readonly connectors: Connector[];
-}
-
-function getLine(lines: LyricLine[], staff: StaffCanvas, side: Side, order: number): LyricLine {
-    let line = lines.find((other) => other.staff === staff && other.side === side && other.order === order);
-    if (!line) {
-        line = { staff, side, order, syllables: [], connectors: [] };
-        lines.push(line);
-    }
-    return line;
-}
-
-function collectLines(part: PlacedPart): LyricLine[] {
-    const lines: LyricLine[] = [];
-    for (const { measure, layout: partLayout, chords } of part.measures) {
-        for (const layout of chords.length > 0 ? partLayout.syllables : []) {
-            const left = measure.columnXs[layout.chord.column] + layout.x;
-            const line = getLine(lines, part.staves[layout.chord.voice.staffIndex], layout.side, layout.line);
-            line.syllables.push({ layout, chord: chords[layout.chord.index], left, right: left + layout.width });
-        }
-    }
-    lines.forEach((line) => line.syllables.sort((first, second) => first.left - second.left));
-    return lines;
-}
-
-function addConnector(
-    context: SystemContext,
-    part: PlacedPart,
-    lines: LyricLine[],
-    spanner: SpannerOfKind<Connector['kind']>,
-): void {
-    const findSyllable = (point: SpannerPoint): { line: LyricLine; syllable: PlacedSyllable } | undefined => {
-        const chord = findChord(part, point)?.layout.chord;
-        for (const line of chord ? lines : []) {
-            const syllable = line.syllables.find(
-                ({ layout }) => layout.chord.chord === chord && layout.verseIndex === spanner.verseIndex,
-            );
-            if (syllable) {
-                return { line, syllable };
-            }
-        }
-        return undefined;
-    };
-    const start = findSyllable(spanner.start);
-    const end = spanner.kind === 'lyricHyphen' ? findSyllable(spanner.end) : undefined;
-    const line =
-        (start ?? end)?.line ?? getLine(lines, part.staves[spanner.start.staffIndex], BELOW, spanner.verseIndex);
-    const endChord = findChord(part, spanner.end);
-    const ownRight =
-        end?.syllable.left ?? (endChord ? endChord.x + endChord.layout.width : findPointX(context, spanner.end));
-    const left = start?.syllable.right ?? Math.min(getResumeX(context), ownRight - CONTINUATION_LENGTH);
-    const nextLeft = line.syllables.find((syllable) => syllable.left >= left)?.left ?? Infinity;
-    const breakRight = Math.max(getBreakX(context), left + HYPHEN_LENGTH + EXTENDER_GAP);
-    const right = spanner.end.position > context.lastMeasure ? breakRight : ownRight;
-    line.connectors.push({ kind: spanner.kind, left, right: Math.min(right, nextLeft) });
-}
 
 function drawConnector(staff: StaffCanvas, { kind, left, right }: Connector, baseline: number): void {
     const room = right - left;
@@ -115,7 +35,7 @@ function drawConnector(staff: StaffCanvas, { kind, left, right }: Connector, bas
         return;
     }
     const count = Math.ceil(room / MAX_HYPHEN_DISTANCE);
-    const halfLength = Math.min(HYPHEN_LENGTH, room * 0.7) / 2;
+    const halfLength = Math.min(HYPHEN_LENGTH, room * MAX_HYPHEN_FRACTION) / 2;
     for (let index = 0; index < count; index++) {
         const x = left + (room * (index + 0.5)) / count;
         staff.drawHorizontalLine(x - halfLength, x + halfLength, baseline - HYPHEN_RISE, HYPHEN_THICKNESS);
@@ -190,12 +110,7 @@ function drawLines(lines: LyricLine[], side: Side): void {
 }
 
 export function drawLyrics(context: SystemContext, part: PlacedPart): void {
-    const lines = collectLines(part);
-    for (const spanner of part.spanners) {
-        if (spanner.kind === 'lyricHyphen' || spanner.kind === 'lyricExtender') {
-            addConnector(context, part, lines, spanner);
-        }
-    }
+    const lines = listLyricLines(context, part);
     for (const staff of lines.length > 0 ? part.staves : []) {
         for (const side of SIDES) {
             drawLines(

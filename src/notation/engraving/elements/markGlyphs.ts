@@ -1,5 +1,8 @@
 import type { GlyphName } from '../../fonts/glyphs';
 
+/** For the marks that go outside the staff. */
+export const MARK_SCALE = 0.88;
+
 export type GlyphPair = readonly [above: GlyphName, below: GlyphName];
 
 function repeatGlyph(name: GlyphName): GlyphPair {

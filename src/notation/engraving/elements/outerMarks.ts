@@ -1,37 +1,28 @@
 import { getGlyph, type Glyph } from '../../fonts/glyphs';
-import { ABOVE, BELOW, type Side, toSide } from '../../layout/staffGeometry';
+import { ABOVE, type Side, toSide } from '../../layout/staffGeometry';
 import { findAccidentalGlyph } from '../../layout/symbols/accidentals';
 import { setText } from '../../layout/symbols/inlineText';
 import type { NoteMark } from '../../model';
 import { getTextExtent } from '../canvas';
-import { drawRows, type RowStyle } from '../rows';
 import type { StaffCanvas } from '../staffCanvas';
 import {
     clampLeft,
-    findChord,
-    findOnsetX,
-    findPointX,
+    findChordEndX,
     getChordCenterX,
     listSpanners,
     type PlacedChord,
     type PlacedPart,
-    type SpannerOfKind,
     type SystemContext,
 } from '../systemContext';
-import { drawWavyLine, WAVE_HALF_HEIGHT } from './lines';
-import { FERMATA_GLYPHS, NORMAL_FERMATA, OUTER_MARK_GLYPHS } from './markGlyphs';
+import { FERMATA_GLYPHS, MARK_SCALE, NORMAL_FERMATA, OUTER_MARK_GLYPHS } from './markGlyphs';
+import { drawTrillLine } from './trillLines';
 
 const MARK_PADDING = 0.4;
-const MARK_SCALE = 0.88;
 const ACCIDENTAL_SCALE = 0.6;
 const EDITORIAL_ACCIDENTAL_SCALE = 0.75;
 const TEXT_FONT_SIZE = 1.4;
 const MAX_TEXT_WIDTH = 12;
 const BREATH_OFFSET = 1.3;
-const TRILL_SIGN_GAP = 0.1;
-const TRILL_LINE_GAP = 0.6;
-const TRILL_LINE_RISE = 0.45;
-const TRILL_ROW: RowStyle = { maxGap: 0, padding: MARK_PADDING, staffPadding: 0.6 };
 
 /** Centres a glyph on `centerX`, outside everything drawn on `side` so far. */
 export function stackGlyph(
@@ -47,15 +38,11 @@ export function stackGlyph(
     staff.drawGlyph(glyph, left - glyph.left, staff.findFreeBaseline(side, extent, MARK_PADDING));
 }
 
-function findEndX({ measure, layout }: PlacedChord): number {
-    return findOnsetX(measure, layout.chord.onset + layout.chord.duration);
-}
-
 function findMarkX(chord: PlacedChord, { name }: NoteMark): number {
     if (name === 'breath-mark' || name === 'caesura') {
-        return Math.max(findEndX(chord) - BREATH_OFFSET, chord.x + chord.layout.width + MARK_PADDING * 2);
+        return Math.max(findChordEndX(chord) - BREATH_OFFSET, chord.x + chord.layout.width + MARK_PADDING * 2);
     }
-    return name.startsWith('delayed') ? (getChordCenterX(chord) + findEndX(chord)) / 2 : getChordCenterX(chord);
+    return name.startsWith('delayed') ? (getChordCenterX(chord) + findChordEndX(chord)) / 2 : getChordCenterX(chord);
 }
 
 function findMarkSide({ layout }: PlacedChord, mark: NoteMark): Side {
@@ -94,42 +81,6 @@ function drawMark(context: SystemContext, chord: PlacedChord, mark: NoteMark, ha
         const left = clampLeft(context, x - text.width / 2, text.width);
         staff.drawText(text, left, staff.findFreeBaseline(side, getTextExtent(text, left), MARK_PADDING));
     }
-}
-
-function hasTrillSign(chord: PlacedChord | undefined): boolean {
-    return chord?.layout.chord.marks?.some((mark) => mark.name === 'trill-mark') ?? false;
-}
-
-/** The line lasts through its end note, unless that is a grace note or starts a trill of its own. */
-function findTrillEndX(start: PlacedChord | undefined, end: PlacedChord): number {
-    return end.layout.chord.grace || (end !== start && hasTrillSign(end)) ? end.x : findEndX(end);
-}
-
-/** Draws the line together with its tr sign, and returns the chord that it starts on. */
-function drawTrillLine(
-    context: SystemContext,
-    part: PlacedPart,
-    line: SpannerOfKind<'trillLine'>,
-): PlacedChord | undefined {
-    const [start, end] = [findChord(part, line.start), findChord(part, line.end)];
-    const staff = start?.staff ?? part.staves[line.start.staffIndex];
-    const sign = getGlyph('ornamentTrill', MARK_SCALE);
-    const hasSign = hasTrillSign(start);
-    const left = start ? start.x : findPointX(context, line.start);
-    const lineLeft = hasSign ? left + sign.right + TRILL_SIGN_GAP : left;
-    const endX = end ? findTrillEndX(start, end) : findPointX(context, line.end);
-    const right = Math.max(lineLeft, endX - TRILL_LINE_GAP);
-    const draw = (baseline: number): void => {
-        const y = baseline - TRILL_LINE_RISE;
-        if (hasSign) {
-            staff.drawGlyph(sign, left, baseline);
-        }
-        drawWavyLine(staff, { x: lineLeft, y }, { x: right, y });
-    };
-    const ascent = hasSign ? -sign.top : TRILL_LINE_RISE + WAVE_HALF_HEIGHT;
-    const side = start?.layout.voiceSide ?? (line.placement === 'below' ? BELOW : ABOVE);
-    drawRows(staff, [{ left, right, ascent, descent: sign.bottom, draw }], side, TRILL_ROW);
-    return start;
 }
 
 /** Ornaments, trill lines, playing techniques, breaths and, outermost, fermatas. */

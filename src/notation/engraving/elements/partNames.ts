@@ -27,10 +27,8 @@ export function drawPartNameAboveStaff(
     const findBaseline = (x: number): number =>
         staff.findFreeBaseline(ABOVE, getTextExtent(text, x), ABOVE_STAFF_PADDING);
     // High notes at the start of the system would lift the name away from its staff, so it may move over the clef.
-    const outdentedLeft = Math.max(
-        frame.staffLeft + MIN_ABOVE_STAFF_INDENT,
-        measures[0].signsRight - text.width - NOTE_CLEARANCE,
-    );
+    const leftBeforeNotes = Math.min(indentedLeft, measures[0].signsRight - text.width - NOTE_CLEARANCE);
+    const outdentedLeft = Math.max(frame.staffLeft + MIN_ABOVE_STAFF_INDENT, leftBeforeNotes);
     const left = findBaseline(outdentedLeft) > findBaseline(indentedLeft) ? outdentedLeft : indentedLeft;
     const baseline = findBaseline(left);
     staff.drawText(text, left, baseline);

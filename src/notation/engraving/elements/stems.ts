@@ -13,6 +13,9 @@ export const TREMOLO_STROKE_SPACING = 0.7;
 // A stem that points away from the staff is shortened, down to this length.
 const MIN_STEM_LENGTH = 2.75;
 const SHORTENING_PER_SPACE = 0.35;
+// The tremolo strokes that a stem of normal length has room for.
+const STROKES_FITTING_FLAGGED_STEM = 0.7;
+const STROKES_FITTING_BARE_STEM = 2;
 const TABLATURE_STEM_GAP = 0.9;
 const FLAG_OVERLAP = 0.1;
 const TABLATURE_DOT_OFFSET = 0.35;
@@ -49,8 +52,8 @@ export function getTremoloExtension({ chord: { tremolo, value } }: ChordLayout):
     if (tremolo?.type !== 'single' && tremolo?.type !== 'unmeasured') {
         return 0;
     }
-    // A flag or beam leaves room for less than one stroke, a bare stem for two.
-    const fittingStrokeCount = value >= 8 ? 0.7 : 2;
+
+    const fittingStrokeCount = value >= 8 ? STROKES_FITTING_FLAGGED_STEM : STROKES_FITTING_BARE_STEM;
     return Math.max(0, tremolo.strokeCount - fittingStrokeCount) * TREMOLO_STROKE_SPACING;
 }
 

@@ -17,7 +17,7 @@ interface StackEntry {
     left: number;
 }
 
-/** Highest, lowest, second highest, and so on: the order in which accidentals take the place nearest the notes. */
+/** Highest, lowest, second highest, and so on: the order in which accidentals take the position nearest the notes. */
 function orderFromOutside(entries: StackEntry[]): StackEntry[] {
     entries.sort((first, second) => first.head.y - second.head.y);
     return entries.map((_, index) => entries[index % 2 === 0 ? index / 2 : entries.length - (index + 1) / 2]);

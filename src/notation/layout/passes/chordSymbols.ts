@@ -1,5 +1,6 @@
 import type { ChordSymbol, PartMeasure, PitchClass } from '../../model';
-import { type Columns, createLane, findColumn, type Lane, occupyLane } from '../columns';
+import { type Columns, findColumn } from '../columns';
+import { createLane, type Lane, occupyLane } from '../lanes';
 import type { ChordSymbolLayout } from '../measureLayout';
 import { type InlineText, InlineTextBuilder } from '../symbols/inlineText';
 

@@ -1,5 +1,6 @@
 import type { PartMeasure } from '../../model';
-import { type Columns, createLane, type Lane, occupyLane } from '../columns';
+import type { Columns } from '../columns';
+import { createLane, type Lane, occupyLane } from '../lanes';
 import { isDynamic, setDirectionText } from '../symbols/directionText';
 import { NOTEHEAD_WIDTH } from './chords';
 

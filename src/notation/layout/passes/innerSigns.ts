@@ -1,5 +1,6 @@
 import type { Clef, PartMeasure } from '../../model';
-import { type Columns, findColumn, type Lane, occupyLane } from '../columns';
+import { type Columns, findColumn } from '../columns';
+import { type Lane, occupyLane } from '../lanes';
 import type { InnerBarlineLayout, InnerSignLayout } from '../measureLayout';
 import { getStaffGeometry } from '../staffGeometry';
 import { getInnerBarline, measureBarline } from '../symbols/barlines';

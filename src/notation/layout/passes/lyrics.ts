@@ -1,6 +1,7 @@
 import { LYRIC_FONT_SIZE, measureText } from '../../fonts/textMetrics';
 import type { Chord, Lyric } from '../../model';
-import { type Columns, createLane, type Lane, occupyLane } from '../columns';
+import type { Columns } from '../columns';
+import { createLane, type Lane, occupyLane } from '../lanes';
 import type { ChordLayout, SyllableLayout, VoiceLayout } from '../measureLayout';
 import { ABOVE, BELOW } from '../staffGeometry';
 

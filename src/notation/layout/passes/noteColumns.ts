@@ -1,5 +1,5 @@
 import type { NoteMark } from '../../model';
-import { type Lane, occupyLane } from '../columns';
+import { type Lane, occupyLane } from '../lanes';
 import type { ChordLayout } from '../measureLayout';
 import { ABOVE } from '../staffGeometry';
 import { PARENTHESIS_WIDTH, stackAccidentals } from './accidentalStacks';

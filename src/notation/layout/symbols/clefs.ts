@@ -6,6 +6,8 @@ import { type GlyphGroup, groupGlyphs } from './glyphGroup';
 export const CLEF_CHANGE_SCALE = 0.75;
 const MIN_STRINGS_FOR_TALL_TAB_CLEF = 6;
 const TAB_CLEF_SCALE = 0.9;
+const TAB_CLEF_INDENT = 0.3;
+const PERCUSSION_CLEF_INDENT = 0.5;
 
 // By octave change.
 const PITCHED_CLEFS: Readonly<Record<'G' | 'F' | 'C', Readonly<Record<number, GlyphName>>>> = {
@@ -19,11 +21,13 @@ export function layOutClef(clef: Clef, geometry: StaffGeometry, scale: number): 
         return undefined;
     }
     if (clef.sign === 'percussion') {
-        return groupGlyphs([{ glyph: getGlyph('unpitchedPercussionClef1', scale), x: 0.5, y: geometry.middle }]);
+        return groupGlyphs([
+            { glyph: getGlyph('unpitchedPercussionClef1', scale), x: PERCUSSION_CLEF_INDENT, y: geometry.middle },
+        ]);
     }
     if (clef.sign === 'TAB') {
         const name = geometry.lineCount >= MIN_STRINGS_FOR_TALL_TAB_CLEF ? '6stringTabClef' : '4stringTabClef';
-        return groupGlyphs([{ glyph: getGlyph(name, scale * TAB_CLEF_SCALE), x: 0.3, y: geometry.middle }]);
+        return groupGlyphs([{ glyph: getGlyph(name, scale * TAB_CLEF_SCALE), x: TAB_CLEF_INDENT, y: geometry.middle }]);
     }
     const names = PITCHED_CLEFS[clef.sign];
     const glyph = getGlyph(names[clef.octaveChange ?? 0] ?? names[0], scale);

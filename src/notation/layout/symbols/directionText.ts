@@ -40,7 +40,8 @@ const METRONOME_NOTES: readonly GlyphName[] = [
 
 // Most directions of a score are the same few dynamics.
 const MAX_CACHED_DYNAMIC_LENGTH = 4;
-const dynamicTexts = new LruCache<string, InlineText>(32);
+const CACHED_DYNAMIC_COUNT = 32;
+const dynamicTexts = new LruCache<string, InlineText>(CACHED_DYNAMIC_COUNT);
 
 function addDynamic(builder: InlineTextBuilder, text: string): InlineTextBuilder {
     for (const letter of text) {

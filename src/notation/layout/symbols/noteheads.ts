@@ -3,6 +3,9 @@ import type { Notehead, NoteValue } from '../../model';
 
 type NoteheadFamily = readonly [whole: GlyphName, half: GlyphName, black: GlyphName];
 
+const BREVE_VALUE = 0.5;
+const LONGA_VALUE = 0.25;
+
 const NORMAL: NoteheadFamily = ['noteheadWhole', 'noteheadHalf', 'noteheadBlack'];
 const TRIANGLE: NoteheadFamily = ['noteheadTriangleUpWhole', 'noteheadTriangleUpHalf', 'noteheadTriangleUpBlack'];
 const DIAMOND: NoteheadFamily = ['noteheadDiamondWhole', 'noteheadDiamondHalf', 'noteheadDiamondBlack'];
@@ -39,10 +42,10 @@ const FAMILIES = new Map<string, NoteheadFamily>([
 ]);
 
 function getLongNoteheadName(value: NoteValue): GlyphName {
-    if (value >= 0.5) {
+    if (value >= BREVE_VALUE) {
         return 'noteheadDoubleWhole';
     }
-    return value >= 0.25 ? 'mensuralWhiteLonga' : 'mensuralWhiteMaxima';
+    return value >= LONGA_VALUE ? 'mensuralWhiteLonga' : 'mensuralWhiteMaxima';
 }
 
 function getNoteheadName(value: NoteValue, notehead: Notehead | undefined): GlyphName {
