@@ -12,6 +12,7 @@ jest.mock('expo-network', () => ({
     getNetworkStateAsync: async () => ({ isConnected: false }),
     addNetworkStateListener: () => ({ remove: jest.fn() }),
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-key-event', () => ({}));
 jest.mock('react-native-audio-api', () => ({}));
