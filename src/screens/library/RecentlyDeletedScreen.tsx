@@ -74,8 +74,8 @@ function DeletedEntryCard({ entry }: { readonly entry: DeletedEntry }): ReactEle
     const { kind, name, composer, items, remainingDays } = entry;
 
     function restoreEntry(): void {
-        void runReportingErrors(() => {
-            restoreItems(account, items);
+        void runReportingErrors(async () => {
+            await restoreItems(account, items);
             showToast(`Restored “${name}”`);
         });
     }

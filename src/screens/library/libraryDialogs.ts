@@ -142,12 +142,12 @@ export async function confirmAndDeleteItems(account: Account, items: LibraryItem
         return false;
     }
     const message = `Deleted ${describeItems(account, items)}`;
-    return runReportingErrors(() => {
+    return runReportingErrors(async () => {
         if (contentsChoice === 'keep') {
-            deleteItemsKeepingContents(account, items);
+            await deleteItemsKeepingContents(account, items);
             showToast(message);
         } else {
-            const deletedItems = deleteItems(account, items);
+            const deletedItems = await deleteItems(account, items);
             showUndoToast(message, () => runReportingErrors(() => restoreItems(account, deletedItems)));
         }
     });

@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { runInSlices, type SlicedTask } from '../../notation/slicedTask';
 import type { FolderRecord } from '../../storage/entities';
 import { listSubtreeIds, readFolderTree } from '../../storage/library/folderTree';
 import { listScoreIdsInFolders, listScoreOwners } from '../../storage/library/scoreLists';
@@ -6,6 +7,9 @@ import { deleteRecords, restoreRecords, saveRecord, updateRecord, updateRecords 
 import type { Account } from '../account/Account';
 import { canEditScore } from '../permissions';
 import { folderNameSchema, type ScoreMetadata } from './librarySchemas';
+
+/** About 50 ms of work without a JIT. */
+const SCORES_PER_TRANSACTION = 100;
 
 export interface LibraryItems {
     readonly folderIds: readonly string[];
@@ -37,19 +41,35 @@ export function updateScoreMetadata(account: Account, scoreId: string, metadata:
     updateRecord(account, 'score', scoreId, metadata);
 }
 
-/** `destinationId` null is the root. Throws when a folder would end up inside itself. */
-export function moveItems(account: Account, { folderIds, scoreIds }: LibraryItems, destinationId: string | null): void {
-    assertOwnsScores(account, scoreIds);
-    if (
-        destinationId !== null &&
-        listSubtreeIds(readFolderTree(account.db).values(), folderIds).includes(destinationId)
-    ) {
-        throw new Error(`move folders ids=${folderIds.join()}: destinationId=${destinationId} is inside one of them`);
+/**
+ * Applies `edit` to the folders and the first scores, and then to the other scores in batches, so that a selection of
+ * thousands does not block the interface. A failure keeps the batches that were committed before it.
+ */
+function* editInBatches(account: Account, items: LibraryItems, edit: (batch: LibraryItems) => void): SlicedTask<void> {
+    const batchCount = Math.max(1, Math.ceil(items.scoreIds.length / SCORES_PER_TRANSACTION));
+    for (let index = 0; index < batchCount; index += 1) {
+        const folderIds = index === 0 ? items.folderIds : [];
+        const scoreIds = items.scoreIds.slice(index * SCORES_PER_TRANSACTION, (index + 1) * SCORES_PER_TRANSACTION);
+        account.runTransaction(() => edit({ folderIds, scoreIds }));
+        yield (index + 1) / batchCount;
     }
-    account.runTransaction(() => {
-        updateRecords(account, 'folder', folderIds, { parentId: destinationId });
-        updateRecords(account, 'score', scoreIds, { folderId: destinationId });
-    });
+}
+
+/** `destinationId` null is the root. Rejects when a folder would end up inside itself. */
+export async function moveItems(account: Account, items: LibraryItems, destinationId: string | null): Promise<void> {
+    assertOwnsScores(account, items.scoreIds);
+    const subtreeIds = listSubtreeIds(readFolderTree(account.db).values(), items.folderIds);
+    if (destinationId !== null && subtreeIds.includes(destinationId)) {
+        throw new Error(
+            `move folders ids=${items.folderIds.join()}: destinationId=${destinationId} is inside one of them`,
+        );
+    }
+    await runInSlices(
+        editInBatches(account, items, ({ folderIds, scoreIds }) => {
+            updateRecords(account, 'folder', folderIds, { parentId: destinationId });
+            updateRecords(account, 'score', scoreIds, { folderId: destinationId });
+        }),
+    );
 }
 
 /** `items` together with every folder and score below its folders. */
@@ -58,19 +78,21 @@ export function expandItems(account: Account, items: LibraryItems): LibraryItems
     return { folderIds, scoreIds: [...new Set([...items.scoreIds, ...listScoreIdsInFolders(account.db, folderIds)])] };
 }
 
-/** Deletes `items` and everything in its folders. Returns all that it deleted, for `restoreItems`. */
-export function deleteItems(account: Account, items: LibraryItems): LibraryItems {
+/** Deletes `items` and everything in its folders. Resolves with all that it deleted, for `restoreItems`. */
+export async function deleteItems(account: Account, items: LibraryItems): Promise<LibraryItems> {
     const deletedItems = expandItems(account, items);
     assertOwnsScores(account, deletedItems.scoreIds);
-    account.runTransaction(() => {
-        deleteRecords(account, 'folder', deletedItems.folderIds);
-        deleteRecords(account, 'score', deletedItems.scoreIds);
-    });
+    await runInSlices(
+        editInBatches(account, deletedItems, ({ folderIds, scoreIds }) => {
+            deleteRecords(account, 'folder', folderIds);
+            deleteRecords(account, 'score', scoreIds);
+        }),
+    );
     return deletedItems;
 }
 
 /** Deletes `items` after moving what its folders directly hold to the root. */
-export function deleteItemsKeepingContents(account: Account, items: LibraryItems): void {
+export async function deleteItemsKeepingContents(account: Account, items: LibraryItems): Promise<void> {
     const childFolders = [...readFolderTree(account.db).values()].filter(
         (folder) => folder.parentId !== null && items.folderIds.includes(folder.parentId),
     );
@@ -78,15 +100,15 @@ export function deleteItemsKeepingContents(account: Account, items: LibraryItems
         folderIds: childFolders.map((folder) => folder.id),
         scoreIds: listScoreIdsInFolders(account.db, items.folderIds),
     };
-    account.runTransaction(() => {
-        moveItems(account, contents, null);
-        deleteItems(account, items);
-    });
+    await moveItems(account, contents, null);
+    await deleteItems(account, items);
 }
 
-export function restoreItems(account: Account, { folderIds, scoreIds }: LibraryItems): void {
-    account.runTransaction(() => {
-        restoreRecords(account, 'folder', folderIds);
-        restoreRecords(account, 'score', scoreIds);
-    });
+export async function restoreItems(account: Account, items: LibraryItems): Promise<void> {
+    await runInSlices(
+        editInBatches(account, items, ({ folderIds, scoreIds }) => {
+            restoreRecords(account, 'folder', folderIds);
+            restoreRecords(account, 'score', scoreIds);
+        }),
+    );
 }

@@ -1,7 +1,9 @@
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { createTestAccount, type TestAccount } from '../../../test/createTestAccount';
 import { receiveScore, saveScore } from '../../../test/libraryRecords';
 import { removeRecords, writeRecords } from '../../storage/records';
+import { refreshSearchIndex } from '../../storage/search/searchIndex';
 import { createFolder, deleteItems, moveItems, renameFolder, restoreItems, updateScoreMetadata } from './libraryEdits';
 import { describeMatches, searchLibrary } from './searchLibrary';
 
@@ -95,9 +97,9 @@ test('follows a rename, a deletion and a restoration', async () => {
     expect(await searchTitles('draft')).toEqual(['Draft']);
     updateScoreMetadata(account, items.scoreIds[0], { title: 'Gavotte' });
     expect(await searchTitles('draft')).toEqual([]);
-    deleteItems(account, items);
+    await deleteItems(account, items);
     expect(await searchTitles('gavotte')).toEqual([]);
-    restoreItems(account, items);
+    await restoreItems(account, items);
     expect(await searchTitles('gavotte')).toEqual(['Gavotte']);
 });
 
@@ -108,7 +110,7 @@ test('follows the renaming and moving of a folder further up', async () => {
     expect(await searchTitles('songs')).toEqual(['Die Forelle']);
     renameFolder(account, parent.id, 'Lieder');
     expect(await searchTitles('lieder')).toEqual(['Die Forelle']);
-    moveItems(account, { folderIds: [child.id], scoreIds: [] }, null);
+    await moveItems(account, { folderIds: [child.id], scoreIds: [] }, null);
     expect(await searchTitles('lieder')).toEqual([]);
 });
 
@@ -145,4 +147,16 @@ test('reports only the fields that match', async () => {
         folders: null,
         lyric: null,
     });
+});
+
+test('searches what is already indexed when a full disk stops the indexing', async () => {
+    saveScore(account, { title: 'Die Forelle' });
+    await refreshSearchIndex(account);
+    const lyricsText = Array.from({ length: 20_000 }, (_, index) => `word${index}`).join(' ');
+    saveScore(account, { title: 'Forellenquintett', lyricsText });
+    account.db.run(sql`vacuum`);
+    account.db.run(sql`pragma max_page_count = 1`);
+
+    const { results } = await searchLibrary(account, 'forelle', 10);
+    expect(results.map((result) => result.title)).toEqual(['Die Forelle']);
 });

@@ -3,6 +3,7 @@ import type { LocalStore } from '../LocalStore';
 import type { Database } from '../database';
 import { getFolderPath, readFolderTree } from '../library/folderTree';
 import { scores } from '../schema';
+import { ignoreDiskFullError } from '../storageErrors';
 import { searchDocuments } from './searchTables';
 import { listTerms, parseQuery } from './searchText';
 import { computeComposerSortKey, computeSortKey } from './sortKeys';
@@ -13,10 +14,17 @@ const BATCH_SIZE = 50;
 /** BM25 weights of title, composer, tags, folders and lyrics. */
 const RANK = sql`bm25(search_index, 20, 10, 6, 3, 1)`;
 
-/** Indexes the scores that changed since the last call. After a large pull it yields between batches. */
+/**
+ * Indexes the scores that changed since the last call. After a large pull it yields between batches. On a full disk
+ * the remaining scores stay stale, so that sorting and searching still work for the others.
+ */
 export async function refreshSearchIndex(store: LocalStore): Promise<void> {
-    while (indexStaleBatch(store) === BATCH_SIZE) {
-        await new Promise((resolve) => setTimeout(resolve, 0));
+    try {
+        while (indexStaleBatch(store) === BATCH_SIZE) {
+            await new Promise((resolve) => setTimeout(resolve, 0));
+        }
+    } catch (error) {
+        ignoreDiskFullError(error);
     }
 }
 
