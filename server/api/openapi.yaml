@@ -131,7 +131,7 @@ paths:
       operationId: getStorageUsage
       responses:
         '200':
-          description: The size of the user's blobs and the quota.
+          description: The size of the user's blobs, less those that only await the purge, and the quota.
           content: { application/json: { schema: { $ref: '#/components/schemas/StorageUsage' } } }
         default: { $ref: '#/components/responses/Problem' }
   /memberships/{id}/resend-invite:
@@ -431,7 +431,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         ownerId: { type: string, format: uuid }
-        folderId: { type: string, format: uuid, nullable: true }
+        folderId: { type: string, format: uuid, nullable: true, description: Null for every reader but the owner. }
         title: { type: string, minLength: 1, maxLength: 500 }
         composer: { type: string, maxLength: 500 }
         tags: { type: array, maxItems: 100, items: { type: string, maxLength: 100 } }

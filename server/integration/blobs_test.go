@@ -140,3 +140,25 @@ func TestQuotaHoldsForConcurrentUploads(t *testing.T) {
 	assert.Equal(t, api.StorageUsage{UsedBytes: 10, QuotaBytes: 15}, decodeResponse[api.StorageUsage](t, user.get("/me/storage"), http.StatusOK))
 	waitUntil(t, "the refused file is removed", func() bool { return s.countBlobFiles(t) == 1 })
 }
+
+func TestDeletingFreesQuotaUntilTwiceTheQuotaIsStored(t *testing.T) {
+	t.Parallel()
+	s := startIsolatedServer(t, settings{"STORAGE_QUOTA_BYTES": "1000"})
+	user, recording := s.signUp(t), make([]byte, 900)
+	uploadRecording := func() response { return user.putBlob(uuid.NewString(), audioContentType, recording) }
+	score := user.create(user.newScore().edit(object{"audioBlobKey": user.uploadBlob(audioContentType, recording)}))
+	requireProblem(t, uploadRecording(), http.StatusRequestEntityTooLarge, api.ErrorCodeQuotaExceeded)
+
+	t.Log("a deleted score stops counting")
+	requireApplied(t, user.pushDelete(score))
+	assert.Zero(t, decodeResponse[api.StorageUsage](t, user.get("/me/storage"), http.StatusOK).UsedBytes)
+	score = user.create(user.newScore().edit(object{"audioBlobKey": user.uploadBlob(audioContentType, recording)}))
+
+	t.Log("a removed recording stops counting")
+	s.execute(t, "UPDATE blobs SET created_at = created_at - interval '1 hour'")
+	user.save(score.edit(object{"audioBlobKey": nil}))
+	user.uploadBlob(audioContentType, recording[:20])
+
+	t.Log("the files that await the purge are bounded too")
+	requireProblem(t, user.putBlob(uuid.NewString(), audioContentType, recording[:50]), http.StatusRequestEntityTooLarge, api.ErrorCodeQuotaExceeded)
+}

@@ -91,3 +91,19 @@ func TestOversizedPushesAreRefused(t *testing.T) {
 	requireProblem(t, tooLarge, http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge)
 	assert.Empty(t, user.pull())
 }
+
+func TestWrongCodesAreLimitedPerDay(t *testing.T) {
+	t.Parallel()
+	s := startIsolatedServer(t, settings{"RATE_LIMIT_FAILURES_PER_ACCOUNT": "1"})
+	user := s.signUp(t)
+	resetPassword := func() response {
+		s.execute(t, "UPDATE rate_limit_counters SET window_ends_at = window_ends_at - interval '1 hour'")
+		return user.post("/auth/reset-password", object{"email": user.email, "resetCode": "123456", "newPassword": password})
+	}
+	for range 2 {
+		requireProblem(t, resetPassword(), http.StatusBadRequest, api.ErrorCodeInvalidCode)
+	}
+
+	requireProblem(t, resetPassword(), http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+	requireStatus(t, user.logIn(user.email, password), http.StatusOK)
+}

@@ -121,3 +121,16 @@ func TestScoreSharedTwiceStaysWhenOneLinkEnds(t *testing.T) {
 
 	assert.NotNil(t, viewer.pullRecord(choir.score))
 }
+
+func TestMembersDoNotLearnTheFolderOfASharedScore(t *testing.T) {
+	t.Parallel()
+	choir := newEnsemble(t, sharedServer)
+	viewer, _ := choir.addMember(api.MembershipRoleViewer)
+	folder := choir.owner.create(choir.owner.newFolder())
+
+	choir.owner.save(choir.score.edit(object{"folderId": folder.getID()}))
+
+	assert.Equal(t, folder.getID(), choir.owner.pullRecord(choir.score)["folderId"])
+	assert.Nil(t, viewer.pullRecord(choir.score)["folderId"])
+	assert.Nil(t, getStoredRecord(t, viewer.push(choir.score.edit(nil)))["folderId"])
+}

@@ -18,6 +18,14 @@ WHERE b.key = @key AND (
 -- name: SumBlobSizes :one
 SELECT coalesce(sum(size_bytes), 0)::bigint FROM blobs WHERE owner_id = $1;
 
+-- name: SumUsedBlobSizes :one
+-- A blob is in use while a score that is not deleted refers to it, and while it is new and no score refers to it yet.
+SELECT coalesce(sum(b.size_bytes), 0)::bigint FROM blobs b
+WHERE b.owner_id = @owner_id AND coalesce(
+    (SELECT bool_or(s.deleted_at IS NULL) FROM scores s WHERE s.xml_blob_key = b.key OR s.audio_blob_key = b.key),
+    b.created_at > now() - @attachment_period::interval
+);
+
 -- name: CreateBlob :exec
 INSERT INTO blobs (key, owner_id, kind, content_type, size_bytes, sha256, object_key)
 VALUES ($1, $2, $3, $4, $5, $6, $7);

@@ -97,17 +97,11 @@ func (s *Service) limitCodeMails(ctx context.Context, queries *query.Queries, em
 // redeemCode checks a code, then deletes it and runs work in one transaction.
 func (s *Service) redeemCode(ctx context.Context, attempt codeAttempt, work func(*query.Queries) error) error {
 	codeHash := s.hashCode(attempt.userID, attempt.purpose, strings.TrimSpace(attempt.code))
-	err := s.limitFailures(ctx, string(attempt.purpose)+":"+attempt.email, attempt.clientAddress, func() error {
-		storedHash, err := s.Database.CountCodeAttempt(ctx, query.CountCodeAttemptParams{
-			UserID: attempt.userID, Purpose: attempt.purpose, MaxAttemptCount: maxCodeAttemptCount,
+	account := string(attempt.purpose) + ":" + attempt.email
+	err := s.limitFailures(ctx, account, attempt.clientAddress, func() error {
+		return s.Limits.CodeFailuresPerAccount.CountFailure(ctx, s.Database.Queries, account, func() error {
+			return s.checkCodeHash(ctx, attempt, codeHash)
 		})
-		if err != nil && !errors.Is(err, pgx.ErrNoRows) {
-			return fmt.Errorf("count code attempt of user id=%s: %w", attempt.userID, err)
-		}
-		if !hmac.Equal(storedHash, codeHash) {
-			return newInvalidCodeError()
-		}
-		return nil
 	})
 	if err != nil {
 		return err
@@ -124,6 +118,20 @@ func (s *Service) redeemCode(ctx context.Context, attempt codeAttempt, work func
 		}
 		return work(queries)
 	})
+}
+
+// checkCodeHash uses up one of the stored code's attempts.
+func (s *Service) checkCodeHash(ctx context.Context, attempt codeAttempt, codeHash []byte) error {
+	storedHash, err := s.Database.CountCodeAttempt(ctx, query.CountCodeAttemptParams{
+		UserID: attempt.userID, Purpose: attempt.purpose, MaxAttemptCount: maxCodeAttemptCount,
+	})
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return fmt.Errorf("count code attempt of user id=%s: %w", attempt.userID, err)
+	}
+	if !hmac.Equal(storedHash, codeHash) {
+		return newInvalidCodeError()
+	}
+	return nil
 }
 
 // hashCode is keyed, because a plain hash of six digits can be reversed by trying them all.

@@ -129,22 +129,11 @@ func (s *Service) checkPassword(ctx context.Context, user query.User, password, 
 	})
 }
 
-// limitFailures counts an attempt before it runs and refunds it on success, so parallel guesses cannot pass the limit.
+// limitFailures runs attempt within the account's limits for one client address and for all of them.
 func (s *Service) limitFailures(ctx context.Context, account, clientAddress string, attempt func() error) error {
-	queries, accountAndAddress := s.Database.Queries, account+" "+clientAddress
-	if err := s.Limits.FailuresPerAccountAndIP.Consume(ctx, queries, accountAndAddress); err != nil {
-		return err
-	}
-	if err := s.Limits.FailuresPerAccount.Consume(ctx, queries, account); err != nil {
-		return err
-	}
-	if err := attempt(); err != nil {
-		return err
-	}
-	if err := s.Limits.FailuresPerAccountAndIP.Refund(ctx, queries, accountAndAddress); err != nil {
-		return err
-	}
-	return s.Limits.FailuresPerAccount.Refund(ctx, queries, account)
+	return s.Limits.FailuresPerAccountAndIP.CountFailure(ctx, s.Database.Queries, account+" "+clientAddress, func() error {
+		return s.Limits.FailuresPerAccount.CountFailure(ctx, s.Database.Queries, account, attempt)
+	})
 }
 
 func newInvalidCredentialsError() error {

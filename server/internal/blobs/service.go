@@ -65,15 +65,6 @@ func (s *Service) Open(ctx context.Context, userID, key uuid.UUID, semitones int
 	return Download{ReadSeekCloser: reader, ContentType: contentType, ETag: `"` + objectKey.String() + `"`}, err
 }
 
-// GetUsage returns the size of the user's uploads. Pitched copies do not count.
-func (s *Service) GetUsage(ctx context.Context, userID uuid.UUID) (api.StorageUsage, error) {
-	usedBytes, err := s.Database.SumBlobSizes(ctx, userID)
-	if err != nil {
-		return api.StorageUsage{}, fmt.Errorf("sum blob sizes of user id=%s: %w", userID, err)
-	}
-	return api.StorageUsage{UsedBytes: usedBytes, QuotaBytes: s.QuotaBytes}, nil
-}
-
 // PurgeUnreferenced deletes the blobs that were uploaded before createdBefore and that no score refers to.
 func (s *Service) PurgeUnreferenced(ctx context.Context, createdBefore time.Time) error {
 	keys, err := s.Database.ListUnreferencedBlobKeys(ctx, createdBefore)

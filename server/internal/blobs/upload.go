@@ -114,17 +114,6 @@ func (s *Service) createBlob(ctx context.Context, queries *query.Queries, params
 	return true, nil
 }
 
-func (s *Service) checkQuota(ctx context.Context, queries *query.Queries, ownerID uuid.UUID, addedBytes int64) error {
-	usedBytes, err := queries.SumBlobSizes(ctx, ownerID)
-	if err != nil {
-		return fmt.Errorf("sum blob sizes of user id=%s: %w", ownerID, err)
-	}
-	if usedBytes+addedBytes > s.QuotaBytes {
-		return apierror.New(api.ErrorCodeQuotaExceeded, "the account uses %d of %d bytes", usedBytes, s.QuotaBytes)
-	}
-	return nil
-}
-
 // measuredReader hashes and counts a request body, and fails once it exceeds maxBytes.
 type measuredReader struct {
 	source    io.Reader

@@ -18,6 +18,8 @@ const (
 	authWindow = 15 * time.Minute
 	// The limit across all IPs is higher than the one per IP, so that one client cannot lock a user out.
 	distributedFailureFactor = 10
+	// A code has only six digits, so guesses are limited per day too.
+	dailyCodeFailureFactor = 2
 )
 
 // Limit allows MaxCount events per subject in each Window.
@@ -32,6 +34,7 @@ type Limits struct {
 	AuthPerIP               Limit
 	FailuresPerAccountAndIP Limit
 	FailuresPerAccount      Limit
+	CodeFailuresPerAccount  Limit
 	MailsPerAddress         Limit
 	InvitesPerUser          Limit
 }
@@ -42,6 +45,7 @@ func NewLimits(counts config.RateLimits) Limits {
 		AuthPerIP:               Limit{"auth_per_ip", counts.AuthPerIP, authWindow},
 		FailuresPerAccountAndIP: Limit{"failures_per_account_and_ip", counts.FailuresPerAccount, authWindow},
 		FailuresPerAccount:      Limit{"failures_per_account", counts.FailuresPerAccount * distributedFailureFactor, authWindow},
+		CodeFailuresPerAccount:  Limit{"code_failures_per_account", counts.FailuresPerAccount * dailyCodeFailureFactor, 24 * time.Hour},
 		MailsPerAddress:         Limit{"mails_per_address", counts.MailsPerAddress, time.Hour},
 		InvitesPerUser:          Limit{"invites_per_user", counts.InvitesPerUser, 24 * time.Hour},
 	}
@@ -63,8 +67,15 @@ func (l Limit) Consume(ctx context.Context, queries *query.Queries, subject stri
 	return limitError
 }
 
-// Refund takes back one event that Consume counted.
-func (l Limit) Refund(ctx context.Context, queries *query.Queries, subject string) error {
+// CountFailure runs attempt unless subject has reached the limit. It counts the attempt before it runs and takes it back
+// on success, so parallel guesses cannot pass the limit.
+func (l Limit) CountFailure(ctx context.Context, queries *query.Queries, subject string, attempt func() error) error {
+	if err := l.Consume(ctx, queries, subject); err != nil {
+		return err
+	}
+	if err := attempt(); err != nil {
+		return err
+	}
 	if err := queries.DecrementRateLimitCounter(ctx, l.hashKey(subject)); err != nil {
 		return fmt.Errorf("decrement rate limit name=%s: %w", l.Name, err)
 	}

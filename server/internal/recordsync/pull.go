@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"maps"
 	"slices"
 	"time"
 
@@ -21,6 +20,8 @@ const (
 	maxPageSize     = 1000
 	// A page ends early at this size, so that a phone never parses a huge response.
 	maxPageBytes = 4 << 20
+	// Records are loaded this many at a time, so that a page that ends early has not loaded all the rest.
+	readChunkSize = 100
 )
 
 // Pull returns the next page of the user's change log, with each record as the user may read it now.
@@ -59,96 +60,54 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, params api.PullCha
 
 // readChanges returns the changes for a prefix of entries that fits a page.
 func (s *Service) readChanges(ctx context.Context, userID uuid.UUID, entries []query.ListUserChangesRow) ([]api.Change, error) {
-	changes := make([]api.Change, 0, len(entries))
+	page := changePage{changes: make([]api.Change, 0, len(entries))}
 	if len(entries) == 0 {
-		return changes, nil
+		return page.changes, nil
 	}
+	// One snapshot for access and content, so that a record made private meanwhile cannot leak its new content.
+	err := s.Database.ReadSnapshot(ctx, func(queries *query.Queries) error {
+		snapshot := newStore(queries)
+		for chunk := range slices.Chunk(entries, readChunkSize) {
+			if err := page.appendChanges(ctx, &snapshot, userID, chunk); err != nil || page.isFull() {
+				return err
+			}
+		}
+		return nil
+	})
+	return page.changes, err
+}
+
+type changePage struct {
+	changes   []api.Change
+	byteCount int
+}
+
+func (p *changePage) isFull() bool {
+	return p.byteCount >= maxPageBytes
+}
+
+// appendChanges adds the changes for entries, in order, until the page is full.
+func (p *changePage) appendChanges(ctx context.Context, snapshot *store, userID uuid.UUID, entries []query.ListUserChangesRow) error {
 	keys := make(set[recordKey], len(entries))
 	for _, entry := range entries {
 		keys.add(recordKey{entry.Entity, entry.EntityID})
 	}
-	// One snapshot for access and content, so that a record made private meanwhile cannot leak its new content.
-	var records map[recordKey]any
-	err := s.Database.ReadSnapshot(ctx, func(queries *query.Queries) (err error) {
-		snapshot := newStore(queries)
-		records, err = snapshot.readRecords(ctx, userID, keys)
-		return err
-	})
+	records, err := snapshot.readRecords(ctx, userID, keys)
 	if err != nil {
-		return nil, err
+		return err
 	}
-	for pageBytes := 0; len(changes) < len(entries) && pageBytes < maxPageBytes; {
-		entry := entries[len(changes)]
+	for _, entry := range entries {
+		if p.isFull() {
+			break
+		}
 		key := recordKey{entry.Entity, entry.EntityID}
 		// An unreadable record is absent from the map, and encodes as null.
 		encoded, err := json.Marshal(records[key])
 		if err != nil {
-			return nil, fmt.Errorf("encode %s: %w", key, err)
+			return fmt.Errorf("encode %s: %w", key, err)
 		}
-		changes = append(changes, api.Change{Entity: key.entity, EntityID: key.id, Record: toNullable(new(json.RawMessage(encoded)))})
-		pageBytes += len(encoded)
+		p.changes = append(p.changes, api.Change{Entity: key.entity, EntityID: key.id, Record: toNullable(new(json.RawMessage(encoded)))})
+		p.byteCount += len(encoded)
 	}
-	return changes, nil
-}
-
-// readRecords returns the wire form of those of keys that the user may read.
-func (s *store) readRecords(ctx context.Context, userID uuid.UUID, keys set[recordKey]) (map[recordKey]any, error) {
-	readableKeys, err := filterReadableKeys(ctx, s.Queries, userID, keys)
-	if err != nil {
-		return nil, err
-	}
-	if err := s.preloadRecords(ctx, readableKeys); err != nil {
-		return nil, err
-	}
-	records := make(map[recordKey]any, len(readableKeys))
-	for key := range readableKeys {
-		record, exists, err := s.getTable(key.entity).getRecord(ctx, key.id)
-		if membership, ok := record.(api.Membership); ok {
-			record, err = s.redactMembership(ctx, userID, membership)
-		}
-		if err != nil {
-			return nil, err
-		}
-		if exists {
-			records[key] = record
-		}
-	}
-	return records, nil
-}
-
-// redactMembership hides the address from everyone but the workspace owner and the member concerned.
-func (s *store) redactMembership(ctx context.Context, userID uuid.UUID, record api.Membership) (api.Membership, error) {
-	workspace, _, err := s.workspaces.get(ctx, record.WorkspaceID)
-	if workspace.OwnerID != userID && !equalPointers(toPointer(record.UserID), &userID) {
-		record.InviteEmail = ""
-	}
-	return record, err
-}
-
-func filterReadableKeys(ctx context.Context, queries *query.Queries, userID uuid.UUID, keys set[recordKey]) (set[recordKey], error) {
-	readableKeys, remainingKeys := set[recordKey]{}, maps.Clone(keys)
-	personalRecords, err := listPersonalRecords(ctx, queries, keys)
-	if err != nil {
-		return nil, err
-	}
-	for _, row := range personalRecords {
-		if key := (recordKey{row.Entity, row.EntityID}); row.UserID == userID {
-			readableKeys.add(key)
-			delete(remainingKeys, key)
-		}
-	}
-	workspaceRecords, err := listWorkspaceRecords(ctx, queries, remainingKeys)
-	if err != nil || len(workspaceRecords) == 0 {
-		return readableKeys, err
-	}
-	workspaceIDs, err := queries.ListUserWorkspaceIDs(ctx, userID)
-	if err != nil {
-		return nil, fmt.Errorf("list workspaces of user id=%s: %w", userID, err)
-	}
-	for _, row := range workspaceRecords {
-		if slices.Contains(workspaceIDs, row.WorkspaceID) {
-			readableKeys.add(recordKey{row.Entity, row.EntityID})
-		}
-	}
-	return readableKeys, nil
+	return nil
 }

@@ -8,7 +8,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"rastrum/server/internal/database/query"
 	"rastrum/server/internal/realtime"
 )
 
@@ -161,32 +160,4 @@ func (tx *Transaction) listAllKeysByWorkspace(ctx context.Context, scope changeS
 		allKeys.add(row.WorkspaceID, recordKey{row.Entity, row.EntityID})
 	}
 	return allKeys, nil
-}
-
-func listPersonalRecords(ctx context.Context, queries *query.Queries, keys set[recordKey]) ([]query.PersonalRecord, error) {
-	if len(keys) == 0 {
-		return nil, nil
-	}
-	entities, ids := splitKeys(keys)
-	rows, err := queries.ListPersonalRecords(ctx, query.ListPersonalRecordsParams{Entities: entities, EntityIDs: ids})
-	if err != nil {
-		return nil, fmt.Errorf("list personal records: %w", err)
-	}
-	return slices.DeleteFunc(rows, func(row query.PersonalRecord) bool {
-		return !keys.has(recordKey{row.Entity, row.EntityID})
-	}), nil
-}
-
-func listWorkspaceRecords(ctx context.Context, queries *query.Queries, keys set[recordKey]) ([]query.ListWorkspaceRecordsRow, error) {
-	if len(keys) == 0 {
-		return nil, nil
-	}
-	entities, ids := splitKeys(keys)
-	rows, err := queries.ListWorkspaceRecords(ctx, query.ListWorkspaceRecordsParams{Entities: entities, EntityIDs: ids})
-	if err != nil {
-		return nil, fmt.Errorf("list workspace records: %w", err)
-	}
-	return slices.DeleteFunc(rows, func(row query.ListWorkspaceRecordsRow) bool {
-		return !keys.has(recordKey{row.Entity, row.EntityID})
-	}), nil
 }

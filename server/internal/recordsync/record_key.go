@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"cmp"
 	"fmt"
-	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -57,21 +56,4 @@ func splitKeys(keys set[recordKey]) (entities []string, ids []uuid.UUID) {
 		ids = append(ids, entityIDs...)
 	}
 	return entities, ids
-}
-
-type set[T comparable] map[T]struct{}
-
-func (s set[T]) add(values ...T) {
-	for _, value := range values {
-		s[value] = struct{}{}
-	}
-}
-
-func (s set[T]) has(value T) bool {
-	_, ok := s[value]
-	return ok
-}
-
-func (s set[T]) toSlice() []T {
-	return slices.Collect(maps.Keys(s))
 }
