@@ -1,4 +1,5 @@
 import { DEMO_SCORES } from '../dev/demo/scores';
+import { refuseRequests } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { createFile, getScoreCard, importScore, openScore } from './support/library';
 import { openTab, signIn } from './support/navigation';
@@ -31,13 +32,7 @@ test('the sync screen lists what is waiting, until the connection returns', asyn
 
 test('a refused upload is named on the sync screen, and Retry sends it', async ({ openDevice }) => {
     const page = await openDevice(await createUser());
-    await page.route('**/blobs/*', (route) =>
-        route.fulfill({
-            status: 413,
-            headers: { 'Access-Control-Allow-Origin': '*' },
-            json: { errorCode: 'quota_exceeded' },
-        }),
-    );
+    await refuseRequests(page, '**/blobs/*', 413, 'quota_exceeded');
     await importScore(page, SCORE_FILE);
     await openSetting(page, /Sync/);
     await expect(page.getByText(/Your cloud storage is full/)).toBeVisible();

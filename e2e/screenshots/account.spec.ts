@@ -1,4 +1,5 @@
 import { DEMO_SCORES } from '../../dev/demo/scores';
+import { refuseRequests } from '../support/faults';
 import { expect, test } from '../support/fixtures';
 import { createFile, importScore } from '../support/library';
 import { openTab, submitSignIn } from '../support/navigation';
@@ -50,13 +51,7 @@ test('settings screens', async ({ openDevice }) => {
 test('failed, offline and expired states', async ({ openDevice }) => {
     const user = await createUser({ displayName: 'Director', isVerified: true });
     const page = await openDevice(user);
-    await page.route('**/blobs/*', (route) =>
-        route.fulfill({
-            status: 413,
-            headers: { 'Access-Control-Allow-Origin': '*' },
-            json: { errorCode: 'quota_exceeded' },
-        }),
-    );
+    await refuseRequests(page, '**/blobs/*', 413, 'quota_exceeded');
     await importScore(page, SCORE_FILE);
     await openSetting(page, /Sync/);
     await captureScreen(page, 'sync-failed');

@@ -47,7 +47,9 @@ function listLoopSpans(positions: readonly number[], startMeasure: number, endMe
  */
 export function resolveLoopSpan(timeline: Timeline, loop: Loop, currentIndex: number): LoopSpan | null {
     const positions = timeline.entries.map((entry) => entry.position);
-    const playedMeasures = positions.filter((position) => isMeasureInLoop(loop, position)).sort((a, b) => a - b);
+    const playedMeasures = positions
+        .filter((position) => isMeasureInLoop(loop, position))
+        .sort((first, second) => first - second);
     const spans = listLoopSpans(positions, playedMeasures[0], playedMeasures[playedMeasures.length - 1]);
     return (
         spans.findLast((span) => isIndexInSpan(span, currentIndex)) ??

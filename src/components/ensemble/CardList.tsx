@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccount } from '../../hooks/useAccount';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
+import { useSyncRefreshControl } from '../app/useSyncRefreshControl';
 import { LoadingState, useIsWideLayout } from '../ui';
-import { runEdit } from './editErrors';
 
 const CELL_PADDING = spacing.cardGap / 2;
 
@@ -30,16 +29,9 @@ export function CardList<Item>({
     footer,
     empty,
 }: CardListProps<Item>): ReactElement {
-    const account = useAccount();
     const columnCount = useIsWideLayout() ? 2 : 1;
     const isFirstSync = useSyncStatus((status) => status.isSyncing && !status.hasSyncedOnce);
-    const [isRefreshing, setIsRefreshing] = useState(false);
-
-    async function refreshItems(): Promise<void> {
-        setIsRefreshing(true);
-        await runEdit(() => account.sync.syncNow());
-        setIsRefreshing(false);
-    }
+    const refreshControl = useSyncRefreshControl();
 
     return (
         <FlashList
@@ -57,8 +49,7 @@ export function CardList<Item>({
                 <View style={styles.empty}>{isFirstSync ? <LoadingState label="Syncing" /> : empty}</View>
             }
             maintainVisibleContentPosition={{ disabled: true }}
-            refreshing={isRefreshing}
-            onRefresh={refreshItems}
+            refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
         />

@@ -8,10 +8,10 @@ import {
     type ShareTarget,
     type SharingState,
 } from '../../services/workspaces/scoreSharing';
+import { runReportingErrors } from '../app/runReportingErrors';
 import { formatCount } from '../library/libraryText';
 import { Avatar, Banner, Button, EmptyState, Row, RowGroup, Sheet, SwitchRow, Text } from '../ui';
 import { QueryFallback } from './QueryFallback';
-import { runEdit } from './editErrors';
 import { formatScoreNames, joinDetails } from './ensembleText';
 import { confirmUnsharing, promptNewWorkspace } from './workspaceDialogs';
 
@@ -85,7 +85,7 @@ function WorkspaceSwitches({ scores, targets }: SharingState): ReactElement {
     function shareToNewWorkspace(): void {
         void promptNewWorkspace(
             account,
-            (workspace) => void runEdit(() => shareScores(account, workspace.id, scoreIds)),
+            (workspace) => void runReportingErrors(() => shareScores(account, workspace.id, scoreIds)),
         );
     }
 
@@ -110,7 +110,7 @@ function WorkspaceSwitches({ scores, targets }: SharingState): ReactElement {
                         leading={<Avatar name={target.workspace.name} />}
                         value={target.sharedCount >= scores.length}
                         isDisabled={!hasPermission(target.workspace.role, 'shareScores') && target.sharedCount === 0}
-                        onValueChange={(isShared) => void runEdit(() => setShared(target, isShared))}
+                        onValueChange={(isShared) => void runReportingErrors(() => setShared(target, isShared))}
                     />
                 ))}
             </RowGroup>

@@ -4,8 +4,8 @@ import { useAccount } from '../../hooks/useAccount';
 import { hasPermission } from '../../services/permissions';
 import { shareScores } from '../../services/workspaces/scoreSharing';
 import type { JoinedWorkspace } from '../../storage/workspaces/workspaceRepository';
+import { runReportingErrors } from '../app/runReportingErrors';
 import { Banner } from '../ui';
-import { runEdit } from './editErrors';
 import { formatScoreNames } from './ensembleText';
 
 interface UnsharedScoresBannerProps {
@@ -27,7 +27,7 @@ export function UnsharedScoresBanner({ workspace, scoreIds }: UnsharedScoresBann
             message={`Members can’t open ${formatScoreNames(scores)} yet.`}
             action={{
                 label: 'Share',
-                onPress: () => void runEdit(() => shareScores(account, workspace.id, unsharedIds)),
+                onPress: () => void runReportingErrors(() => shareScores(account, workspace.id, unsharedIds)),
             }}
         />
     );

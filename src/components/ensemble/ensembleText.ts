@@ -1,9 +1,7 @@
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import type { WorkspaceRole } from '../../services/permissions';
 import type { Setlist } from '../../services/setlists/setlistQueries';
 import { formatCount } from '../library/libraryText';
-
-const MINUTES_PER_HOUR = 60;
-const MS_PER_MINUTE = 60_000;
 
 export const ROLE_LABELS: Record<WorkspaceRole, string> = { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' };
 
@@ -23,13 +21,13 @@ export function joinDetails(...details: readonly (string | false | null | undefi
 
 /** "45 min", "2 h", "1 h 30 min". */
 export function formatMinutes(totalMinutes: number): string {
-    const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
-    const minutes = totalMinutes % MINUTES_PER_HOUR;
+    const hours = Math.floor(totalMinutes / minutesInHour);
+    const minutes = totalMinutes % minutesInHour;
     return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
 }
 
 export function formatSetlistSize({ entries, durationMs }: Setlist): string {
-    const duration = durationMs > 0 && formatMinutes(Math.max(1, Math.round(durationMs / MS_PER_MINUTE)));
+    const duration = durationMs > 0 && formatMinutes(Math.max(1, Math.round(durationMs / millisecondsInMinute)));
     return entries.length === 0 ? 'No scores yet' : joinDetails(formatCount(entries.length, 'score'), duration);
 }
 

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { Cursor } from '../../hooks/practice/useCursor';
+import { findMeasureBounds } from '../../notation/anchors/measureBox';
 import type { EngravedSystem, MeasureBounds } from '../../notation/engraving/engravedSystem';
 import { createThemedStyles } from '../../theme';
-import { computeBand, findMeasureBounds, type Band } from './systemGeometry';
+import { computeBand, type Band } from './systemGeometry';
 
 const PLAYHEAD_WIDTH = 2;
 

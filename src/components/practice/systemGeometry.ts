@@ -1,4 +1,5 @@
-import type { EngravedSystem, MeasureBounds } from '../../notation/engraving/engravedSystem';
+import { findMeasureBounds } from '../../notation/anchors/measureBox';
+import type { EngravedSystem } from '../../notation/engraving/engravedSystem';
 
 // In staff spaces.
 const BAND_MARGIN = 1.8;
@@ -10,10 +11,6 @@ export interface Band {
     readonly top: number;
     readonly width: number;
     readonly height: number;
-}
-
-export function findMeasureBounds(system: EngravedSystem, measure: number): MeasureBounds | undefined {
-    return system.bounds.measures.find((bounds) => measure >= bounds.firstMeasure && measure <= bounds.lastMeasure);
 }
 
 /** The area of a range of measures, over all staves and their lyrics. Null when the system holds none of them. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { clamp } from '../../notation/anchors/geometry';
 import { createThemedStyles, radii } from '../../theme';
 
 interface ProgressBarProps {
@@ -10,7 +11,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
     const styles = useStyles();
-    const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+    const percent = Math.round(clamp(fraction, 0, 1) * 100);
     return (
         <View
             accessible

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { clamp } from '../../notation/anchors/geometry';
 import { createThemedStyles, radii, sizes } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -28,7 +29,7 @@ export function Stepper({
     const styles = useStyles();
     function changeValue(delta: number): void {
         playHaptic('selection');
-        onChange(Math.min(max, Math.max(min, value + delta)));
+        onChange(clamp(value + delta, min, max));
     }
     return (
         <View style={styles.stepper}>

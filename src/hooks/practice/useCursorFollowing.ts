@@ -1,6 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { VISIBILITY_TOLERANCE_PX } from '../../components/score/pageTurns';
 import type { ScoreInsets, ScoreScroll, ScoreViewHandle, SystemFrame } from '../../components/score/scoreViewTypes';
 import { useStableCallback } from '../../components/ui';
 import type { Loop } from '../../playback/loop';
@@ -12,8 +13,6 @@ const DRAG_GRACE_MS = 3000;
 /** Lets the score reflow after a rotation before the cursor is looked for. */
 const RESIZE_DELAY_MS = 200;
 const MAX_TOP_FRACTION = 0.2;
-/** A system's own margin may be covered without hiding any music. */
-const VISIBILITY_TOLERANCE_PX = 8;
 
 interface FollowingOptions {
     readonly isEnabled: boolean;

@@ -1,12 +1,13 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { MeasureHighlight } from '../../components/practice/MeasureHighlight';
 import { RecordingNotice } from '../../components/practice/RecordingNotice';
 import { ScoreView } from '../../components/score/ScoreView';
 import type { ScoreViewHandle } from '../../components/score/scoreViewTypes';
 import { useScoreScroll } from '../../components/score/useScoreScroll';
-import { Button, IconButton, showErrorToast, showToast, Text, useDiscardGuard } from '../../components/ui';
+import { Button, IconButton, showToast, Text, useDiscardGuard } from '../../components/ui';
 import { moveCursor, useCursor, useTransportCursor } from '../../hooks/practice/useCursor';
 import { useCursorFollowing } from '../../hooks/practice/useCursorFollowing';
 import { useRecording, useRecordingPlayer } from '../../hooks/practice/useRecording';
@@ -17,7 +18,6 @@ import type { ReadyScore } from '../../hooks/viewer/useOpenScore';
 import type { ScoreHit } from '../../notation/anchors/hitTest';
 import { DEFAULT_TRANSPORT_SETTINGS } from '../../playback/Transport';
 import { findMeasureEntryIndex } from '../../playback/position';
-import { describeError } from '../../services/account/describeError';
 import type { ScoreAudio } from '../../services/account/scoreAudio';
 import { saveRecordingAlignment } from '../../services/practice/recordingAlignment';
 import { createThemedStyles, sizes, spacing } from '../../theme';
@@ -102,12 +102,7 @@ export function AlignmentEditor({ score, audio, onClose }: AlignmentEditorProps)
     }
 
     function saveAlignment(): void {
-        try {
-            saveRecordingAlignment(account, scoreId, header, draft.alignment);
-        } catch (error) {
-            showErrorToast(describeError(error));
-            return;
-        }
+        saveRecordingAlignment(account, scoreId, header, draft.alignment);
         allowRemoval();
         showToast('Alignment saved');
         onClose();
@@ -132,7 +127,12 @@ export function AlignmentEditor({ score, audio, onClose }: AlignmentEditorProps)
                     onPress={draft.undoEdit}
                 />
                 <IconButton icon="options-outline" label="Alignment options" onPress={() => setAreOptionsOpen(true)} />
-                <Button label="Save" isPill isDisabled={!draft.hasChanges} onPress={saveAlignment} />
+                <Button
+                    label="Save"
+                    isPill
+                    isDisabled={!draft.hasChanges}
+                    onPress={() => runReportingErrors(saveAlignment)}
+                />
             </View>
             <ScoreView
                 ref={scoreViewRef}

@@ -28,7 +28,7 @@ export function AudioAlignmentScreen({ navigation, route }: AudioAlignmentScreen
         );
     }
 
-    function renderObstacle(): ReactElement {
+    function renderUnavailableState(): ReactElement {
         if (score.status !== 'ready') {
             return <ScoreUnavailable score={score} onBack={goBack} />;
         }
@@ -51,7 +51,7 @@ export function AudioAlignmentScreen({ navigation, route }: AudioAlignmentScreen
 
     return (
         <Screen barTitle={ALIGNMENT_TITLE} onBack={goBack} isScrollable={false}>
-            {renderObstacle()}
+            {renderUnavailableState()}
         </Screen>
     );
 }

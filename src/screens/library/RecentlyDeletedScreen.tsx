@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { formatContents, formatCount } from '../../components/library/libraryText';
 import {
@@ -22,7 +23,6 @@ import { restoreItems } from '../../services/library/libraryEdits';
 import type { DeletedEntry } from '../../services/library/recentlyDeleted';
 import { DELETION_RETENTION_DAYS } from '../../sync/purge';
 import { spacing } from '../../theme';
-import { runReportingErrors } from './libraryDialogs';
 
 const TITLE = 'Recently deleted';
 

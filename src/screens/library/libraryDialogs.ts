@@ -1,12 +1,6 @@
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { formatContents, formatCount } from '../../components/library/libraryText';
-import {
-    showChoiceDialog,
-    showConfirmDialog,
-    showErrorToast,
-    showPromptDialog,
-    showToast,
-    showUndoToast,
-} from '../../components/ui';
+import { showChoiceDialog, showConfirmDialog, showPromptDialog, showToast, showUndoToast } from '../../components/ui';
 import type { Account } from '../../services/account/Account';
 import { describeError } from '../../services/account/describeError';
 import {
@@ -26,17 +20,6 @@ import { getRecord } from '../../storage/records';
 import { DELETION_RETENTION_DAYS } from '../../sync/purge';
 
 const MAX_NAMED_MEMBER_COUNT = 3;
-
-/** Runs `action` and shows its failure as a toast. Resolves with whether it succeeded. */
-export async function runReportingErrors(action: () => unknown): Promise<boolean> {
-    try {
-        await action();
-        return true;
-    } catch (error) {
-        showErrorToast(describeError(error));
-        return false;
-    }
-}
 
 /** A single item by its name, several by their counts. */
 export function describeItems(account: Account, { folderIds, scoreIds }: LibraryItems): string {

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { ShareScoreSheet } from '../../components/ensemble/ShareScoreSheet';
 import { showToast } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { moveItems, type LibraryItems } from '../../services/library/libraryEdits';
 import { FolderPickerSheet } from './FolderPickerSheet';
-import { describeItems, runReportingErrors } from './libraryDialogs';
+import { describeItems } from './libraryDialogs';
 
 interface MoveRequest {
     readonly items: LibraryItems;

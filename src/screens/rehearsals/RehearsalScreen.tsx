@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
 import { UnsharedScoresBanner } from '../../components/ensemble/UnsharedScoresBanner';
-import { runEdit } from '../../components/ensemble/editErrors';
 import { formatMinutes, formatSetlistSize, joinDetails } from '../../components/ensemble/ensembleText';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { formatCount } from '../../components/library/libraryText';
@@ -71,7 +71,7 @@ function RehearsalContent({ rehearsal, navigation }: RehearsalContentProps): Rea
             navigation.goBack();
             showUndoToast(
                 `Deleted ${formatCount(deletedIds.length, 'rehearsal')}`,
-                () => void runEdit(() => restoreRehearsals(account, deletedIds)),
+                () => void runReportingErrors(() => restoreRehearsals(account, deletedIds)),
             );
         }
     }
@@ -123,13 +123,17 @@ function RehearsalContent({ rehearsal, navigation }: RehearsalContentProps): Rea
             )}
             <View style={styles.actions}>
                 <RowGroup>
-                    <Row icon="calendar-outline" title="Add to calendar" onPress={() => void runEdit(addToCalendar)} />
+                    <Row
+                        icon="calendar-outline"
+                        title="Add to calendar"
+                        onPress={() => void runReportingErrors(addToCalendar)}
+                    />
                     {rehearsal.canEdit && (
                         <Row
                             icon="trash-outline"
                             title="Delete rehearsal"
                             isDestructive
-                            onPress={() => void runEdit(deleteWithUndo)}
+                            onPress={() => void runReportingErrors(deleteWithUndo)}
                         />
                     )}
                 </RowGroup>

@@ -1,9 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { CardList } from '../../components/ensemble/CardList';
 import { QueryFallback } from '../../components/ensemble/QueryFallback';
-import { runEdit } from '../../components/ensemble/editErrors';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { Button, EmptyState, Screen, SegmentedControl, Text } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/ensemble/useCurrentTime';
@@ -52,7 +52,7 @@ export function RehearsalsScreen({
 
     function exportUpcoming(): void {
         const rehearsals = sections.flatMap((section) => section.slots);
-        void runEdit(() => exportCalendar(account, sharing, rehearsals));
+        void runReportingErrors(() => exportCalendar(account, sharing, rehearsals));
     }
 
     const emptyState =

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { ScorePickerSheet } from '../../components/ensemble/ScorePickerSheet';
-import { runEdit } from '../../components/ensemble/editErrors';
 import { offerSharing } from '../../components/ensemble/workspaceDialogs';
 import { useAccount } from '../../hooks/useAccount';
 import { addSetlistItems, MAX_ITEM_COUNT } from '../../services/setlists/setlistEdits';
@@ -32,7 +32,7 @@ export function AddScoresSheet({ setlist, onClose }: AddScoresSheetProps): React
                 maxCount: MAX_ITEM_COUNT - setlist.entries.length,
                 message: `A setlist holds up to ${MAX_ITEM_COUNT} scores.`,
             }}
-            onConfirm={(scoreIds) => void runEdit(() => addScores(scoreIds))}
+            onConfirm={(scoreIds) => void runReportingErrors(() => addScores(scoreIds))}
             onClose={onClose}
         />
     );

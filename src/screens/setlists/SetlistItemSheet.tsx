@@ -8,12 +8,8 @@ import { createMeasureSchema, getMeasureFieldProps } from '../../components/ense
 import { Button, FieldError, FormTextField, RowGroup, Sheet, Stepper, SwitchRow } from '../../components/ui';
 import { useMeasureLabels } from '../../hooks/ensemble/useMeasureLabels';
 import { useAccount } from '../../hooks/useAccount';
-import {
-    itemNoteSchema,
-    MAX_TRANSPOSE_SEMITONES,
-    transposeSchema,
-    updateSetlistItem,
-} from '../../services/setlists/setlistEdits';
+import { MAX_TRANSPOSE_SEMITONES } from '../../services/practice/practiceSettings';
+import { itemNoteSchema, transposeSchema, updateSetlistItem } from '../../services/setlists/setlistEdits';
 import type { SetlistEntry } from '../../services/setlists/setlistQueries';
 import type { ScoreOutline } from '../../storage/workspaces/workspaceRepository';
 

@@ -4,9 +4,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
 import { UnsharedScoresBanner } from '../../components/ensemble/UnsharedScoresBanner';
-import { runEdit } from '../../components/ensemble/editErrors';
 import { MISSING_SCORE_TITLE } from '../../components/ensemble/ensembleText';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import {
@@ -116,7 +116,7 @@ function RunningOrder({ setlist }: { readonly setlist: Setlist }): ReactElement 
                     label: 'Remove from setlist',
                     icon: 'remove-circle-outline',
                     isDestructive: true,
-                    onPress: () => void runEdit(() => removeEntry(account, setlistId, entry)),
+                    onPress: () => void runReportingErrors(() => removeEntry(account, setlistId, entry)),
                 },
             ],
         });

@@ -1,4 +1,5 @@
-import { describeEditError, runEdit } from '../../components/ensemble/editErrors';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
+import { describeEditError } from '../../components/ensemble/editErrors';
 import { offerSharing } from '../../components/ensemble/workspaceDialogs';
 import { showActionSheet, showConfirmDialog, showPromptDialog, showToast, showUndoToast } from '../../components/ui';
 import type { Account } from '../../services/account/Account';
@@ -49,7 +50,7 @@ function showWorkspaceChoices(account: Account, setlist: Setlist, workspaces: re
         actions: workspaces.map((workspace) => ({
             label: workspace.name,
             icon: 'people-outline',
-            onPress: () => void runEdit(() => moveToWorkspace(account, setlist, workspace)),
+            onPress: () => void runReportingErrors(() => moveToWorkspace(account, setlist, workspace)),
         })),
     });
 }
@@ -66,7 +67,10 @@ async function confirmDeletion(account: Account, setlist: Setlist, onDeleted: ()
     if (isConfirmed) {
         deleteSetlist(account, setlist.id);
         onDeleted();
-        showUndoToast(`Deleted ${setlist.name}`, () => void runEdit(() => restoreSetlist(account, setlist.id)));
+        showUndoToast(
+            `Deleted ${setlist.name}`,
+            () => void runReportingErrors(() => restoreSetlist(account, setlist.id)),
+        );
     }
 }
 
@@ -84,7 +88,8 @@ export function showSetlistMenu(account: Account, setlist: Setlist, listeners: S
             {
                 label: setlist.canEdit ? 'Duplicate' : 'Make a personal copy',
                 icon: 'copy-outline',
-                onPress: () => void runEdit(() => listeners.onDuplicated(duplicateSetlist(account, setlist.id).id)),
+                onPress: () =>
+                    void runReportingErrors(() => listeners.onDuplicated(duplicateSetlist(account, setlist.id).id)),
             },
             canMove && {
                 label: 'Move to a workspace',
@@ -95,7 +100,7 @@ export function showSetlistMenu(account: Account, setlist: Setlist, listeners: S
                 label: 'Delete setlist',
                 icon: 'trash-outline',
                 isDestructive: true,
-                onPress: () => void runEdit(() => confirmDeletion(account, setlist, listeners.onDeleted)),
+                onPress: () => void runReportingErrors(() => confirmDeletion(account, setlist, listeners.onDeleted)),
             },
         ],
     });
@@ -105,6 +110,6 @@ export function removeEntry(account: Account, setlistId: string, entry: SetlistE
     const removedItem = removeSetlistItem(account, setlistId, entry.id);
     showUndoToast(
         `Removed ${entry.score?.title ?? 'the missing score'}`,
-        () => void runEdit(() => restoreSetlistItem(account, setlistId, removedItem)),
+        () => void runReportingErrors(() => restoreSetlistItem(account, setlistId, removedItem)),
     );
 }

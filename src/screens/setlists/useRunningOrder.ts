@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
-import { runEdit } from '../../components/ensemble/editErrors';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { playHaptic } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { moveSetlistItem } from '../../services/setlists/setlistEdits';
@@ -22,7 +22,7 @@ export function useRunningOrder(setlist: Setlist): RunningOrder {
         if (toIndex < 0 || toIndex >= entries.length) {
             return;
         }
-        void runEdit(() => {
+        void runReportingErrors(() => {
             moveSetlistItem(account, setlist.id, entries[fromIndex].id, toIndex);
             setLastMove({ source: setlist.entries, entries: reorderItems(entries, fromIndex, toIndex) });
             playHaptic('snap');

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { formatCount } from '../../components/library/libraryText';
-import { Row, showConfirmDialog, showErrorToast } from '../../components/ui';
+import { Row, showConfirmDialog } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { describeError } from '../../services/account/describeError';
 
 function describeSignOut(unsentCount: number): string {
     if (unsentCount === 0) {
@@ -24,7 +24,7 @@ export function SignOutRow(): ReactElement {
                 confirmLabel: 'Sign out',
             })
         ) {
-            await session.signOut().catch((error: unknown) => showErrorToast(describeError(error)));
+            await runReportingErrors(() => session.signOut());
         }
     }
 

@@ -2,20 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import prettyBytes from 'pretty-bytes';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-    Banner,
-    Card,
-    ProgressBar,
-    Row,
-    RowGroup,
-    Screen,
-    SectionHeader,
-    showErrorToast,
-    showToast,
-    Text,
-} from '../../components/ui';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
+import { Banner, Card, ProgressBar, Row, RowGroup, Screen, SectionHeader, showToast, Text } from '../../components/ui';
 import { useCloudStorageUsage } from '../../hooks/account/useStorageUsage';
-import { useLocalMutation } from '../../hooks/useLocalMutation';
+import { useAccount } from '../../hooks/useAccount';
 import { describeError } from '../../services/account/describeError';
 import { clearCache } from '../../services/account/offlineFiles';
 import { spacing } from '../../theme';
@@ -45,18 +35,19 @@ function CloudStorageCard(): ReactElement {
 }
 
 function ClearCacheRow(): ReactElement {
-    const { mutate } = useLocalMutation(clearCache);
+    const account = useAccount();
+
+    function clearCachedFiles(): void {
+        clearCache(account);
+        showToast('Cache cleared.');
+    }
+
     return (
         <Row
             title="Clear cache"
             subtitle="Removes transposed recordings and scores that aren’t kept offline. They download again when needed."
             icon="sparkles-outline"
-            onPress={() =>
-                mutate(undefined, {
-                    onSuccess: () => showToast('Cache cleared.'),
-                    onError: (error) => showErrorToast(describeError(error)),
-                })
-            }
+            onPress={() => runReportingErrors(clearCachedFiles)}
         />
     );
 }

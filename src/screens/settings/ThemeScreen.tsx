@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChoiceIndicator, playHaptic, Screen, showErrorToast, Text, Touchable } from '../../components/ui';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
+import { ChoiceIndicator, playHaptic, Screen, Text, Touchable } from '../../components/ui';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
-import { describeError } from '../../services/account/describeError';
 import { saveThemePreference, useThemePreference } from '../../store/themePreferenceStore';
 import { createThemedStyles, radii, spacing, themes } from '../../theme';
 import type { ThemePreference } from '../../theme';
@@ -25,11 +25,7 @@ function ThemeOption({ preference }: { readonly preference: ThemePreference }): 
 
     function selectTheme(): void {
         playHaptic('selection');
-        try {
-            saveThemePreference(files, preference);
-        } catch (error) {
-            showErrorToast(describeError(error));
-        }
+        void runReportingErrors(() => saveThemePreference(files, preference));
     }
 
     return (

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { Banner, IconButton, Row, RowGroup, Screen, SectionHeader, showConfirmDialog } from '../../components/ui';
-import { useLocalMutation } from '../../hooks/useLocalMutation';
+import { useAccount } from '../../hooks/useAccount';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSyncItems, useSyncStatus } from '../../hooks/useSyncStatus';
 import { describeErrorCode } from '../../services/account/describeError';
@@ -13,7 +14,7 @@ import { SyncSummaryCard } from './SyncSummaryCard';
 import { describeSyncAction } from './syncStatusText';
 
 function SyncItemRow({ item }: { readonly item: SyncItem }): ReactElement {
-    const { mutate: discardItem } = useLocalMutation(discardSyncItem);
+    const account = useAccount();
     const isFailed = item.state === 'failed';
     const action = describeSyncAction(item);
     const title = item.label || action;
@@ -22,7 +23,7 @@ function SyncItemRow({ item }: { readonly item: SyncItem }): ReactElement {
     async function confirmDiscard(): Promise<void> {
         const message = `This ${action.toLowerCase()} exists only on this device, and will be removed for good.`;
         if (await showConfirmDialog({ title: 'Discard it?', message, confirmLabel: 'Discard', isDestructive: true })) {
-            discardItem(item.id);
+            await runReportingErrors(() => discardSyncItem(account, item.id));
         }
     }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { runEdit } from '../../components/ensemble/editErrors';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { confirmUnsharing } from '../../components/ensemble/workspaceDialogs';
 import { ScoreCard } from '../../components/library/ScoreCard';
 import { formatCount } from '../../components/library/libraryText';
@@ -42,7 +42,7 @@ export function SharedScoreCard({ score, workspace }: SharedScoreCardProps): Rea
                     label: 'Stop sharing',
                     icon: 'remove-circle-outline',
                     isDestructive: true,
-                    onPress: () => void runEdit(stopSharing),
+                    onPress: () => void runReportingErrors(stopSharing),
                 },
             ],
         });

@@ -1,9 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { CardList } from '../../components/ensemble/CardList';
 import { QueryFallback, UnavailableScreen } from '../../components/ensemble/QueryFallback';
 import { ScorePickerSheet } from '../../components/ensemble/ScorePickerSheet';
-import { runEdit } from '../../components/ensemble/editErrors';
 import { filterByText } from '../../components/ensemble/filterByText';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { formatCount } from '../../components/library/libraryText';
@@ -167,7 +167,7 @@ function SharePicker({ workspace, sharedScores, onClose }: SharePickerProps): Re
             verb="Share"
             emptyMessage="Scores that you import in the Library, and haven’t shared here yet, are listed here."
             isOffered={(score) => canEditScore(score, account.userId) && !sharedIds.has(score.id)}
-            onConfirm={(scoreIds) => void runEdit(() => shareSelection(scoreIds))}
+            onConfirm={(scoreIds) => void runReportingErrors(() => shareSelection(scoreIds))}
             onClose={onClose}
         />
     );

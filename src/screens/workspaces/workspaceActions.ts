@@ -1,4 +1,5 @@
-import { describeEditError, runEdit } from '../../components/ensemble/editErrors';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
+import { describeEditError } from '../../components/ensemble/editErrors';
 import { ROLE_DESCRIPTIONS, ROLE_LABELS } from '../../components/ensemble/ensembleText';
 import { showActionSheet, showConfirmDialog, showPromptDialog, showToast, showUndoToast } from '../../components/ui';
 import type { Account } from '../../services/account/Account';
@@ -37,7 +38,10 @@ async function confirmDeletion(account: Account, workspace: JoinedWorkspace, onR
     if (isConfirmed) {
         deleteWorkspace(account, workspace.id);
         onRemoved();
-        showUndoToast(`Deleted ${workspace.name}`, () => void runEdit(() => restoreWorkspace(account, workspace.id)));
+        showUndoToast(
+            `Deleted ${workspace.name}`,
+            () => void runReportingErrors(() => restoreWorkspace(account, workspace.id)),
+        );
     }
 }
 
@@ -68,13 +72,13 @@ export function showWorkspaceMenu(account: Account, workspace: JoinedWorkspace, 
                 label: 'Delete workspace',
                 icon: 'trash-outline',
                 isDestructive: true,
-                onPress: () => void runEdit(() => confirmDeletion(account, workspace, onRemoved)),
+                onPress: () => void runReportingErrors(() => confirmDeletion(account, workspace, onRemoved)),
             },
             hasPermission(workspace.role, 'leaveWorkspace') && {
                 label: 'Leave workspace',
                 icon: 'exit-outline',
                 isDestructive: true,
-                onPress: () => void runEdit(() => confirmLeaving(account, workspace, onRemoved)),
+                onPress: () => void runReportingErrors(() => confirmLeaving(account, workspace, onRemoved)),
             },
         ],
     });
@@ -111,18 +115,18 @@ export function showMemberMenu(account: Account, member: Member): void {
                 description: ROLE_DESCRIPTIONS[role],
                 icon: role === 'editor' ? ('create-outline' as const) : ('eye-outline' as const),
                 isSelected: member.role === role,
-                onPress: () => void runEdit(() => changeMemberRole(account, member.membershipId, role)),
+                onPress: () => void runReportingErrors(() => changeMemberRole(account, member.membershipId, role)),
             })),
             isInvite && {
                 label: 'Resend invite',
                 icon: 'mail-outline',
-                onPress: () => void runEdit(() => sendInviteAgain(account, member)),
+                onPress: () => void runReportingErrors(() => sendInviteAgain(account, member)),
             },
             {
                 label: isInvite ? 'Withdraw invite' : 'Remove from workspace',
                 icon: 'person-remove-outline',
                 isDestructive: true,
-                onPress: () => void runEdit(() => confirmRemoval(account, member)),
+                onPress: () => void runReportingErrors(() => confirmRemoval(account, member)),
             },
         ],
     });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createNameSchema, createTextSchema } from '../textSchemas';
 
 // The server enforces the same limits.
 const MAX_FOLDER_NAME_LENGTH = 80;
@@ -6,17 +7,9 @@ export const MAX_TITLE_LENGTH = 500;
 const MAX_TAG_LENGTH = 100;
 const MAX_TAG_COUNT = 100;
 
-export const folderNameSchema = z
-    .string()
-    .trim()
-    .min(1, 'Give the folder a name.')
-    .max(MAX_FOLDER_NAME_LENGTH, `Use ${MAX_FOLDER_NAME_LENGTH} characters or fewer.`);
+export const folderNameSchema = createNameSchema('folder', MAX_FOLDER_NAME_LENGTH);
 
-export const scoreTitleSchema = z
-    .string()
-    .trim()
-    .min(1, 'Give the score a title.')
-    .max(MAX_TITLE_LENGTH, `Use ${MAX_TITLE_LENGTH} characters or fewer.`);
+export const scoreTitleSchema = createTextSchema(MAX_TITLE_LENGTH).min(1, 'Give the score a title.');
 
 function splitTags(text: string): string[] {
     const tags = text.split(/[,，、]/).map((tag) => tag.trim());
@@ -27,7 +20,7 @@ function splitTags(text: string): string[] {
 /** `tags` is entered as comma-separated text and parsed into a list without duplicates. */
 export const scoreMetadataSchema = z.object({
     title: scoreTitleSchema,
-    composer: z.string().trim().max(MAX_TITLE_LENGTH, `Use ${MAX_TITLE_LENGTH} characters or fewer.`),
+    composer: createTextSchema(MAX_TITLE_LENGTH),
     tags: z
         .string()
         .transform(splitTags)

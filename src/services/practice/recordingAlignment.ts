@@ -1,10 +1,9 @@
 import type { ScoreHeader } from '../../notation/model';
 import { completeAlignment } from '../../playback/recording/alignmentEdits';
 import type { RecordingAlignment } from '../../playback/recording/recordingTimeline';
-import { getRecord } from '../../storage/records';
 import { updateRecord } from '../../sync/edits';
 import type { Account } from '../account/Account';
-import { canEditScore } from '../permissions';
+import { assertOwnsScores } from '../library/libraryEdits';
 
 export function saveRecordingAlignment(
     account: Account,
@@ -12,8 +11,6 @@ export function saveRecordingAlignment(
     header: ScoreHeader,
     alignment: RecordingAlignment,
 ): void {
-    if (!canEditScore(getRecord(account.db, 'score', scoreId), account.userId)) {
-        throw new Error(`save recording alignment scoreId=${scoreId}: userId=${account.userId} is not the owner`);
-    }
+    assertOwnsScores(account, [scoreId]);
     updateRecord(account, 'score', scoreId, completeAlignment(header, alignment));
 }

@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import createCalendar from 'ical-generator';
 import type { FileSharing } from '../../device/files';
 import type { Account } from '../account/Account';
@@ -6,7 +7,6 @@ import { getEndTime } from './rehearsalSchedule';
 
 // Calendars replace an event only with a higher SEQUENCE, a 32-bit number. Seconds since this date fit until 2093.
 const SEQUENCE_EPOCH_MS = Date.UTC(2025, 0, 1);
-const MS_PER_SECOND = 1000;
 
 function formatDescription({ setlistName, notes }: Rehearsal): string {
     return [setlistName && `Setlist: ${setlistName}`, notes].filter(Boolean).join('\n\n');
@@ -18,7 +18,10 @@ export function serializeCalendar(rehearsals: readonly Rehearsal[]): string {
         prodId: { company: 'Rastrum', product: 'Rastrum' },
         events: rehearsals.map((rehearsal) => ({
             id: rehearsal.id,
-            sequence: Math.max(0, Math.floor((Date.parse(rehearsal.updatedAt) - SEQUENCE_EPOCH_MS) / MS_PER_SECOND)),
+            sequence: Math.max(
+                0,
+                Math.floor((Date.parse(rehearsal.updatedAt) - SEQUENCE_EPOCH_MS) / millisecondsInSecond),
+            ),
             start: new Date(rehearsal.startsAt),
             end: getEndTime(rehearsal),
             summary: rehearsal.workspace ? `${rehearsal.title} rehearsal` : rehearsal.title,

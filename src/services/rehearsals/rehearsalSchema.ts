@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { itemNoteSchema, MAX_ITEM_COUNT } from '../setlists/setlistEdits';
+import { createTextSchema } from '../textSchemas';
 import { countWeeklyOccurrences, MAX_WEEKLY_OCCURRENCES } from './weeklyRepeat';
 
 export const MAX_DURATION_MIN = 24 * 60;
@@ -27,11 +28,11 @@ export const rehearsalSchema = z
     .object({
         start: z.date('Choose a date and a time.'),
         durationMin: z.int().min(1).max(MAX_DURATION_MIN, 'A rehearsal can last up to 24 hours.'),
-        location: z.string().trim().max(MAX_LOCATION_LENGTH, `Use ${MAX_LOCATION_LENGTH} characters or fewer.`),
+        location: createTextSchema(MAX_LOCATION_LENGTH),
         workspaceId: z.string().nullable(),
         setlistId: z.string().nullable(),
         items: z.array(itemSchema).max(MAX_ITEM_COUNT, `A rehearsal holds up to ${MAX_ITEM_COUNT} passages.`),
-        notes: z.string().trim().max(MAX_NOTES_LENGTH, `Use ${MAX_NOTES_LENGTH} characters or fewer.`),
+        notes: createTextSchema(MAX_NOTES_LENGTH),
         /** The last day of a weekly series. Null for a single rehearsal. */
         repeatUntil: z.date('Choose a date.').nullable(),
     })

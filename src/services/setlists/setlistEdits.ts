@@ -5,24 +5,21 @@ import { getRecord } from '../../storage/records';
 import { deleteRecords, restoreRecords, saveRecord, updateRecord } from '../../sync/edits';
 import type { Account } from '../account/Account';
 import { hasPermission } from '../permissions';
+import { MAX_TRANSPOSE_SEMITONES } from '../practice/practiceSettings';
+import { createNameSchema, createTextSchema } from '../textSchemas';
 import { RuleViolationError } from '../workspaces/RuleViolationError';
 import { assertPermission, findWorkspace } from '../workspaces/workspaceQueries';
 import { sortItems, type IdentifiedItem } from './setlistQueries';
 
 /** Applies to setlists and to rehearsals. */
 export const MAX_ITEM_COUNT = 100;
-export const MAX_TRANSPOSE_SEMITONES = 12;
 const MAX_NAME_LENGTH = 200;
 const MAX_NOTE_LENGTH = 2000;
 const COPY_SUFFIX = ' copy';
 
-export const setlistNameSchema = z
-    .string()
-    .trim()
-    .min(1, 'Give the setlist a name.')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
+export const setlistNameSchema = createNameSchema('setlist', MAX_NAME_LENGTH);
 
-export const itemNoteSchema = z.string().trim().max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`);
+export const itemNoteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 export const transposeSchema = z.int().min(-MAX_TRANSPOSE_SEMITONES).max(MAX_TRANSPOSE_SEMITONES).nullable();
 

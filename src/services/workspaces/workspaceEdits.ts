@@ -1,18 +1,14 @@
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
 import type { WorkspaceRecord } from '../../storage/entities';
 import { selectMemberships } from '../../storage/workspaces/workspaceRepository';
 import { deleteRecords, restoreRecords, saveRecord, updateRecord, updateRecords } from '../../sync/edits';
 import type { Account } from '../account/Account';
+import { createNameSchema } from '../textSchemas';
 import { assertPermission } from './workspaceQueries';
 
 const MAX_WORKSPACE_NAME_LENGTH = 60;
 
-export const workspaceNameSchema = z
-    .string()
-    .trim()
-    .min(1, 'Give the workspace a name.')
-    .max(MAX_WORKSPACE_NAME_LENGTH, `Use ${MAX_WORKSPACE_NAME_LENGTH} characters or fewer.`);
+export const workspaceNameSchema = createNameSchema('workspace', MAX_WORKSPACE_NAME_LENGTH);
 
 export function createWorkspace(account: Account, name: string): WorkspaceRecord {
     return saveRecord(account, 'workspace', {

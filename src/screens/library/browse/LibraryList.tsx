@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSyncRefreshControl } from '../../../components/app/useSyncRefreshControl';
 import { useIsWideLayout } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
 import type { LibraryListing, LibraryLocation } from '../../../services/library/libraryListing';
 import type { ScoreSummary } from '../../../storage/library/scoreLists';
-import { spacing, useTheme } from '../../../theme';
-import { promptNewFolder, runReportingErrors } from '../libraryDialogs';
+import { spacing } from '../../../theme';
+import { promptNewFolder } from '../libraryDialogs';
 import { LibraryRowView } from './LibraryRowView';
 import { buildLibraryRows, getRowKey, type ColumnCounts } from './libraryRows';
 import type { Selection } from './useSelection';
@@ -32,16 +33,9 @@ export function LibraryList({
     onEndReached,
 }: LibraryListProps): ReactElement {
     const account = useAccount();
-    const { colors } = useTheme();
-    const [isRefreshing, setIsRefreshing] = useState(false);
+    const refreshControl = useSyncRefreshControl();
     const columns = useColumnCounts();
     const folderId = location.kind === 'folder' ? location.folderId : null;
-
-    async function refreshLibrary(): Promise<void> {
-        setIsRefreshing(true);
-        await runReportingErrors(() => account.sync.syncNow());
-        setIsRefreshing(false);
-    }
 
     return (
         <FlashList
@@ -64,15 +58,7 @@ export function LibraryList({
             keyboardDismissMode="on-drag"
             onEndReached={onEndReached}
             onEndReachedThreshold={2}
-            refreshControl={
-                <RefreshControl
-                    refreshing={isRefreshing}
-                    onRefresh={refreshLibrary}
-                    tintColor={colors.primary}
-                    colors={[colors.primary]}
-                    progressBackgroundColor={colors.surface}
-                />
-            }
+            refreshControl={refreshControl}
         />
     );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { runReportingErrors } from '../../../components/app/runReportingErrors';
 import { formatCount } from '../../../components/library/libraryText';
 import { Icon, showActionSheet, showToast, Text, Touchable, type IconName } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
@@ -9,7 +10,7 @@ import type { LibraryLocation } from '../../../services/library/libraryListing';
 import { getPreference } from '../../../storage/preferences';
 import { KEEP_ALL_OFFLINE } from '../../../sync/files/filePreferences';
 import { sizes, spacing } from '../../../theme';
-import { confirmAndDeleteItems, runReportingErrors } from '../libraryDialogs';
+import { confirmAndDeleteItems } from '../libraryDialogs';
 import type { LibrarySheets } from '../useLibrarySheets';
 
 interface SelectionToolbarProps {

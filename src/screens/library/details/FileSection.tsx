@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { runReportingErrors } from '../../../components/app/runReportingErrors';
 import { Row, RowGroup, SectionHeader } from '../../../components/ui';
 import type { ExternalFile } from '../../../device/files';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDeviceServices } from '../../../hooks/useDeviceServices';
 import { exportOriginal, getExportFileName } from '../../../services/library/exportOriginal';
 import type { ScoreRecord } from '../../../storage/entities';
-import { runReportingErrors } from '../libraryDialogs';
 import { ReplaceFileSheet } from './ReplaceFileSheet';
 
 interface FileSectionProps {

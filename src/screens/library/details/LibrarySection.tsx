@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { runReportingErrors } from '../../../components/app/runReportingErrors';
 import { BADGE_APPEARANCE, SyncBadge } from '../../../components/library/SyncBadge';
 import { Row, RowGroup, SectionHeader, SwitchRow } from '../../../components/ui';
 import { useScoreWorkspaces } from '../../../hooks/ensemble/useWorkspaces';
@@ -9,7 +10,6 @@ import { useScoreBadge } from '../../../hooks/useSyncStatus';
 import { setKeepOffline } from '../../../services/account/offlineFiles';
 import { KEEP_ALL_OFFLINE } from '../../../sync/files/filePreferences';
 import { ROOT_FOLDER_NAME } from '../FolderPickerSheet';
-import { runReportingErrors } from '../libraryDialogs';
 import { useLibrarySheets } from '../useLibrarySheets';
 
 interface LibrarySectionProps {

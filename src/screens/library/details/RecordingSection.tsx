@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { runReportingErrors } from '../../../components/app/runReportingErrors';
 import { Row, RowGroup, SectionHeader, showConfirmDialog, showToast } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDeviceServices } from '../../../hooks/useDeviceServices';
 import { useTransferProgress } from '../../../hooks/useSyncStatus';
 import { assertAudioFile, attachAudio, removeAudio, type ScoreAudio } from '../../../services/account/scoreAudio';
-import { runReportingErrors } from '../libraryDialogs';
 
 interface RecordingSectionProps {
     readonly scoreId: string;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { runReportingErrors } from '../../../components/app/runReportingErrors';
 import { useDeviceServices } from '../../../hooks/useDeviceServices';
 import { addImportSelection } from '../../../store/importSelections';
-import { runReportingErrors } from '../libraryDialogs';
 import type { LibraryNavigation } from '../routes';
 
 /** Returns a function that opens the file picker and then the Import screen, with `folderId` as the destination. */
