@@ -6,8 +6,9 @@ import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import { buildMusicXml } from '../../dev/demo/scores/builder/buildMusicXml';
 import type { ScoreSource } from '../../dev/demo/scores/builder/scoreSource';
+import { pullRecords } from './ensembleRecords';
 import { createFile, importScore, openScore, type TestFile } from './library';
-import { callApi, type TestUser } from './users';
+import { type TestUser } from './users';
 import { getButton, waitForScore, waitUntilStable } from './viewer';
 
 declare global {
@@ -74,6 +75,5 @@ export function countLoopTurns(measures: number[]) {
 
 /** The server's copy of the user's only record of `entity`. */
 export async function pullRecord(user: TestUser, entity: 'score' | 'practiceState') {
-    const { changes } = await callApi('GET', '/sync/pull', { token: user.token });
-    return changes.find((change: { entity: string }) => change.entity === entity)?.record;
+    return (await pullRecords(user, entity)).at(0);
 }
