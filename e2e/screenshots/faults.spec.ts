@@ -59,6 +59,7 @@ test('lists after a failed first sync', async ({ openDevice }) => {
     await refuseRequests(page, PULL_URL, 500, 'internal_error');
     await signIn(page, await createUser({ isVerified: true }));
     await captureListTabs(page, 'first-sync-error');
+    await expect(page.getByRole('alert')).toContainText('didn’t finish loading');
 });
 
 test('lists that cannot be read', async ({ openDevice }) => {

@@ -5,6 +5,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
 import { useSyncRefreshControl } from '../app/useSyncRefreshControl';
 import { LoadingState, useIsWideLayout } from '../ui';
+import { FirstSyncBanner } from './FirstSyncBanner';
 
 const CELL_PADDING = spacing.cardGap / 2;
 
@@ -30,7 +31,7 @@ export function CardList<Item>({
     empty,
 }: CardListProps<Item>): ReactElement {
     const columnCount = useIsWideLayout() ? 2 : 1;
-    const isFirstSync = useSyncStatus((status) => status.isSyncing && !status.hasSyncedOnce);
+    const isFirstSync = useSyncStatus((status) => status.isSyncing && !status.hasSyncedOnce && !status.errorCode);
     const refreshControl = useSyncRefreshControl();
 
     return (
@@ -43,7 +44,12 @@ export function CardList<Item>({
                 layout.span = isHeading?.(item) ? columnCount : 1;
             }}
             renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
-            ListHeaderComponent={<View style={styles.header}>{header}</View>}
+            ListHeaderComponent={
+                <View style={styles.header}>
+                    {header}
+                    <FirstSyncBanner />
+                </View>
+            }
             ListFooterComponent={<View>{footer}</View>}
             ListEmptyComponent={
                 <View style={styles.empty}>{isFirstSync ? <LoadingState label="Syncing" /> : empty}</View>

@@ -1,12 +1,12 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { formatTime } from '../../components/app/formatTime';
 import { Button, playHaptic, Stepper, Text, Touchable } from '../../components/ui';
 import type { Transport } from '../../playback/Transport';
 import { correctMeasureTime, recordDownbeat, setStartTime } from '../../playback/recording/alignmentEdits';
 import type { TimelineEntry } from '../../playback/timeline/timeline';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { formatTime } from './formatTime';
 import type { AlignmentDraft } from './useAlignmentDraft';
 
 const START_STEP_MS = 50;

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { formatTime } from '../../components/app/formatTime';
 import { PlayButton } from '../../components/practice/PlayButton';
 import { ValueSlider } from '../../components/practice/ValueSlider';
 import { Text } from '../../components/ui';
 import type { Transport } from '../../playback/Transport';
 import { spacing } from '../../theme';
-import { formatTime } from './formatTime';
 
 const REFRESH_INTERVAL_MS = 200;
 const SEEK_STEP_MS = 100;

@@ -3,20 +3,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
+import { QueryFallback } from '../../components/ensemble/QueryFallback';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { formatContents, formatCount } from '../../components/library/libraryText';
-import {
-    Button,
-    Card,
-    EmptyState,
-    ErrorState,
-    Icon,
-    LoadingState,
-    Screen,
-    ScreenTitle,
-    showToast,
-    Text,
-} from '../../components/ui';
+import { Button, Card, EmptyState, Icon, Screen, ScreenTitle, showToast, Text } from '../../components/ui';
 import { useRecentlyDeleted } from '../../hooks/library/useLibraryQueries';
 import { useAccount } from '../../hooks/useAccount';
 import { restoreItems } from '../../services/library/libraryEdits';
@@ -28,15 +18,15 @@ const TITLE = 'Recently deleted';
 
 export function RecentlyDeletedScreen(): ReactElement {
     const navigation = useNavigation();
-    const { data: entries, isError, refetch } = useRecentlyDeleted();
+    const query = useRecentlyDeleted();
+    const entries = query.data;
 
     if (!entries?.length) {
         return (
             <Screen title={TITLE} onBack={navigation.goBack}>
                 <OfflineBanner />
-                {isError && <ErrorState onRetry={refetch} />}
-                {!isError && !entries && <LoadingState />}
-                {!isError && entries && (
+                {!query.isSuccess && <QueryFallback query={query} />}
+                {query.isSuccess && (
                     <EmptyState
                         icon="trash-outline"
                         title="Nothing deleted"

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { QueryFallback } from '../../components/ensemble/QueryFallback';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
-import { Button, EmptyState, ErrorState, LoadingState, Row, RowGroup, Screen } from '../../components/ui';
+import { Button, EmptyState, Row, RowGroup, Screen } from '../../components/ui';
 import { useScoreDetails, type ScoreDetails } from '../../hooks/library/useScoreDetails';
 import { useAccount } from '../../hooks/useAccount';
 import type { RootStackParamList } from '../../navigation/routes';
@@ -21,15 +22,14 @@ export function ScoreDetailsScreen({
     route,
     navigation,
 }: NativeStackScreenProps<RootStackParamList, 'ScoreDetails'>): ReactElement {
-    const { data: details, isError, refetch } = useScoreDetails(route.params.scoreId);
-    if (details) {
-        return <LoadedDetails details={details} />;
+    const query = useScoreDetails(route.params.scoreId);
+    if (query.data) {
+        return <LoadedDetails details={query.data} />;
     }
     return (
         <Screen onBack={navigation.goBack}>
-            {isError && <ErrorState onRetry={refetch} />}
-            {!isError && details === undefined && <LoadingState />}
-            {!isError && details === null && (
+            {!query.isSuccess && <QueryFallback query={query} />}
+            {query.isSuccess && (
                 <EmptyState
                     title="This score is gone"
                     message="It was deleted, or it is no longer shared with you."

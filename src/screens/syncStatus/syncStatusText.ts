@@ -54,6 +54,14 @@ export function summarizeSync(status: SyncStatus, isSessionExpired: boolean): Sy
             tone: 'warning',
         };
     }
+    if (status.errorCode === 'disk_full') {
+        return {
+            title: 'Out of storage',
+            message: 'What is already on this device is safe. Free up some space, and syncing continues.',
+            icon: 'alert-circle-outline',
+            tone: 'danger',
+        };
+    }
     if (status.failedCount > 0) {
         return {
             title: `${formatCount(status.failedCount, 'item')} not synced`,

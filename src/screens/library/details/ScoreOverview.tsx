@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatTime } from '../../../components/app/formatTime';
 import { ScoreOpening } from '../../../components/library/ScoreOpening';
 import { formatCount } from '../../../components/library/libraryText';
 import { Card, Chip, Text } from '../../../components/ui';
 import { useScoreCardState } from '../../../hooks/library/useScoreCardState';
 import type { ScoreRecord } from '../../../storage/entities';
 import { spacing } from '../../../theme';
-import { formatTime } from '../../alignment/formatTime';
 
 export function ScoreOverview({ score }: { readonly score: ScoreRecord }): ReactElement {
     const opening = useScoreCardState(score.id).data?.opening ?? null;

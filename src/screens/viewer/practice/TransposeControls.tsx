@@ -1,21 +1,12 @@
 import type { ReactElement } from 'react';
-import { RecordingNotice } from '../../../components/practice/RecordingNotice';
 import { SettingLine, SwitchLine } from '../../../components/practice/SettingLine';
-import { Banner, Stepper } from '../../../components/ui';
-import { formatKeyName } from '../../../notation/transposition/keyNames';
-import { transposeScore } from '../../../notation/transposition/transposeScore';
+import { Stepper } from '../../../components/ui';
 import { MAX_TRANSPOSE_SEMITONES } from '../../../services/practice/practiceSettings';
-import { formatSemitones } from './labels';
-import type { Accompaniment } from './useAccompaniment';
+import { formatSemitones, getKeyName } from './labels';
 import type { Practice } from './usePractice';
 
 interface PracticeProps {
     readonly practice: Practice;
-}
-
-/** The opening key at concert pitch. */
-export function getKeyName({ score }: Practice, semitones: number): string {
-    return formatKeyName(transposeScore(score.source, { semitones }).header.key);
 }
 
 export function TransposeStepper({ practice }: PracticeProps): ReactElement {
@@ -26,7 +17,9 @@ export function TransposeStepper({ practice }: PracticeProps): ReactElement {
             min={-MAX_TRANSPOSE_SEMITONES}
             max={MAX_TRANSPOSE_SEMITONES}
             onChange={(transposeSemitones) => practice.updateSettings({ transposeSemitones })}
-            formatValue={(semitones) => `${formatSemitones(semitones)} · ${getKeyName(practice, semitones)}`}
+            formatValue={(semitones) =>
+                `${formatSemitones(semitones)} · ${getKeyName(practice.score.source, semitones)}`
+            }
         />
     );
 }
@@ -49,31 +42,5 @@ export function TransposeControls({ practice }: PracticeProps): ReactElement {
             </SettingLine>
             <ApplyToAudioSwitch practice={practice} />
         </>
-    );
-}
-
-interface AccompanimentNoticeProps extends PracticeProps {
-    readonly accompaniment: Accompaniment;
-}
-
-export function AccompanimentNotice({ practice, accompaniment }: AccompanimentNoticeProps): ReactElement | null {
-    const { source, recording, audio, semitones, isUnavailable, retry, updateSound } = accompaniment;
-    if (source === 'piano') {
-        return isUnavailable ? (
-            <Banner
-                tone="danger"
-                message="The piano sound couldn’t be loaded."
-                action={{ label: 'Retry', onPress: retry }}
-            />
-        ) : null;
-    }
-    return (
-        <RecordingNotice
-            state={recording}
-            isLocal={audio?.isLocal ?? false}
-            shiftedKeyName={semitones === 0 ? null : getKeyName(practice, semitones)}
-            onRetry={retry}
-            onUsePiano={() => updateSound({ source: 'piano' })}
-        />
     );
 }

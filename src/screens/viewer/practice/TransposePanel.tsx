@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useIsTwoColumnPanel } from '../../../components/practice/PanelSurface';
 import { Button } from '../../../components/ui';
 import { spacing } from '../../../theme';
+import { AccompanimentNotice } from './AccompanimentNotice';
 import { PracticePanel } from './PracticePanel';
-import { AccompanimentNotice, ApplyToAudioSwitch, getKeyName, TransposeStepper } from './TransposeControls';
+import { ApplyToAudioSwitch, TransposeStepper } from './TransposeControls';
+import { getKeyName } from './labels';
 import type { Accompaniment } from './useAccompaniment';
 import type { Practice } from './usePractice';
 
@@ -29,7 +31,7 @@ export function TransposePanel({ practice, accompaniment, onClose }: TransposePa
                     </View>
                     <Button
                         label="Reset"
-                        accessibilityLabel={`Reset to the written key, ${getKeyName(practice, 0)}`}
+                        accessibilityLabel={`Reset to the written key, ${getKeyName(practice.score.source, 0)}`}
                         variant="secondary"
                         isPill
                         isDisabled={practice.settings.transposeSemitones === 0}

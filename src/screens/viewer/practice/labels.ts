@@ -1,4 +1,7 @@
 import type { ScoreHeader } from '../../../notation/model';
+import { type Score } from '../../../notation/model/score';
+import { formatKeyName } from '../../../notation/transposition/keyNames';
+import { transposeScore } from '../../../notation/transposition/transposeScore';
 import type { Loop } from '../../../playback/loop';
 
 export function getMeasureLabel(header: ScoreHeader, measure: number): string {
@@ -16,4 +19,9 @@ export function formatSemitones(semitones: number): string {
 
 export function formatPercent(value: number): string {
     return `${value}%`;
+}
+
+/** The opening key at concert pitch. */
+export function getKeyName(score: Score, semitones: number): string {
+    return formatKeyName(transposeScore(score, { semitones }).header.key);
 }
