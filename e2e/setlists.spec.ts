@@ -15,6 +15,7 @@ import {
 } from './support/ensemble';
 import { pullRecords, pushSetlist, pushWorkspace, uploadScore } from './support/ensembleRecords';
 import { expect, test } from './support/fixtures';
+import { openScore } from './support/library';
 import { openTab } from './support/navigation';
 import { createUser } from './support/users';
 import { getButton, getSystems } from './support/viewer';
@@ -103,6 +104,43 @@ test('offline, pedals and edge taps go through a score, past a missing one and o
     await expect(getCurrentItem(page).getByText('From m. 12 · Up 1 semitone · From the second half')).toBeVisible();
     await expect(page.getByRole('img', { name: /^Measures (9|10|11|12) to (1[2-9])/ })).toBeInViewport();
     expect(await getScrollOffset(page)).toBeGreaterThan(200);
+});
+
+test('a performance auto-scrolls without the practice loop, and the pedal leads on to the next item', async ({
+    openDevice,
+}) => {
+    const user = await createUser();
+    const scores = [await uploadScore(user, minuetInG), await uploadScore(user, furElise)];
+    await pushSetlist(
+        user,
+        scores.map(({ id }) => ({ scoreId: id })),
+    );
+    const page = await openDevice(user);
+    await openScore(page, 'Minuet in G');
+    await getButton(page, 'Loop').click();
+    await expect(getButton(page, 'Play loop')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await openSetlist(page);
+    await getButton(page, 'Perform').click();
+    await expect(getSystems(page).first()).toBeInViewport();
+    await page.clock.install();
+
+    await getButton(page, 'Auto-scroll').click();
+    await expect(getButton(page, 'Resume')).toBeVisible();
+    await page.keyboard.press('PageDown');
+    await expect(getButton(page, 'Pause')).toBeVisible();
+    await page.clock.fastForward('00:20');
+    await expect.poll(() => getScrollOffset(page)).toBeGreaterThan(100);
+    await page.clock.fastForward('10:00');
+    await expect(getButton(page, 'Resume')).toBeVisible();
+
+    // The first attempts may turn to the last page.
+    await expect(async () => {
+        await page.keyboard.press('PageDown');
+        await expect(getButton(page, '2 of 2, running order')).toBeVisible({ timeout: 5000 });
+    }).toPass();
+    await expectPerformedItem(page, 'Für Elise', '2 of 2');
+    await expect(getButton(page, 'Resume')).toBeVisible();
 });
 
 test('adding to a workspace setlist offers to share, and stops at 100 scores', async ({ openDevice }) => {

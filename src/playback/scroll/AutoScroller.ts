@@ -126,6 +126,11 @@ export class AutoScroller {
         }
     }
 
+    /** False without a run, and once the run has reached the end of the score. */
+    hasMusicLeft(): boolean {
+        return this.run !== null && !this.run.isFinished();
+    }
+
     nudge(direction: NudgeDirection): void {
         this.advance();
         this.run?.nudge(direction);

@@ -9,6 +9,8 @@ import { createThemedStyles, sizes, spacing } from '../../theme';
 interface PerformanceBarProps {
     readonly setlist: Setlist;
     readonly index: number;
+    readonly isAutoScrollOn: boolean;
+    readonly onToggleAutoScroll: () => void;
     readonly onSelect: (index: number) => void;
     readonly onClose: () => void;
 }
@@ -17,7 +19,8 @@ function getEntryTitle(entry: SetlistEntry): string {
     return entry.score?.title ?? MISSING_SCORE_TITLE;
 }
 
-export function PerformanceBar({ setlist, index, onSelect, onClose }: PerformanceBarProps): ReactElement {
+export function PerformanceBar(props: PerformanceBarProps): ReactElement {
+    const { setlist, index, isAutoScrollOn, onToggleAutoScroll, onSelect, onClose } = props;
     const styles = useStyles();
     const safeArea = useSafeAreaInsets();
     const { name, entries } = setlist;
@@ -55,6 +58,12 @@ export function PerformanceBar({ setlist, index, onSelect, onClose }: Performanc
                     {nextEntry ? `Next: ${getEntryTitle(nextEntry)}` : `Last in ${name}`}
                 </Text>
             </View>
+            <IconButton
+                icon="arrow-down-circle-outline"
+                label="Auto-scroll"
+                isSelected={isAutoScrollOn}
+                onPress={onToggleAutoScroll}
+            />
             <Chip
                 label={progress}
                 trailingIcon="chevron-down"

@@ -1,64 +1,31 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntryDetail } from '../../components/ensemble/SetlistEntryCard';
-import { AnnotatedScore } from '../../components/score/AnnotatedScore';
-import type { PageDirection, ScoreViewHandle } from '../../components/score/scoreViewTypes';
+import { ScoreUnavailable } from '../../components/score/ScoreUnavailable';
 import { EmptyState, Icon, Text } from '../../components/ui';
 import { useScoreTransposition } from '../../hooks/practice/useScoreTransposition';
+import { useOpenScore } from '../../hooks/viewer/useOpenScore';
 import type { SetlistEntry } from '../../services/setlists/setlistQueries';
 import { createThemedStyles, spacing } from '../../theme';
+import { PerformedScore, type PerformedScoreProps } from './PerformedScore';
 
-/** The part of the width, at each side, in which a tap turns the page. */
-const EDGE_FRACTION = 0.3;
-
-export interface PerformanceItemHandle {
-    /** Returns false at that end of the score, and when there is no music to show. */
-    turnPage(direction: PageDirection): boolean;
-    showLastPage(): void;
+interface EntryScoreProps extends Omit<PerformedScoreProps, 'score' | 'startMeasure'> {
+    readonly entry: SetlistEntry;
+    readonly semitones: number;
 }
 
-interface PerformanceItemProps {
-    readonly ref: Ref<PerformanceItemHandle>;
-    readonly entry: SetlistEntry;
-    readonly isCurrent: boolean;
-    readonly onTurn: (direction: PageDirection) => void;
+interface PerformanceItemProps extends Omit<EntryScoreProps, 'semitones'> {
     /** Omitted for the last item. */
     readonly onSkip?: () => void;
 }
 
-export function PerformanceItem({ ref, entry, isCurrent, onTurn, onSkip }: PerformanceItemProps): ReactElement {
-    const { score, scoreId, startMeasure } = entry;
+export function PerformanceItem({ entry, onSkip, ...scoreProps }: PerformanceItemProps): ReactElement {
     const styles = useStyles();
     const safeArea = useSafeAreaInsets();
-    const scoreWidth = useWindowDimensions().width - safeArea.left - safeArea.right;
-    const scoreRef = useRef<ScoreViewHandle>(null);
-    const practiceSemitones = useScoreTransposition(scoreId);
+    const practiceSemitones = useScoreTransposition(entry.scoreId);
     const semitones = entry.transposeSemitones ?? practiceSemitones;
     const detail = useEntryDetail({ ...entry, transposeSemitones: semitones === 0 ? null : semitones });
-
-    useImperativeHandle(ref, () => ({
-        turnPage: (direction) => scoreRef.current?.turnPage(direction) ?? false,
-        showLastPage: () =>
-            score && scoreRef.current?.scrollToMeasure(score.measureCount, { viewportFraction: 1, onlyIfHidden: true }),
-    }));
-
-    // An item that has been played returns to its start off screen, ready to be opened again.
-    const wasCurrentRef = useRef(isCurrent);
-    useEffect(() => {
-        if (wasCurrentRef.current && !isCurrent) {
-            scoreRef.current?.scrollToMeasure(startMeasure);
-        }
-        wasCurrentRef.current = isCurrent;
-    }, [isCurrent, startMeasure]);
-
-    function handleTap(x: number): void {
-        if (x < scoreWidth * EDGE_FRACTION) {
-            onTurn('previous');
-        } else if (x > scoreWidth * (1 - EDGE_FRACTION)) {
-            onTurn('next');
-        }
-    }
 
     return (
         <View style={styles.item}>
@@ -76,15 +43,8 @@ export function PerformanceItem({ ref, entry, isCurrent, onTurn, onSkip }: Perfo
                     </Text>
                 </ScrollView>
             )}
-            {score ? (
-                <AnnotatedScore
-                    ref={scoreRef}
-                    scoreId={scoreId}
-                    startMeasure={startMeasure}
-                    transposeSemitones={semitones}
-                    insets={{ top: 0, bottom: safeArea.bottom }}
-                    onTap={(_hit, point) => handleTap(point.x)}
-                />
+            {entry.score ? (
+                <EntryScore entry={entry} semitones={semitones} {...scoreProps} />
             ) : (
                 <View style={styles.missing}>
                     <EmptyState
@@ -96,6 +56,16 @@ export function PerformanceItem({ ref, entry, isCurrent, onTurn, onSkip }: Perfo
                 </View>
             )}
         </View>
+    );
+}
+
+function EntryScore({ entry, semitones, ...scoreProps }: EntryScoreProps): ReactElement {
+    const score = useOpenScore(entry.scoreId, semitones);
+    if (score.status !== 'ready') {
+        return <ScoreUnavailable score={score} />;
+    }
+    return (
+        <PerformedScore key={score.record.xmlBlobKey} score={score} startMeasure={entry.startMeasure} {...scoreProps} />
     );
 }
 

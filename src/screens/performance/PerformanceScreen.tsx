@@ -16,7 +16,8 @@ import { markScoreOpened } from '../../storage/scoreStates';
 import { createThemedStyles } from '../../theme';
 import { ItemPager } from './ItemPager';
 import { PerformanceBar } from './PerformanceBar';
-import { PerformanceItem, type PerformanceItemHandle } from './PerformanceItem';
+import { PerformanceItem } from './PerformanceItem';
+import type { PerformedScoreHandle } from './PerformedScore';
 
 export function PerformanceScreen({
     navigation,
@@ -61,7 +62,8 @@ function Performance({ setlist, startIndex, onClose }: PerformanceProps): ReactE
     const styles = useStyles();
     const account = useAccount();
     const [index, setIndex] = useState(startIndex);
-    const itemHandles = useRef<(PerformanceItemHandle | null)[]>([]);
+    const [isAutoScrollOn, setIsAutoScrollOn] = useState(false);
+    const itemHandles = useRef<(PerformedScoreHandle | null)[]>([]);
     const { entries } = setlist;
     const { scoreId } = entries[index];
 
@@ -86,7 +88,14 @@ function Performance({ setlist, startIndex, onClose }: PerformanceProps): ReactE
         <View style={styles.screen}>
             <StatusBar hidden />
             <PedalListener onTurn={turnPage} />
-            <PerformanceBar setlist={setlist} index={index} onSelect={setIndex} onClose={onClose} />
+            <PerformanceBar
+                setlist={setlist}
+                index={index}
+                isAutoScrollOn={isAutoScrollOn}
+                onToggleAutoScroll={() => setIsAutoScrollOn(!isAutoScrollOn)}
+                onSelect={setIndex}
+                onClose={onClose}
+            />
             <ItemPager
                 index={index}
                 pageCount={entries.length}
@@ -98,6 +107,7 @@ function Performance({ setlist, startIndex, onClose }: PerformanceProps): ReactE
                         }}
                         entry={entries[itemIndex]}
                         isCurrent={itemIndex === index}
+                        isAutoScrollOn={isAutoScrollOn}
                         onTurn={turnPage}
                         onSkip={itemIndex < entries.length - 1 ? () => setIndex(itemIndex + 1) : undefined}
                     />

@@ -15,10 +15,13 @@ import { TempoSlider } from './TempoSlider';
 import { formatLoop, formatPercent } from './labels';
 import type { Practice } from './usePractice';
 
-interface ScrollPanelProps {
+interface ScrollControlsProps {
     readonly practice: Practice;
     readonly scroller: AutoScroller;
     readonly cursor: Cursor;
+}
+
+interface ScrollPanelProps extends ScrollControlsProps {
     readonly onClose: () => void;
 }
 
@@ -32,10 +35,7 @@ function describePace({ settings }: Practice, speed: number): string {
 
 export function ScrollPanel({ practice, scroller, cursor, onClose }: ScrollPanelProps): ReactElement {
     const styles = useStyles();
-    const { header, settings, updateSettings } = practice;
-    const isRunning = useStore(scroller.store, (state) => state.isRunning);
-    const speed = useStore(scroller.store, (state) => state.speed);
-    const pace = describePace(practice, speed);
+    const { settings, updateSettings } = practice;
 
     function replaceLearnedPace(learnedSecPerMeasure: number[]): void {
         // Pausing first stores what the run has observed, which would otherwise be learned on top of the new values.
@@ -75,21 +75,32 @@ export function ScrollPanel({ practice, scroller, cursor, onClose }: ScrollPanel
                 </View>,
             ]}
         >
-            <View style={styles.line}>
-                <PositionLabel
-                    header={header}
-                    cursor={cursor}
-                    detail={settings.loop ? `Looping ${formatLoop(header, settings.loop)}\n${pace}` : pace}
-                />
-                <NudgeButton direction="slower" scroller={scroller} />
-                <PlayButton
-                    status={isRunning ? 'playing' : 'paused'}
-                    playLabel="Resume"
-                    onPress={() => scroller.toggle()}
-                />
-                <NudgeButton direction="faster" scroller={scroller} />
-            </View>
+            <ScrollControls practice={practice} scroller={scroller} cursor={cursor} />
         </PracticePanel>
+    );
+}
+
+export function ScrollControls({ practice, scroller, cursor }: ScrollControlsProps): ReactElement {
+    const styles = useStyles();
+    const { header, settings } = practice;
+    const isRunning = useStore(scroller.store, (state) => state.isRunning);
+    const speed = useStore(scroller.store, (state) => state.speed);
+    const pace = describePace(practice, speed);
+    return (
+        <View style={styles.line}>
+            <PositionLabel
+                header={header}
+                cursor={cursor}
+                detail={settings.loop ? `Looping ${formatLoop(header, settings.loop)}\n${pace}` : pace}
+            />
+            <NudgeButton direction="slower" scroller={scroller} />
+            <PlayButton
+                status={isRunning ? 'playing' : 'paused'}
+                playLabel="Resume"
+                onPress={() => scroller.toggle()}
+            />
+            <NudgeButton direction="faster" scroller={scroller} />
+        </View>
     );
 }
 

@@ -10,6 +10,8 @@ import { saveOrReport, type Practice } from './usePractice';
 
 interface AutoScrollOptions {
     readonly isActive: boolean;
+    /** Cues the run and leaves starting it to the user. */
+    readonly startsPaused?: boolean;
     readonly practice: Practice;
     readonly surface: ScrollSurface;
     readonly cursor: Cursor;
@@ -18,7 +20,7 @@ interface AutoScrollOptions {
 
 /** Starts a run whenever it becomes active. */
 export function useAutoScroll(options: AutoScrollOptions): AutoScroller {
-    const { isActive, practice, surface, cursor } = options;
+    const { isActive, startsPaused = false, practice, surface, cursor } = options;
     const { header, timeline, trainer, updateSettings } = practice;
     const { tempoPct, loop } = practice.settings;
     const scoreId = practice.score.record.id;
@@ -44,12 +46,14 @@ export function useAutoScroll(options: AutoScrollOptions): AutoScroller {
         }
         const unsubscribe = scroller.store.subscribe(({ measure }) => moveCursor(cursor, measure));
         scroller.beginRun(getStartMeasure());
-        scroller.resume();
+        if (!startsPaused) {
+            scroller.resume();
+        }
         return () => {
             unsubscribe();
             scroller.endRun();
         };
-    }, [isActive, scroller, cursor, getStartMeasure]);
+    }, [isActive, startsPaused, scroller, cursor, getStartMeasure]);
 
     useEffect(() => audio.subscribeToInterruptions(() => scroller.pause()), [audio, scroller]);
     useFocusEffect(useCallback(() => () => scroller.pause(), [scroller]));

@@ -17,8 +17,10 @@ const SMOOTHING_MS = 160;
 /** Scroll events arrive late and rounded. A larger difference means that something else has moved the view. */
 const MAX_OFFSET_LAG_PX = 24;
 
+type ScrollSurfaceOptions = Pick<PracticeOptions, 'scoreViewRef' | 'scroll' | 'topInset' | 'bottomInset'>;
+
 /** Plays scroll keyframes on the UI thread while `isActive`. */
-export function useScrollSurface(options: PracticeOptions, isActive: boolean): ScrollSurface {
+export function useScrollSurface(options: ScrollSurfaceOptions, isActive: boolean): ScrollSurface {
     const { scoreViewRef, topInset, bottomInset } = options;
     const { scrollRef, offset, viewportHeight } = options.scroll;
     const keyframes = useSharedValue<readonly ScrollKeyframe[]>([]);
