@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { VerifyEmailBanner } from '../../components/app/VerifyEmailBanner';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { Avatar, Chip, Row, RowGroup, Screen, showPromptDialog, Text } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
@@ -9,7 +10,6 @@ import { useSession } from '../../hooks/useSession';
 import { describeError } from '../../services/account/describeError';
 import { displayNameSchema } from '../../services/session/credentialSchemas';
 import { spacing } from '../../theme';
-import { VerifyEmailBanner } from './VerifyEmailBanner';
 import type { SettingsStackParamList } from './routes';
 
 const AVATAR_SIZE = 84;

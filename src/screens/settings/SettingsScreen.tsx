@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
+import { VerifyEmailBanner } from '../../components/app/VerifyEmailBanner';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { DefaultStaffSizeSetting } from '../../components/score/DefaultStaffSizeSetting';
 import { Avatar, Row, RowGroup, Screen, SectionHeader, Text } from '../../components/ui';
@@ -9,7 +10,6 @@ import { useThemePreference } from '../../store/themePreferenceStore';
 import { SyncStatusRow } from '../syncStatus/SyncStatusRow';
 import { SignOutRow } from './SignOutRow';
 import { StorageSummary } from './StorageSummary';
-import { VerifyEmailBanner } from './VerifyEmailBanner';
 import { KeepAllOfflineRow } from './filePreferenceRows';
 import type { SettingsStackParamList } from './routes';
 import { THEME_LABELS } from './themeLabels';

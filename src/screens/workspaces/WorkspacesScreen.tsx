@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { VerifyEmailBanner } from '../../components/app/VerifyEmailBanner';
 import { CardList } from '../../components/ensemble/CardList';
 import { QueryFallback } from '../../components/ensemble/QueryFallback';
 import { SyncFailureChip } from '../../components/ensemble/SyncFailureChip';
@@ -14,7 +15,6 @@ import { useHasNewScores, useWorkspaces } from '../../hooks/ensemble/useWorkspac
 import { useAccount } from '../../hooks/useAccount';
 import type { WorkspaceSummary } from '../../services/workspaces/workspaceQueries';
 import { spacing } from '../../theme';
-import { VerifyEmailBanner } from './VerifyEmailBanner';
 import type { WorkspacesStackParamList } from './routes';
 
 export function WorkspacesScreen({

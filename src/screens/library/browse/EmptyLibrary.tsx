@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { VerifyEmailBanner } from '../../../components/app/VerifyEmailBanner';
 import { EmptyState, ErrorState, LoadingState } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
@@ -49,10 +50,13 @@ export function EmptyLibrary({ location, onImport, onBack }: EmptyLibraryProps):
         return <LoadingState label="Fetching your library" />;
     }
     return (
-        <EmptyState
-            title="Your stand is empty"
-            message="Bring in a MusicXML file from MuseScore, Sibelius, Dorico or Finale. It will fit any screen."
-            action={{ label: 'Import your first score', icon: 'add', onPress: onImport }}
-        />
+        <>
+            <VerifyEmailBanner />
+            <EmptyState
+                title="Your stand is empty"
+                message="Bring in a MusicXML file from MuseScore, Sibelius, Dorico or Finale. It will fit any screen."
+                action={{ label: 'Import your first score', icon: 'add', onPress: onImport }}
+            />
+        </>
     );
 }

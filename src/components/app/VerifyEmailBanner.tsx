@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/ui';
-import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useSessionState } from '../../hooks/useSession';
+import { Banner } from '../ui';
 
+/** The server activates an invite only for a verified address. */
 export function VerifyEmailBanner(): ReactElement | null {
     const navigation = useNavigation();
-    if (useCurrentUser().emailVerified) {
+    const session = useSessionState();
+    if (session.status !== 'signedIn' || session.user.emailVerified) {
         return null;
     }
     return (
         <Banner
             tone="primary"
-            icon="mail-unread-outline"
-            message="Verify your email to join workspaces."
+            icon="mail-outline"
+            message="Been invited? Verify your email address to join."
             action={{ label: 'Verify', onPress: () => navigation.navigate('VerifyEmail') }}
         />
     );
