@@ -36,7 +36,9 @@ export function Avatar({ name, icon, size = 38 }: AvatarProps): ReactElement {
 }
 
 function getInitials(name: string): string {
-    const initials = name.match(/[\p{L}\p{N}]\S*/gu)?.map((word) => [...word][0]) ?? [];
+    // A year at the end of a name is not an initial, unless the name has no letters.
+    const words = name.match(/\p{L}\S*/gu) ?? name.match(/\p{N}\S*/gu) ?? [];
+    const initials = words.map((word) => [...word][0]);
     return (initials.length > 2 ? [initials[0], initials.at(-1)] : initials).join('').toUpperCase();
 }
 

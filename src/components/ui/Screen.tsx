@@ -8,17 +8,30 @@ import { ScreenFooter } from './ScreenFooter';
 import { Text } from './Text';
 import { useIsWideLayout } from './useIsWideLayout';
 
+/** The title is large already. Any larger, "Workspaces" would not fit beside its button at 320 pt. */
+const MAX_TITLE_FONT_SCALE = 1.1;
+const MIN_TITLE_FONT_SCALE = 0.6;
+
 interface ScreenTitleProps {
     readonly title: string;
     readonly subtitle?: ReactNode;
+    /** Fits the title into one line instead of three. */
+    readonly isSingleLine?: boolean;
 }
 
 /** The large title under a back bar. A screen with its own list puts it in the list's header. */
-export function ScreenTitle({ title, subtitle }: ScreenTitleProps): ReactElement {
+export function ScreenTitle({ title, subtitle, isSingleLine = false }: ScreenTitleProps): ReactElement {
     const styles = useStyles();
     return (
         <View style={styles.titleBlock}>
-            <Text variant="title" role="heading" numberOfLines={3}>
+            <Text
+                variant="title"
+                role="heading"
+                numberOfLines={isSingleLine ? 1 : 3}
+                adjustsFontSizeToFit
+                minimumFontScale={MIN_TITLE_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
                 {title}
             </Text>
             {typeof subtitle === 'string' ? <Text variant="secondary">{subtitle}</Text> : subtitle}
@@ -82,7 +95,7 @@ export function Screen({
                 {!onBack && title !== undefined && (
                     <View style={[styles.titleBar, column]}>
                         <View style={styles.fill}>
-                            <ScreenTitle title={title} subtitle={subtitle} />
+                            <ScreenTitle title={title} subtitle={subtitle} isSingleLine />
                         </View>
                         {actions}
                     </View>

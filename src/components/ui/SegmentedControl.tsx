@@ -49,7 +49,13 @@ export function SegmentedControl<Value extends string | number>({
                     >
                         <View style={[styles.segment, isSelected && styles.selected]}>
                             {option.icon && <Icon name={option.icon} size={14} color={color} />}
-                            <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+                            <Text
+                                variant="label"
+                                color={color}
+                                numberOfLines={1}
+                                adjustsFontSizeToFit
+                                style={styles.label}
+                            >
                                 {option.label}
                             </Text>
                         </View>

@@ -9,8 +9,8 @@ import { Text } from './Text';
 
 /** Most local reads finish sooner, and a spinner would only flash. */
 const LOADING_DELAY_MS = 200;
-/** In a lower window, as on a phone in landscape, a picture would push the action off the screen. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 480;
+/** In a lower window, or with large text, a picture would push the action off the screen. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 600;
 
 interface StateAction {
     readonly label: string;
@@ -89,10 +89,10 @@ interface StateLayoutProps extends Omit<EmptyStateProps, 'icon'> {
 
 function StateLayout({ picture, title, message, action, secondaryAction, isCompact }: StateLayoutProps): ReactElement {
     const styles = useStyles();
-    const { height } = useWindowDimensions();
+    const { height, fontScale } = useWindowDimensions();
     return (
         <View style={styles.container}>
-            {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && picture}
+            {height / fontScale >= MIN_ILLUSTRATED_WINDOW_HEIGHT && picture}
             <View style={styles.column}>
                 <Text variant={isCompact ? 'scoreTitle' : 'display'} role="heading" align="center">
                     {title}

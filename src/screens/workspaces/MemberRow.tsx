@@ -38,7 +38,7 @@ export function MemberRow({ member, canManage }: MemberRowProps): ReactElement {
         <>
             <Avatar name={displayName} icon={invitedAt === null ? undefined : 'mail-outline'} />
             <View style={styles.labels}>
-                <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+                <Text variant="bodyStrong" numberOfLines={2}>
                     {name}
                 </Text>
                 {detail !== '' && (
