@@ -1,5 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
+import type { AudioServices } from '../../device/audio';
 import type { Score } from '../../notation/model';
 import { Piano } from '../../playback/synthesizer/Piano';
 import { SynthesizerPlayer } from '../../playback/synthesizer/SynthesizerPlayer';
@@ -7,7 +8,12 @@ import type { ChannelVolumes } from '../../playback/synthesizer/mixer';
 import type { Timeline } from '../../playback/timeline/timeline';
 import { useDeviceServices } from '../useDeviceServices';
 
+/** Lets the score draw its first screen before the samples compete for the processor. */
+const PRELOAD_DELAY_MS = 500;
+
 interface SynthesizerOptions {
+    /** Decodes the samples ahead of `isEnabled`, so that the first note does not wait for them. */
+    readonly shouldPreload: boolean;
     readonly isEnabled: boolean;
     readonly score: Score;
     readonly timeline: Timeline;
@@ -22,20 +28,29 @@ interface Synthesizer {
     readonly retry: () => void;
 }
 
-export function useSynthesizer({ isEnabled, score, timeline, semitones, volumes }: SynthesizerOptions): Synthesizer {
-    const { audio } = useDeviceServices();
-    const {
-        data: piano,
-        isError,
-        refetch,
-    } = useQuery({
+function createPianoQuery(audio: AudioServices): UseQueryOptions<Piano, Error, Piano, string[]> {
+    return queryOptions({
         queryKey: ['piano'],
         queryFn: async () => new Piano(audio.getGraph(), await audio.decodePianoSamples()),
-        enabled: isEnabled,
         staleTime: Infinity,
         networkMode: 'always',
         retry: false,
     });
+}
+
+export function useSynthesizer(options: SynthesizerOptions): Synthesizer {
+    const { shouldPreload, isEnabled, score, timeline, semitones, volumes } = options;
+    const { audio } = useDeviceServices();
+    const queryClient = useQueryClient();
+    const { data: piano, isError, refetch } = useQuery({ ...createPianoQuery(audio), enabled: isEnabled });
+    useEffect(() => {
+        if (!shouldPreload) {
+            return undefined;
+        }
+        const timer = setTimeout(() => void queryClient.prefetchQuery(createPianoQuery(audio)), PRELOAD_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, [shouldPreload, queryClient, audio]);
+
     const player = useMemo(
         () => (piano && isEnabled ? new SynthesizerPlayer(audio.getGraph(), piano, score, timeline) : null),
         [audio, piano, isEnabled, score, timeline],

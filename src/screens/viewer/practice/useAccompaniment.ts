@@ -57,8 +57,10 @@ export function useAccompaniment(practice: Practice, mode: PracticeMode | null):
         [source, header, alignment, practice.timeline],
     );
     const recordingPlayer = useRecordingPlayer(recording, header);
+    const usesPiano = source === 'piano' && audio !== undefined;
     const synthesizer = useSynthesizer({
-        isEnabled: mayPlay && source === 'piano' && audio !== undefined,
+        shouldPreload: usesPiano,
+        isEnabled: mayPlay && usesPiano,
         score: score.source,
         timeline: practice.timeline,
         semitones,
