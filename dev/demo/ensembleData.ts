@@ -10,6 +10,7 @@ import { shareScores } from '../../src/services/workspaces/scoreSharing';
 import { createWorkspace } from '../../src/services/workspaces/workspaceEdits';
 import type { RehearsalItem } from '../../src/storage/schema';
 import { selectScoreOutlines, type ScoreOutline } from '../../src/storage/workspaces/workspaceRepository';
+import { HIGHLIGHT_COLORS, INK_COLORS } from '../../src/theme/inkColors';
 import { DEMO_SCORES } from './scores';
 
 export interface DemoAccounts {
@@ -29,7 +30,8 @@ interface DemoAnnotation {
     readonly color: string;
 }
 
-const [RED, BLUE, GREEN, YELLOW] = ['#D32F2F', '#1565C0', '#2E7D32', '#FFD600'];
+const [RED, BLUE, GREEN] = INK_COLORS.map(({ color }) => color);
+const YELLOW = HIGHLIGHT_COLORS[0].color;
 const CONCERT_SCORES: readonly ScoreName[] = ['shenandoah', 'abideWithMe', 'amazingGrace', 'minuetInG'];
 
 const DIRECTOR_ANNOTATIONS: readonly DemoAnnotation[] = [

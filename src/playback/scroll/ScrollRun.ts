@@ -201,18 +201,16 @@ export class ScrollRun {
     /** `path`, lengthened or shortened to end at `measure`. Null when a repeat, a jump or a correction lies between. */
     private findPathTo(measure: number): number[] | null {
         const path = [...this.path];
-        for (let current = this.getPoint().measure; current !== measure;) {
-            if (current < measure) {
-                const nextIndex = this.getNextIndex(path[path.length - 1]);
-                if (nextIndex === null || this.getMeasure(nextIndex) !== ++current) {
-                    return null;
-                }
-                path.push(nextIndex);
-            } else {
+        const step = Math.sign(measure - this.getPoint().measure);
+        for (let current = this.getPoint().measure; current !== measure; current += step) {
+            const nextIndex = this.getNextIndex(path[path.length - 1]);
+            if (step < 0) {
                 path.pop();
-                if (path.length === 0 || this.getMeasure(path[path.length - 1]) !== --current) {
-                    return null;
-                }
+            } else if (nextIndex !== null) {
+                path.push(nextIndex);
+            }
+            if (path.length === 0 || this.getMeasure(path[path.length - 1]) !== current + step) {
+                return null;
             }
         }
         return path;

@@ -2,6 +2,7 @@ import type { AudioGraph, AudioGraphBuffer, PianoSample } from '../../device/aud
 import { SEMITONES_PER_OCTAVE } from '../../notation/model';
 import { RELEASE_SECONDS, type Sound } from '../sound/VoicePool';
 import { createClickBuffer, createClickSound } from '../sound/click';
+import { MAX_VELOCITY } from './measureNotes';
 
 // react-native-audio-api copies a buffer into every source that plays it, and a whole sample is about 6 MB. Each note
 // therefore takes the shortest one-channel excerpt that is long enough.
@@ -11,7 +12,6 @@ const MAX_EXCERPT_SECONDS = EXCERPT_SECONDS[EXCERPT_SECONDS.length - 1];
 const ATTACK_SEARCH_SECONDS = 0.15;
 const ATTACK_PEAK_FRACTION = 0.05;
 const ATTACK_LEAD_SECONDS = 0.001;
-const MAX_VELOCITY = 127;
 const PERCUSSION_GAIN = 0.5;
 
 interface TrimmedSample {

@@ -2,7 +2,7 @@ import { getMidiNoteNumber, type Chord, type Note, type PartMeasure, type Voice 
 
 /** Mezzo-forte, for music before the first dynamic. */
 const DEFAULT_VELOCITY = 80;
-const MAX_VELOCITY = 127;
+export const MAX_VELOCITY = 127;
 const ACCENT_VELOCITY_INCREASE = 16;
 const ACCENT_NAMES = new Set(['accent', 'strong-accent']);
 const STACCATO_NAMES = new Set(['staccato', 'staccatissimo', 'spiccato']);

@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ExternalFile } from '../../device/files';
 import type { Drawing } from '../../notation/engraving/displayList';
 import type { Score } from '../../notation/model';
@@ -48,7 +48,7 @@ export interface ImportOptions {
 
 /** Previews picked files and then imports them, one at a time. Nothing is saved before `importFiles`. */
 export class ImportBatch {
-    readonly store;
+    readonly store: StoreApi<{ readonly items: readonly ImportItem[] }>;
     private readonly titlesByHash = new Map<string, string>();
     /** A single file is read whole while the user reviews it. In a larger batch that would hold every model in memory. */
     private onlyFileContent: ScoreFileContent | null = null;

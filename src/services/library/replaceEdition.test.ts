@@ -50,11 +50,15 @@ test('increases the version, keeps the title and maps measures through every edi
     expect([1, 2, 3, 4].map((position) => mapMeasure(score.measureMappings, 1, position))).toEqual([null, 1, 4, 5]);
 });
 
-test('keeps the recording’s alignment for a corrected note and resets it for inserted measures', async () => {
+test('keeps the recording’s alignment for a corrected note', async () => {
     const measureTimesMs = [0, 2000, 4000, 6000];
     updateRecord(account, 'score', scoreId, { measureTimesMs });
     await applyEdition(account, await prepareVoice('C5:1 | D5 | Eb5 | F5'));
     expect(getScore().measureTimesMs).toEqual(measureTimesMs);
+});
+
+test('resets the recording’s alignment for inserted measures', async () => {
+    updateRecord(account, 'score', scoreId, { measureTimesMs: [0, 2000, 4000, 6000] });
     await applyEdition(account, await prepareVoice(EXTENDED_VOICE));
     expect(getScore().measureTimesMs).toBeNull();
 });

@@ -92,11 +92,17 @@ test('ranks a title match above a lyric match', async () => {
     expect(await searchTitles('river')).toEqual(['Deep River', 'Shenandoah']);
 });
 
-test('follows a rename, a deletion and a restoration', async () => {
-    const items = { folderIds: [], scoreIds: [saveScore(account, { title: 'Draft' }).id] };
+test('follows a rename', async () => {
+    const { id } = saveScore(account, { title: 'Draft' });
     expect(await searchTitles('draft')).toEqual(['Draft']);
-    updateScoreMetadata(account, items.scoreIds[0], { title: 'Gavotte' });
+    updateScoreMetadata(account, id, { title: 'Gavotte' });
     expect(await searchTitles('draft')).toEqual([]);
+    expect(await searchTitles('gavotte')).toEqual(['Gavotte']);
+});
+
+test('omits a score while it is deleted', async () => {
+    const items = { folderIds: [], scoreIds: [saveScore(account, { title: 'Gavotte' }).id] };
+    expect(await searchTitles('gavotte')).toEqual(['Gavotte']);
     await deleteItems(account, items);
     expect(await searchTitles('gavotte')).toEqual([]);
     await restoreItems(account, items);

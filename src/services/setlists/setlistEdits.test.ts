@@ -82,9 +82,16 @@ test('orders and edits items that arrived without ids', () => {
     expect(listTitles()).toEqual(['B', 'C', 'A']);
 });
 
-test('lets a viewer copy a workspace setlist but not edit it', () => {
+function saveReadOnlySetlist() {
     const workspaceId = receiveWorkspace(account, 'viewer');
-    const { id } = saveRecord(account, 'setlist', draftSetlist(account.userId, { workspaceId, items }));
-    expect(() => moveSetlistItem(account, id, items[0].id, 1)).toThrow('denied');
+    return saveRecord(account, 'setlist', draftSetlist(account.userId, { workspaceId, items })).id;
+}
+
+test('refuses an edit of a workspace setlist by a viewer', () => {
+    expect(() => moveSetlistItem(account, saveReadOnlySetlist(), items[0].id, 1)).toThrow('denied');
+});
+
+test('gives a viewer a personal copy of a workspace setlist', () => {
+    const id = saveReadOnlySetlist();
     expect(duplicateSetlist(account, id)).toMatchObject({ workspaceId: null, name: 'Spring concert copy', items });
 });
