@@ -85,6 +85,11 @@ module.exports = defineConfig([
         rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*'] }] },
     },
     {
+        // The peers are a package of their own, which only the benchmark installs.
+        files: ['scripts/benchmark/peers/**'],
+        rules: { 'import/no-unresolved': 'off' },
+    },
+    {
         files: ['*.js', 'dev/*.js'],
         languageOptions: { globals: { __dirname: 'readonly' } },
     },

@@ -1,10 +1,10 @@
 import type { DeviceServices, NetworkMonitor, NetworkState, SecureStorage } from '../../src/device/DeviceServices';
 import { nativeLifecycle } from '../../src/device/native/nativeLifecycle';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserKeyListener } from './BrowserKeyListener';
 import { createBrowserAudio } from './audio/createBrowserAudio';
 import { createBrowserDatabases } from './browserDatabases';
-import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserFilePicker, createBrowserFiles, createBrowserSharing } from './browserFiles';
-import { BrowserKeyListener } from './BrowserKeyListener';
 import { computeSha256 } from './webCrypto';
 
 const browserSecureStorage: SecureStorage = {
