@@ -39,7 +39,7 @@ export function isRejectedForLostAccess(
     if (result.errorCode === 'missing_dependency') {
         return !hasUsableShareLink(context.db, annotation.scoreId, annotation.workspaceId);
     }
-    return result.errorCode === 'forbidden';
+    return result.errorCode === 'forbidden' || result.errorCode === 'dependency_purged';
 }
 
 /** Saves the refused content privately. Call it after the server's version of the record has been adopted. */

@@ -58,6 +58,23 @@ test('increments audioVersion only when a recording field changes', () => {
     expect(updateRecord(account, 'score', id, { measureTimesMs: [0, 2000] }).audioVersion).toBe(1);
 });
 
+test('ranks a new recording above many alignment edits of the old one', () => {
+    const [realigned, replaced] = saveRecords(account, 'score', [
+        draftScore(account.userId),
+        draftScore(account.userId),
+    ]);
+    const versions = [1, 2, 3].map(
+        (audioOffsetMs) => updateRecord(account, 'score', realigned.id, { audioOffsetMs }).audioVersion,
+    );
+    const { audioVersion } = updateRecord(account, 'score', replaced.id, { audioBlobKey: replaced.xmlBlobKey });
+    expect(audioVersion).toBeGreaterThan(Math.max(...versions));
+});
+
+test('removes null characters from text', () => {
+    const draft = draftScore(account.userId, { title: 'Min\0uet', tags: ['\0baroque'] });
+    expect(saveRecord(account, 'score', draft)).toMatchObject({ title: 'Minuet', tags: ['baroque'] });
+});
+
 test('reports the changes of a transaction once, after it commits', () => {
     const listener = jest.fn();
     account.subscribeToChanges(listener);

@@ -11,12 +11,26 @@ const RECORDING_FIELDS = [
     'recordingMeasureOrder',
 ] as const;
 
+// Larger than any number of alignment edits, so that realigning an old recording offline cannot undo a new one.
+const NEW_RECORDING_VERSION_STEP = 10_000;
+
 /** The server takes the recording fields with the higher `audioVersion`, so a stale rename cannot undo them. */
 function computeAudioVersion(storedScore: ScoreRecord, editedScore: ScoreRecord): number {
+    if (storedScore.audioBlobKey !== editedScore.audioBlobKey) {
+        return storedScore.audioVersion + NEW_RECORDING_VERSION_STEP;
+    }
     const hasChanged = RECORDING_FIELDS.some(
         (field) => JSON.stringify(storedScore[field]) !== JSON.stringify(editedScore[field]),
     );
     return storedScore.audioVersion + (hasChanged ? 1 : 0);
+}
+
+/** Pasted text can hold U+0000, which the server cannot store. */
+function removeNullCharacters(edit: object): object {
+    const json = JSON.stringify(edit);
+    return json.includes('\\u0000')
+        ? JSON.parse(json, (_key, value: unknown) => (typeof value === 'string' ? value.replaceAll('\0', '') : value))
+        : edit;
 }
 
 function indexStoredRecords<Entity extends EntityName>(
@@ -36,7 +50,7 @@ function commitEdits<Entity extends EntityName>(
     const records = edits.map((edit) => {
         const storedRecord = storedRecords.get(edit.id);
         const updatedAt = context.clock.createTimestamp(storedRecord?.updatedAt);
-        const record = normalizeRecord(entity, { ...edit, updatedAt });
+        const record = normalizeRecord(entity, { ...removeNullCharacters(edit), updatedAt });
         return entity === 'score' && storedRecord
             ? { ...record, audioVersion: computeAudioVersion(storedRecord as ScoreRecord, record as ScoreRecord) }
             : record;

@@ -12,8 +12,20 @@ export type OutboxOp = typeof outboxOps.$inferSelect;
 /** Ops from this rank on take access away, so they follow the edits that may need that access. */
 export const FIRST_REVOCATION_RANK = ENTITY_NAMES.length;
 
+// Older ones belong to requests that ended long ago.
+const MAX_RESENT_OP_IDS = 3;
+
 export function getOpRecord(op: Pick<OutboxOp, 'entity' | 'body'>): EntityRecord {
     return { entity: op.entity, record: op.body } as EntityRecord;
+}
+
+/**
+ * The ids under which an op's body is sent, its own last. A replaced op may still be on its way to the server, which
+ * would give it the time of its arrival if it was stamped in the future, and so let it win. Once its id has been
+ * used with the newer body, it is only a replay.
+ */
+export function listWireOpIds(op: OutboxOp): string[] {
+    return [...op.replacedOpIds.slice(-MAX_RESENT_OP_IDS), op.id];
 }
 
 function isRevocation({ entity, record }: EntityRecord, userId: string): boolean {
@@ -65,6 +77,9 @@ export function enqueueRecords(
         from json_each(${JSON.stringify(rows)}) where true
         on conflict (entity_id, entity) do update set
             id = excluded.id, op = excluded.op, send_rank = excluded.send_rank, body = excluded.body,
+            replaced_op_ids = iif(
+                state = 'sent' or error_code is not null, json_insert(replaced_op_ids, '$[#]', id), replaced_op_ids
+            ),
             state = 'pending', is_rejected = 0, tries = 0, next_attempt_at_ms = 0, error_code = null
     `);
     context.notifyChange('outbox', entityIds);

@@ -97,7 +97,7 @@ describe('failures', () => {
         await arrival;
         phone.setOnline(false);
         await phone.sync();
-        expect(listOps(phone)).toMatchObject([{ state: 'pending', tries: 0 }]);
+        expect(listOps(phone)).toMatchObject([{ tries: 0, errorCode: null }]);
     });
 
     test('retries by itself after the backoff', async () => {
@@ -191,6 +191,22 @@ describe('conflicts', () => {
         expect(Math.abs(Date.parse(addFolder(phone).updatedAt) - Date.now())).toBeLessThan(DAY_MS / 24);
     });
 
+    test('keeps the later of two edits stamped in the future when the earlier one arrives last', async () => {
+        const phone = await scenario.openDevice();
+        phone.clockErrorMs = DAY_MS;
+        const { arrival, release } = holdRequests(phone, '/sync/push');
+        const { id } = addFolder(phone);
+        await arrival;
+        phone.setOnline(false);
+        updateRecord(phone.account, 'folder', id, { name: 'Sonatas' });
+        phone.proxy.setFaultRule(null);
+        phone.setOnline(true);
+        await phone.sync();
+        release();
+        await phone.proxy.waitUntilIdle();
+        expect(await findFolderOnServer(id)).toMatchObject({ name: 'Sonatas' });
+    });
+
     test('undoes the second of two moves that would make a folder cycle, and says so', async () => {
         const phone = await scenario.openDevice();
         const [first, second] = [addFolder(phone, { name: 'Bach' }), addFolder(phone, { name: 'Chopin' })];
@@ -238,6 +254,18 @@ describe('lost access', () => {
             expect(listOps(member)).toEqual([]);
         },
     );
+
+    test('keeps a shared annotation as a private copy when its workspace was purged', async () => {
+        const { owner, scoreId, workspaceId } = await scenario.shareScore('viewer');
+        const { account } = owner;
+        jest.spyOn(account.api, 'pushOps').mockImplementationOnce(async ([{ id }]) => ({
+            results: [{ id, status: 'rejected', errorCode: 'dependency_purged' }],
+            serverTime: new Date().toISOString(),
+        }));
+        saveRecord(account, 'annotation', draftAnnotation(account.userId, { scoreId, workspaceId }));
+        await owner.sync();
+        expect(account.db.select().from(annotations).all()).toMatchObject([{ visibility: 'private' }]);
+    });
 
     test('leaves an annotation private, without a copy, when sharing it is refused', async () => {
         const { member, scoreId, workspaceId } = await scenario.shareScore('viewer');

@@ -6,6 +6,7 @@ import { addNotice } from './notices';
 import {
     findCurrentOpIds,
     getOpRecord,
+    listWireOpIds,
     markKnownToServer,
     recordOpFailures,
     removeOps,
@@ -19,10 +20,10 @@ type OpResult = ApiSchemas['OpResult'];
 
 const RETRYABLE_ERROR_CODES: readonly string[] = ['missing_dependency', 'blob_missing', 'rate_limited'];
 
-function toWireOp(op: OutboxOp): ApiSchemas['Op'] {
+function toWireOps(op: OutboxOp): ApiSchemas['Op'][] {
     const { entity, record } = getOpRecord(op);
     const body = entity === 'membership' ? { ...record, invitedAt: record.invitedAt ?? undefined } : record;
-    return { id: op.id, entity, entityId: op.entityId, op: op.op, body };
+    return listWireOpIds(op).map((id) => ({ id, entity, entityId: op.entityId, op: op.op, body }));
 }
 
 /** A folded membership or share link comes back under the stored record's id, which replaces the local one. */
@@ -67,7 +68,14 @@ function applyRejection(context: SyncContext, op: OutboxOp, result: OpResult): v
 
 function applyResults(context: SyncContext, ops: readonly OutboxOp[], results: readonly OpResult[]): void {
     const currentOpIds = findCurrentOpIds(context.db, ops);
-    const outcomes = ops.map((op, index) => ({ op, result: results[index] }));
+    const resultsByOpId = new Map(results.map((result) => [result.id, result]));
+    const outcomes = ops.map((op) => {
+        const result = resultsByOpId.get(op.id);
+        if (!result) {
+            throw new Error(`apply push results: no result for op id=${op.id}`);
+        }
+        return { op, result };
+    });
     const accepted = outcomes.filter(({ result }) => result.status !== 'rejected');
     const rejected = outcomes.filter(({ op, result }) => result.status === 'rejected' && currentOpIds.has(op.id));
 
@@ -90,13 +98,11 @@ function applyResults(context: SyncContext, ops: readonly OutboxOp[], results: r
 export async function pushOps(context: SyncContext, ops: readonly OutboxOp[], signal: AbortSignal): Promise<void> {
     updateOps(context, ops, { state: 'sent' });
     try {
-        const response = await context.api.pushOps(ops.map(toWireOp), signal);
+        const response = await context.api.pushOps(ops.flatMap(toWireOps), signal);
         context.clock.observeServerTime(response.serverTime);
         context.runTransaction(() => applyResults(context, ops, response.results));
     } catch (error) {
-        if (signal.aborted) {
-            updateOps(context, ops, { state: 'pending' });
-        } else {
+        if (!signal.aborted) {
             recordOpFailures(context, ops, getErrorCode(error));
         }
         throw error;

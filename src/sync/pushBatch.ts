@@ -3,7 +3,7 @@ import { inList, type Database } from '../storage/database';
 import type { EntityRecord, FolderRecord } from '../storage/entities';
 import { findRecord } from '../storage/records';
 import { localFiles, outboxOps } from '../storage/schema';
-import { FIRST_REVOCATION_RANK, getOpRecord, type OutboxOp } from './outbox';
+import { FIRST_REVOCATION_RANK, getOpRecord, listWireOpIds, type OutboxOp } from './outbox';
 import { isAttemptDue } from './retryPolicy';
 
 // Well under the server's limit of 500, so that handling one batch does not hold the thread for long.
@@ -87,7 +87,7 @@ function selectSendableOps(db: Database, candidates: readonly OutboxOp[]): Outbo
         if (dependencyLists[index].some((key) => unsentKeys.has(key))) {
             continue;
         }
-        characterCount += JSON.stringify(op.body).length;
+        characterCount += JSON.stringify(op.body).length * listWireOpIds(op).length;
         if (batch.length > 0 && characterCount > MAX_BATCH_CHARACTERS) {
             break;
         }

@@ -70,6 +70,9 @@ export function viewRecord(table: RecordTable, entry: WireEntry, userId: string)
         return null;
     }
     const { entity, record } = entry;
+    if (entity === 'score' && record.ownerId !== userId) {
+        return { ...record, folderId: null };
+    }
     const hidesAddress =
         entity === 'membership' && record.userId !== userId && findRole(table, record.workspaceId, userId) !== 'owner';
     return hidesAddress ? { ...record, inviteEmail: '' } : record;

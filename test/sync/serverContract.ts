@@ -282,6 +282,13 @@ export function describeServerContract(startServer: () => Promise<TestServer>) {
             expect(await findOnServer(member, privateOp)).toBeUndefined();
         });
 
+        test("hides the owner's folder from a member", async () => {
+            const { score } = await pushSharedScore(owner, member, 'viewer');
+            const folder = createOp('folder', draftFolder(owner.id));
+            await push(owner, folder, createLaterOp(score, { folderId: folder.entityId, title: 'Filed' }));
+            expect(await findOnServer(member, score)).toMatchObject({ title: 'Filed', folderId: null });
+        });
+
         test('does not activate an invite for an unverified address', async () => {
             const unverifiedUser = await createTestUser(server);
             await pushSharedScore(owner, unverifiedUser, 'editor');

@@ -49,6 +49,10 @@ function hasSignature(bytes: Uint8Array, signature: string): boolean {
     return String.fromCharCode(...bytes.subarray(0, signature.length)) === signature;
 }
 
+export function isArchive(bytes: Uint8Array): boolean {
+    return hasSignature(bytes, ZIP_SIGNATURE);
+}
+
 /** The file's XML, in consecutive pieces. */
 export function* readScoreText(bytes: Uint8Array): SlicedTask<string[]> {
     assertScoreFileSize(bytes.length);
@@ -61,9 +65,7 @@ export function* readScoreText(bytes: Uint8Array): SlicedTask<string[]> {
     if (hasSignature(bytes, MIDI_SIGNATURE)) {
         throw new UnreadableScoreError('midi');
     }
-    const chunks = hasSignature(bytes, ZIP_SIGNATURE)
-        ? yield* scaleProgress(extractScore(bytes), 0, UNZIP_PROGRESS)
-        : [bytes];
+    const chunks = isArchive(bytes) ? yield* scaleProgress(extractScore(bytes), 0, UNZIP_PROGRESS) : [bytes];
     return yield* scaleProgress(decodeText(chunks), UNZIP_PROGRESS, 1);
 }
 

@@ -1,7 +1,9 @@
+import { zipSync } from 'fflate';
 import { draftAnnotation, draftSetlist } from '../../../test/recordDrafts';
 import { pullServerView, readDeviceView } from '../../../test/sync/serverView';
 import { failRequests, holdRequests, listPushedOps, setUpSyncScenario } from '../../../test/sync/syncScenario';
-import { importTestScore, replaceTestScore } from '../../../test/sync/testScores';
+import { createScoreBytes, importTestScore, replaceTestScore } from '../../../test/sync/testScores';
+import { parseScore } from '../../notation/musicxml/parseScore';
 import { setPreference } from '../../storage/preferences';
 import { findRecord } from '../../storage/records';
 import { localFiles, scoreStates } from '../../storage/schema';
@@ -14,6 +16,7 @@ import { discardSyncItem, getScoreBadge, listSyncItems } from '../../sync/syncIt
 import { describeError } from './describeError';
 import { clearCache, ensureScoreFiles, getStorageUsage, listScoresMissingFiles, setKeepOffline } from './offlineFiles';
 import { attachAudio, findScoreAudio, getAudioPath, getPitchedAudioPath, removeAudio } from './scoreAudio';
+import { addScore } from './scoreImport';
 import { openScoreModel } from './scoreModel';
 
 const AUDIO_BYTES = new Uint8Array([1, 2, 3]);
@@ -83,6 +86,14 @@ describe('score files', () => {
         await account.sync.syncWithFiles();
         expect([listSyncItems(account.db), readDeviceView(account.db)]).toEqual([[], {}]);
         expect(getStorageUsage(account).scoreBytes).toBe(0);
+    });
+
+    test('gives a file name without an extension the one of its content', async () => {
+        const { account } = await scenario.openDevice();
+        const bytes = zipSync({ 'score.xml': createScoreBytes(2) });
+        const fields = { title: 'Study', parts: ['Flute'], measureCount: 2, writtenTempoBpm: 120 };
+        const score = await addScore(account, { bytes, fileName: '1234', model: parseScore(bytes), fields });
+        expect(score.xmlFileName).toBe('1234.mxl');
     });
 
     test('uploads again when the server reports the file missing', async () => {

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { writeScoreCache } from '../../notation/cache/scoreCache';
 import type { Score } from '../../notation/model';
+import { isArchive } from '../../notation/musicxml/scoreDocument';
 import type { RecordDraft, RecordPatch, ScoreRecord } from '../../storage/entities';
 import { getRecord } from '../../storage/records';
 import { updateScoreState } from '../../storage/scoreStates';
@@ -24,14 +25,20 @@ export interface ScoreFile<Fields> {
     readonly onProgress?: (fraction: number) => void;
 }
 
+/** Android names a file from another app by its content URI, often a bare id. Exports and uploads need the extension. */
+function ensureScoreExtension(fileName: string, bytes: Uint8Array): string {
+    return /\.(mxl|musicxml|xml)$/i.test(fileName) ? fileName : `${fileName}.${isArchive(bytes) ? 'mxl' : 'musicxml'}`;
+}
+
 /** Writes the file and its model, then commits the record. Any failure, such as a full disk, leaves nothing behind. */
 async function storeScoreFile(
     account: Account,
     scoreId: string,
-    { bytes, fileName, model, signal, onProgress }: ScoreFile<unknown>,
+    { bytes, fileName: pickedName, model, signal, onProgress }: ScoreFile<unknown>,
     saveScore: (fileFields: FileFields) => ScoreRecord,
 ): Promise<ScoreRecord> {
     const blobKey = createUuid();
+    const fileName = ensureScoreExtension(pickedName, bytes);
     const identity: FileIdentity = { blobKey, scoreId, kind: 'xml', fileName };
     let score: ScoreRecord;
     try {

@@ -5,6 +5,7 @@ import m0000 from './0000_create_tables_and_indexes.sql';
 import m0001 from './0001_create_search_index.sql';
 import m0002 from './0002_create_annotation_index.sql';
 import m0003 from './0003_add_outbox_score_id.sql';
+import m0004 from './0004_add_replaced_op_ids.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_add_outbox_score_id.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

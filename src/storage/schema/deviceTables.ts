@@ -27,6 +27,8 @@ export const outboxOps = sqliteTable(
         isRejected: integer('is_rejected', { mode: 'boolean' }).notNull().default(false),
         /** Ops are sent by ascending `sendRank`, then by `sequence`. */
         sendRank: integer('send_rank').notNull(),
+        /** The ids of this record's earlier ops that had been sent when an edit replaced them. */
+        replacedOpIds: text('replaced_op_ids', { mode: 'json' }).$type<string[]>().notNull().default([]),
         ...retryColumns,
         body: text('body', { mode: 'json' }).$type<SyncedRecord>().notNull(),
     },

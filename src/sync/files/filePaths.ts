@@ -1,5 +1,7 @@
+import type { localFiles } from '../../storage/schema';
 import type { SyncContext } from '../SyncContext';
-import type { LocalFile } from './localFiles';
+
+type LocalFile = typeof localFiles.$inferSelect;
 
 /** Each holds one directory per blob key, except `temporary`, which holds unfinished downloads. */
 export type FileArea = LocalFile['kind'] | 'pitched' | 'temporary';

@@ -1,0 +1,1 @@
+ALTER TABLE `outbox_ops` ADD `replaced_op_ids` text DEFAULT '[]' NOT NULL;
