@@ -48,6 +48,11 @@ export function canEditAnnotation(
         : hasPermission(role, 'editSharedAnnotations');
 }
 
+/** Only the user who planned a rehearsal moves it to another workspace, whatever the workspace role. */
+export function canMoveRehearsal(rehearsal: { readonly ownerId: string }, userId: string): boolean {
+    return rehearsal.ownerId === userId;
+}
+
 /** A setlist or rehearsal without a workspace is personal, and only its owner's devices hold it. */
 export function canEditPlan(
     plan: { readonly workspaceId: string | null },

@@ -3,8 +3,8 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
-import { runEdit } from '../../components/ensemble/editErrors';
 import { PedalListener } from '../../components/score/PedalListener';
 import type { PageDirection } from '../../components/score/scoreViewTypes';
 import { useSetlist } from '../../hooks/ensemble/useSetlists';
@@ -68,7 +68,7 @@ function Performance({ setlist, startIndex, onClose }: PerformanceProps): ReactE
     const { scoreId } = entries[index];
 
     useEffect(() => {
-        void runEdit(() => markScoreOpened(account, scoreId));
+        void runReportingErrors(() => markScoreOpened(account, scoreId));
     }, [account, scoreId]);
 
     function turnPage(direction: PageDirection): void {

@@ -2,12 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
-import { runEdit } from '../../components/ensemble/editErrors';
 import { formatCount } from '../../components/library/libraryText';
 import { Banner, Button, FormTextField, Screen, showErrorToast, showToast, useDiscardGuard } from '../../components/ui';
 import { useRehearsal } from '../../hooks/ensemble/useRehearsals';
 import { useAccount } from '../../hooks/useAccount';
+import { canMoveRehearsal } from '../../services/permissions';
 import {
     clearUnreadableLinks,
     convertToValues,
@@ -82,7 +83,7 @@ function RehearsalForm({ rehearsal, isGone, onClose }: RehearsalFormProps): Reac
 
     // The end date has no text input that the form could focus, and may be scrolled out of view.
     const submitForm = handleSubmit(
-        (values) => runEdit(() => saveRehearsal(isGone ? clearUnreadableLinks(account, values) : values)),
+        (values) => runReportingErrors(() => saveRehearsal(isGone ? clearUnreadableLinks(account, values) : values)),
         (errors) => errors.repeatUntil?.message && showErrorToast(errors.repeatUntil.message),
     );
 
@@ -106,7 +107,7 @@ function RehearsalForm({ rehearsal, isGone, onClose }: RehearsalFormProps): Reac
             )}
             <LinkFields
                 control={control}
-                canChangeWorkspace={rehearsal === null || rehearsal.ownerId === account.userId}
+                canChangeWorkspace={rehearsal === null || canMoveRehearsal(rehearsal, account.userId)}
             />
             <ScheduleFields control={control} canRepeat={rehearsal === null} />
             <FormTextField control={control} name="location" label="Location" placeholder="Hall, room or address" />

@@ -4,6 +4,7 @@ import type { RecordPatch, RehearsalRecord } from '../../storage/entities';
 import { findRecord, getRecord } from '../../storage/records';
 import { deleteRecords, restoreRecords, saveRecords, updateRecord } from '../../sync/edits';
 import type { Account } from '../account/Account';
+import { canMoveRehearsal } from '../permissions';
 import { moveSetlistToWorkspace } from '../setlists/setlistEdits';
 import { findSetlist } from '../setlists/setlistQueries';
 import { RuleViolationError } from '../workspaces/RuleViolationError';
@@ -99,7 +100,7 @@ export function updateRehearsal(account: Account, rehearsalId: string, edit: Reh
     const patch = findChangedContent(edit.initialValues, values);
     const targets = listTargets(account, rehearsalId, edit.scope);
     assertPermission(account, values.workspaceId, 'editRehearsals');
-    if ('workspaceId' in patch && targets[0].ownerId !== account.userId) {
+    if ('workspaceId' in patch && !canMoveRehearsal(targets[0], account.userId)) {
         throw new RuleViolationError(
             `move rehearsal id=${rehearsalId}: owned by ownerId=${targets[0].ownerId}`,
             'Only the person who planned this rehearsal can move it to another workspace.',
