@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { DocumentPickerOptions } from 'expo-document-picker';
+import { Directory, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import type { ExternalFile, FilePicker } from '../files';
 import { createExternalFile } from './nativeFiles';
@@ -9,6 +10,14 @@ const FILE_URL_PATTERN = /^(file|content):/;
 async function pickFiles(options: DocumentPickerOptions): Promise<ExternalFile[]> {
     const { assets } = await getDocumentAsync(options);
     return (assets ?? []).map((asset) => createExternalFile(asset.uri, asset.name));
+}
+
+/** iOS copies each file that is opened with the app into Documents/Inbox and never removes it. */
+function clearIosInbox(): void {
+    const inbox = new Directory(Paths.document, 'Inbox');
+    if (inbox.exists) {
+        inbox.list().forEach((entry) => entry.delete());
+    }
 }
 
 export function createNativeFilePicker(): FilePicker {
@@ -28,7 +37,7 @@ export function createNativeFilePicker(): FilePicker {
 
             if (!hasReadInitialUrl) {
                 hasReadInitialUrl = true;
-                void Linking.getInitialURL().then(handleUrl);
+                void Linking.getInitialURL().then((url) => (url ? handleUrl(url) : clearIosInbox()));
             }
             const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
             return () => subscription.remove();
