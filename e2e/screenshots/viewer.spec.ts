@@ -117,6 +117,7 @@ test('shared marks and unavailable scores', async ({ openDevice }) => {
     await openFolder(studentPage, 'Shared with me');
     await openScore(studentPage, 'Shenandoah');
     await tapMark(getMarks(studentPage, 'text'));
+    await expect(studentPage.getByText('Read-only')).toBeVisible();
     await captureScreen(studentPage, 'viewer-read-only-mark');
 
     const measures = score.header.measures.map((_, index) => (index === 3 ? null : index + 1));

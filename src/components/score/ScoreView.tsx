@@ -158,6 +158,8 @@ function VirtualizedScore(props: ScoreViewProps): ReactElement {
                 onScroll={scrollHandler}
                 scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
                 keyboardShouldPersistTaps="always"
+                // On Android a pedal's arrow key also moves the focus, which must not scroll.
+                scrollsChildToFocus={false}
                 showsVerticalScrollIndicator={false}
                 {...(isScrollEnabled && drag.scrollViewProps)}
             >

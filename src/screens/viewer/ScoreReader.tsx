@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -49,6 +50,7 @@ interface ScoreReaderProps {
 export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReaderProps): ReactElement {
     const styles = useStyles();
     const safeArea = useSafeAreaInsets();
+    const isFocused = useIsFocused();
     const { header } = score.source;
     const scoreViewRef = useRef<ScoreViewHandle>(null);
     const scroll = useScoreScroll();
@@ -87,7 +89,7 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
             setMode(newMode);
         }
     }
-    useHardwareBack(() => changeMode('read'), mode !== 'read');
+    useHardwareBack(() => changeMode('read'), mode !== 'read' && isFocused);
 
     function handleTap(hit: ScoreHit, point: ContentPoint): void {
         if (practiceMode) {

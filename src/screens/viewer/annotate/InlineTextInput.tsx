@@ -6,12 +6,13 @@ import { clamp } from '../../../notation/anchors/geometry';
 import { findAnchorX, TEXT_STYLE } from '../../../notation/anchors/labels';
 import { findStaffBounds } from '../../../notation/anchors/measureBox';
 import { measureText } from '../../../notation/fonts/textMetrics';
-import { createThemedStyles, fontFamilies, resolveInkColor, shadows, spacing, useTheme } from '../../../theme';
+import { createThemedStyles, fontFamilies, resolveInkColor, shadows, sizes, spacing, useTheme } from '../../../theme';
 import type { TextDraft } from './useTextTool';
 
 const FONT_SIZE = 16;
 const LINE_HEIGHT = 20;
 const PADDING = 8;
+const VERTICAL_PADDING = (sizes.touchTarget - LINE_HEIGHT) / 2;
 const MIN_WIDTH = 150;
 const MAX_WIDTH = 420;
 const MAX_LINE_COUNT = 5;
@@ -63,7 +64,7 @@ export function InlineTextInput({
     const width = clamp(textWidth + 4 * PADDING, MIN_WIDTH, Math.min(MAX_WIDTH, widthPx - 2 * spacing.sm));
     const lineWidth = width - 2 * PADDING;
     const lineCount = textWidth < lineWidth - PADDING ? 1 : Math.ceil(textWidth / (lineWidth * LINE_FILL_RATIO));
-    const height = Math.min(lineCount, MAX_LINE_COUNT) * LINE_HEIGHT + 2 * PADDING;
+    const height = Math.min(lineCount, MAX_LINE_COUNT) * LINE_HEIGHT + 2 * VERTICAL_PADDING;
     const left = clamp(origin.x * staffSpacePx - PADDING, spacing.sm, widthPx - spacing.sm - width);
     // The field is taller than the text, and grows away from the staff so that it covers no note.
     const originY = placedSystem.top + origin.y * staffSpacePx;
@@ -103,7 +104,8 @@ export function InlineTextInput({
 const useStyles = createThemedStyles(({ colors }) => ({
     input: {
         position: 'absolute',
-        padding: PADDING,
+        paddingHorizontal: PADDING,
+        paddingVertical: VERTICAL_PADDING,
         borderRadius: PADDING,
         outlineStyle: 'solid',
         outlineWidth: 1.5,
