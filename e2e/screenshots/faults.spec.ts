@@ -89,6 +89,10 @@ test('a full disk', async ({ openDevice }) => {
     await pushSetlist(user, []);
     await expect(page.getByText('This device is out of storage, so sync has stopped.')).toBeVisible();
     await captureScreen(page, 'library-disk-full');
+    await page.getByRole('button', { name: /^Sort by/ }).click();
+    await page.getByRole('radio', { name: 'Title' }).click();
+    await expect(page.getByText(/so nothing was saved/)).toBeVisible();
+    await captureScreen(page, 'library-save-failed');
     await pressButton(page, 'Details');
     await captureScreen(page, 'sync-disk-full');
 });

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { runReportingErrors } from '../components/app/runReportingErrors';
 import type { LocalStore } from '../storage/LocalStore';
 import { getPreference, setPreference, type Preference } from '../storage/preferences';
 import { useAccount } from './useAccount';
@@ -33,10 +34,16 @@ function createPreferenceSource<Value>(store: LocalStore, preference: Preference
     };
 }
 
-/** A per-device preference of the account. `preference` must keep its identity between renders. */
+/**
+ * A per-device preference of the account. `preference` must keep its identity between renders. A failed write, as on a
+ * full disk, shows a toast and keeps the old value.
+ */
 export function usePreference<Value>(preference: Preference<Value>): [Value, (value: Value) => void] {
     const account = useAccount();
     const source = useMemo(() => createPreferenceSource(account, preference), [account, preference]);
-    const setValue = useCallback((value: Value) => setPreference(account, preference, value), [account, preference]);
+    const setValue = useCallback(
+        (value: Value) => void runReportingErrors(() => setPreference(account, preference, value)),
+        [account, preference],
+    );
     return [useSyncExternalStore(source.subscribe, source.getValue), setValue];
 }

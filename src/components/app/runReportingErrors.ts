@@ -1,5 +1,5 @@
+import { RuleViolationError } from '../../services/account/RuleViolationError';
 import { describeError } from '../../services/account/describeError';
-import { RuleViolationError } from '../../services/workspaces/RuleViolationError';
 import { showErrorToast } from '../ui';
 
 /** Calls `action` at once and shows its failure in a toast. Resolves with whether it succeeded, and never rejects. */

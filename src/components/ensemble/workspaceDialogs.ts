@@ -1,9 +1,9 @@
 import type { Account } from '../../services/account/Account';
+import { describeError } from '../../services/account/describeError';
 import { findUnsharedScores, shareScores } from '../../services/workspaces/scoreSharing';
 import { createWorkspace, workspaceNameSchema } from '../../services/workspaces/workspaceEdits';
 import type { WorkspaceRecord } from '../../storage/entities';
 import { showChoiceDialog, showConfirmDialog, showPromptDialog } from '../ui';
-import { describeEditError } from './editErrors';
 import { formatScoreNames } from './ensembleText';
 
 /** Asks for a name and creates the workspace. `onCreated` is not called when the user cancels. */
@@ -19,7 +19,7 @@ export async function promptNewWorkspace(
         schema: workspaceNameSchema,
         inputProps: { placeholder: 'Chamber choir' },
         onSubmit: (name) => onCreated(createWorkspace(account, name)),
-        describeError: describeEditError,
+        describeError,
     });
 }
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { describeEditError } from '../../components/ensemble/editErrors';
 import { Button, ChoiceRow, FormTextField, RowGroup, Sheet, Text } from '../../components/ui';
 import { useWorkspaces } from '../../hooks/ensemble/useWorkspaces';
 import { useAccount } from '../../hooks/useAccount';
+import { describeError } from '../../services/account/describeError';
 import { hasPermission } from '../../services/permissions';
 import { createSetlist, setlistNameSchema } from '../../services/setlists/setlistEdits';
 import { spacing } from '../../theme';
@@ -32,7 +32,7 @@ export function NewSetlistSheet({ onCreated, onClose }: NewSetlistSheetProps): R
             onClose();
             onCreated(setlist.id);
         } catch (error) {
-            setError('name', { message: describeEditError(error) });
+            setError('name', { message: describeError(error) });
         }
     });
 

@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { describeEditError } from '../../components/ensemble/editErrors';
 import { formatTransposition } from '../../components/ensemble/ensembleText';
 import { createMeasureSchema, getMeasureFieldProps } from '../../components/ensemble/measureField';
 import { Button, FieldError, FormTextField, RowGroup, Sheet, Stepper, SwitchRow } from '../../components/ui';
 import { useMeasureLabels } from '../../hooks/ensemble/useMeasureLabels';
 import { useAccount } from '../../hooks/useAccount';
+import { describeError } from '../../services/account/describeError';
 import { MAX_TRANSPOSE_SEMITONES } from '../../services/practice/practiceSettings';
 import { itemNoteSchema, transposeSchema, updateSetlistItem } from '../../services/setlists/setlistEdits';
 import type { SetlistEntry } from '../../services/setlists/setlistQueries';
@@ -49,7 +49,7 @@ export function SetlistItemSheet({ setlistId, entry, score, onClose }: SetlistIt
             updateSetlistItem(account, setlistId, entry.id, { note, start, transposeSemitones });
             onClose();
         } catch (error) {
-            setError('root', { message: describeEditError(error) });
+            setError('root', { message: describeError(error) });
         }
     });
 

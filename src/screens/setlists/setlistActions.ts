@@ -1,8 +1,8 @@
 import { runReportingErrors } from '../../components/app/runReportingErrors';
-import { describeEditError } from '../../components/ensemble/editErrors';
 import { offerSharing } from '../../components/ensemble/workspaceDialogs';
 import { showActionSheet, showConfirmDialog, showPromptDialog, showToast, showUndoToast } from '../../components/ui';
 import type { Account } from '../../services/account/Account';
+import { describeError } from '../../services/account/describeError';
 import { hasPermission } from '../../services/permissions';
 import {
     deleteSetlist,
@@ -31,7 +31,7 @@ function promptRename(account: Account, setlist: Setlist): void {
         initialValue: setlist.name,
         schema: setlistNameSchema,
         onSubmit: (name) => renameSetlist(account, setlist.id, name),
-        describeError: describeEditError,
+        describeError,
     });
 }
 

@@ -5,7 +5,6 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
-import { describeEditError } from '../../components/ensemble/editErrors';
 import { joinDetails, ROLE_DESCRIPTIONS, ROLE_LABELS } from '../../components/ensemble/ensembleText';
 import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { formatCount } from '../../components/library/libraryText';
@@ -23,6 +22,7 @@ import {
 } from '../../components/ui';
 import { useWorkspace, type WorkspaceDetails } from '../../hooks/ensemble/useWorkspaces';
 import { useAccount } from '../../hooks/useAccount';
+import { describeError } from '../../services/account/describeError';
 import { parseEmailList } from '../../services/workspaces/emailList';
 import {
     ASSIGNABLE_ROLES,
@@ -72,7 +72,7 @@ function InviteForm({ workspace, onClose }: InviteFormProps): ReactElement {
             allowRemoval();
             onClose();
         } catch (error) {
-            setError('addresses', { message: describeEditError(error) }, { shouldFocus: true });
+            setError('addresses', { message: describeError(error) }, { shouldFocus: true });
         }
     }
 

@@ -1,8 +1,8 @@
 import { runReportingErrors } from '../../components/app/runReportingErrors';
-import { describeEditError } from '../../components/ensemble/editErrors';
 import { ROLE_DESCRIPTIONS, ROLE_LABELS } from '../../components/ensemble/ensembleText';
 import { showActionSheet, showConfirmDialog, showPromptDialog, showToast, showUndoToast } from '../../components/ui';
 import type { Account } from '../../services/account/Account';
+import { describeError } from '../../services/account/describeError';
 import { hasPermission } from '../../services/permissions';
 import { ASSIGNABLE_ROLES, changeMemberRole, removeMember, resendInvite } from '../../services/workspaces/memberEdits';
 import {
@@ -23,7 +23,7 @@ function promptRename(account: Account, workspace: JoinedWorkspace): void {
         initialValue: workspace.name,
         schema: workspaceNameSchema,
         onSubmit: (name) => renameWorkspace(account, workspace.id, name),
-        describeError: describeEditError,
+        describeError,
     });
 }
 

@@ -1,4 +1,5 @@
 import { getErrorCode, type SyncErrorCode } from '../../sync/syncErrors';
+import { RuleViolationError } from './RuleViolationError';
 
 const SERVER_PROBLEM = 'The server is having trouble. Try again in a moment.';
 
@@ -42,7 +43,7 @@ export function describeErrorCode(errorCode: string): string {
     return ERROR_MESSAGES[errorCode as SyncErrorCode] ?? ERROR_MESSAGES.unexpected_error;
 }
 
-/** A sentence for the user about a failed save, request or transfer. */
+/** A sentence for the user about a refused edit, or a failed save, request or transfer. */
 export function describeError(error: unknown): string {
-    return describeErrorCode(getErrorCode(error));
+    return error instanceof RuleViolationError ? error.explanation : describeErrorCode(getErrorCode(error));
 }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { findRecords } from '../../storage/records';
-import { updateScoreState } from '../../storage/scoreStates';
+import { updateKeepOffline } from '../../storage/scoreStates';
 import { getAreaPath } from '../../sync/files/filePaths';
 import { findAudioIdentity, findLocalFile, getXmlIdentity, type FileIdentity } from '../../sync/files/localFiles';
 import { evictFiles } from '../../sync/files/retention';
@@ -42,7 +42,7 @@ export async function ensureScoreFiles(account: Account, scoreIds: readonly stri
 }
 
 export function setKeepOffline(account: Account, scoreIds: readonly string[], keepOffline: boolean): void {
-    account.runTransaction(() => scoreIds.forEach((scoreId) => updateScoreState(account, scoreId, { keepOffline })));
+    updateKeepOffline(account, scoreIds, keepOffline);
     account.sync.reconcileFiles();
 }
 

@@ -49,7 +49,7 @@ async function storeScoreFile(
         score = account.runTransaction(() => {
             const savedScore = saveScore({ xmlBlobKey: blobKey, xmlHash, xmlFileName: fileName });
             registerAddedFile(account, identity);
-            updateScoreState(account, scoreId, { opening, seenVersion: savedScore.version });
+            updateScoreState(account, scoreId, { opening });
             return savedScore;
         });
     } catch (error) {

@@ -73,12 +73,26 @@ test('lists other people’s scores only under Shared with me', async () => {
     expect(await listTitles('title', { kind: 'shared' })).toEqual(['Ave verum']);
 });
 
-test('counts a shared score as new until it is opened, and again after it changes', async () => {
-    const countNewScores = async () => (await readLibraryListing(account, ROOT, 'title', 100)).shared.newCount;
-    const score = receiveScore(account, { ownerId: 'director', updatedAt: '2026-01-01T00:00:00.000Z' });
+async function countNewScores() {
+    return (await readLibraryListing(account, ROOT, 'title', 100)).shared.newCount;
+}
+
+test('counts a shared score as new until it is opened', async () => {
+    const score = receiveScore(account, { ownerId: 'director' });
     expect(await countNewScores()).toBe(1);
     markScoreOpened(account, score.id);
     expect(await countNewScores()).toBe(0);
-    receiveScore(account, { ...score, version: 2 });
-    expect(await countNewScores()).toBe(1);
+});
+
+test.each([
+    [{ version: 2 }, 1],
+    [{ title: 'Renamed' }, 1],
+    [{ composer: 'Anonymous' }, 1],
+    [{ audioBlobKey: 'recording' }, 1],
+    [{ folderId: 'another-folder' }, 0],
+])('after the change %j to an opened shared score, counts %i as new', async (change, expectedCount) => {
+    const score = receiveScore(account, { ownerId: 'director' });
+    markScoreOpened(account, score.id);
+    receiveScore(account, { ...score, ...change, updatedAt: '2999-01-01T00:00:00.000Z' });
+    expect(await countNewScores()).toBe(expectedCount);
 });

@@ -4,10 +4,10 @@ import type { SetlistRecord } from '../../storage/entities';
 import { getRecord } from '../../storage/records';
 import { deleteRecords, restoreRecords, saveRecord, updateRecord } from '../../sync/edits';
 import type { Account } from '../account/Account';
+import { RuleViolationError } from '../account/RuleViolationError';
 import { hasPermission } from '../permissions';
 import { MAX_TRANSPOSE_SEMITONES } from '../practice/practiceSettings';
 import { createNameSchema, createTextSchema } from '../textSchemas';
-import { RuleViolationError } from '../workspaces/RuleViolationError';
 import { assertPermission, findWorkspace } from '../workspaces/workspaceQueries';
 import { sortItems, type IdentifiedItem } from './setlistQueries';
 

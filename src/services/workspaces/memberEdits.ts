@@ -4,8 +4,8 @@ import { getRecord } from '../../storage/records';
 import { selectMemberships } from '../../storage/workspaces/workspaceRepository';
 import { saveRecords, updateRecord } from '../../sync/edits';
 import type { Account } from '../account/Account';
+import { RuleViolationError } from '../account/RuleViolationError';
 import type { WorkspaceRole } from '../permissions';
-import { RuleViolationError } from './RuleViolationError';
 import { parseEmailList } from './emailList';
 import { assertPermission } from './workspaceQueries';
 

@@ -3,8 +3,8 @@ import type { ShareLinkRecord } from '../../storage/entities';
 import { selectScoreOutlines, selectShareLinks, type ScoreOutline } from '../../storage/workspaces/workspaceRepository';
 import { deleteRecords, saveRecords } from '../../sync/edits';
 import type { Account } from '../account/Account';
+import { RuleViolationError } from '../account/RuleViolationError';
 import { canEditScore, canUnshareScore } from '../permissions';
-import { RuleViolationError } from './RuleViolationError';
 import { assertPermission, getWorkspaceRole, listWorkspaces, type WorkspaceSummary } from './workspaceQueries';
 
 export interface ShareTarget {

@@ -8,8 +8,8 @@ import {
     type WorkspaceCounts,
 } from '../../storage/workspaces/workspaceRepository';
 import type { Account } from '../account/Account';
+import { RuleViolationError } from '../account/RuleViolationError';
 import { hasPermission, type WorkspacePermission, type WorkspaceRole } from '../permissions';
-import { RuleViolationError } from './RuleViolationError';
 
 export type WorkspaceSummary = JoinedWorkspace & WorkspaceCounts;
 

@@ -2,6 +2,7 @@ import { and, asc, count, desc, eq, isNull, ne, not, or, sql, type SQL } from 'd
 import { inList, type Database } from '../database';
 import type { ScoreRecord } from '../entities';
 import { scores, scoreStates, shareLinks } from '../schema';
+import { SCORE_REVISION } from '../scoreStates';
 import { searchDocuments } from '../search/searchTables';
 import type { FolderTree } from './folderTree';
 
@@ -39,9 +40,7 @@ export function filterSharedWithUser(userId: string): SQL {
 
 /** Matches a score of another owner that this device has not opened since it last changed. Needs `scoreStates` joined. */
 export function filterNewForUser(userId: string): SQL | undefined {
-    const isUnseen = sql`coalesce(
-        ${scoreStates.seenVersion} < ${scores.version} or ${scoreStates.lastOpenedAt} < ${scores.updatedAt}, true
-    )`;
+    const isUnseen = sql`${scoreStates.seenRevision} is not ${SCORE_REVISION}`;
     return and(filterSharedWithUser(userId), isUnseen);
 }
 

@@ -6,6 +6,7 @@ import m0001 from './0001_create_search_index.sql';
 import m0002 from './0002_create_annotation_index.sql';
 import m0003 from './0003_add_outbox_score_id.sql';
 import m0004 from './0004_add_replaced_op_ids.sql';
+import m0005 from './0005_track_seen_revision.sql';
 
   export default {
     journal,
@@ -14,7 +15,8 @@ import m0004 from './0004_add_replaced_op_ids.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   

@@ -72,8 +72,8 @@ export const scoreStates = sqliteTable('score_states', {
     scoreId: text('score_id').primaryKey(),
     lastOpenedAt: text('last_opened_at'),
     keepOffline: integer('keep_offline', { mode: 'boolean' }).notNull().default(false),
-    /** The score `version` at the last opening. */
-    seenVersion: integer('seen_version'),
+    /** The score's `SCORE_REVISION` at the last opening. */
+    seenRevision: text('seen_revision'),
     /** The engraved first measures that library cards draw. */
     opening: text('opening', { mode: 'json' }).$type<unknown>(),
 });

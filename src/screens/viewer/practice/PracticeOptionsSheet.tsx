@@ -4,7 +4,7 @@ import { usePreference } from '../../../hooks/usePreference';
 import { MAX_TEMPO_PCT, MIN_TEMPO_PCT, TEMPO_STEP_PCT, type SpeedTrainer } from '../../../playback/tempo';
 import { HAS_COUNT_IN, IS_METRONOME_ON, SPEED_TRAINER } from '../../../storage/practice/practicePreferences';
 import { formatPercent } from './labels';
-import { saveOrReport, type Practice } from './usePractice';
+import { type Practice } from './usePractice';
 
 const MAX_TRAINER_STEP_PCT = 20;
 
@@ -27,24 +27,19 @@ export function PracticeOptionsSheet({ practice, onClose }: PracticeOptionsSheet
     const [isMetronomeOn, setIsMetronomeOn] = usePreference(IS_METRONOME_ON);
     const [hasCountIn, setHasCountIn] = usePreference(HAS_COUNT_IN);
     const [trainer, setTrainer] = usePreference(SPEED_TRAINER);
-    const updateTrainer = (patch: Partial<SpeedTrainer>): void =>
-        saveOrReport(() => setTrainer({ ...trainer, ...patch }));
+    const updateTrainer = (patch: Partial<SpeedTrainer>): void => setTrainer({ ...trainer, ...patch });
     const tempoRange = { min: MIN_TEMPO_PCT, max: MAX_TEMPO_PCT, step: TEMPO_STEP_PCT, formatValue: formatPercent };
     const isTrainerOn = practice.trainer !== null;
 
     return (
         <Sheet title="Practice options" onClose={onClose}>
             <RowGroup>
-                <SwitchRow
-                    title="Metronome"
-                    value={isMetronomeOn}
-                    onValueChange={(value) => saveOrReport(() => setIsMetronomeOn(value))}
-                />
+                <SwitchRow title="Metronome" value={isMetronomeOn} onValueChange={setIsMetronomeOn} />
                 <SwitchRow
                     title="Count-in"
                     subtitle="One measure of clicks before the music."
                     value={hasCountIn}
-                    onValueChange={(value) => saveOrReport(() => setHasCountIn(value))}
+                    onValueChange={setHasCountIn}
                 />
             </RowGroup>
             <RowGroup>

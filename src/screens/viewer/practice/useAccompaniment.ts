@@ -18,7 +18,7 @@ import {
     type ScoreSound,
 } from '../../../storage/practice/practicePreferences';
 import type { PracticeMode } from '../practiceContract';
-import { saveOrReport, type Practice } from './usePractice';
+import { type Practice } from './usePractice';
 
 export interface Accompaniment {
     readonly source: AccompanimentSource;
@@ -77,6 +77,6 @@ export function useAccompaniment(practice: Practice, mode: PracticeMode | null):
         audio: audio ?? null,
         recording,
         sound,
-        updateSound: (patch) => saveOrReport(() => setSound({ ...sound, ...patch })),
+        updateSound: (patch) => setSound({ ...sound, ...patch }),
     };
 }

@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect, useMemo } from 'react';
+import { runReportingErrors } from '../../../components/app/runReportingErrors';
 import { useStableCallback } from '../../../components/ui';
 import { moveCursor, type Cursor } from '../../../hooks/practice/useCursor';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDeviceServices } from '../../../hooks/useDeviceServices';
 import { AutoScroller, type ScrollSurface } from '../../../playback/scroll/AutoScroller';
 import { getScrollPace, learnScrollPace } from '../../../services/practice/practiceSettings';
-import { saveOrReport, type Practice } from './usePractice';
+import { type Practice } from './usePractice';
 
 interface AutoScrollOptions {
     readonly isActive: boolean;
@@ -33,7 +34,7 @@ export function useAutoScroll(options: AutoScrollOptions): AutoScroller {
             new AutoScroller(header.measures, timeline, surface, {
                 readPace: () => getScrollPace(account, scoreId, timeline),
                 onObserve: (observations) =>
-                    saveOrReport(() => learnScrollPace(account, scoreId, timeline, observations)),
+                    void runReportingErrors(() => learnScrollPace(account, scoreId, timeline, observations)),
                 onTempoChange: (newTempoPct) => updateSettings({ tempoPct: newTempoPct }),
             }),
         [account, scoreId, header, timeline, surface, updateSettings],

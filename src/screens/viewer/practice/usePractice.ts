@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
-import { showErrorToast, useStableCallback } from '../../../components/ui';
+import { runReportingErrors } from '../../../components/app/runReportingErrors';
+import { useStableCallback } from '../../../components/ui';
 import { usePracticeSettings } from '../../../hooks/practice/usePracticeSettings';
 import { useAccount } from '../../../hooks/useAccount';
 import { usePreference } from '../../../hooks/usePreference';
@@ -7,7 +8,6 @@ import type { ReadyScore } from '../../../hooks/viewer/useOpenScore';
 import type { ScoreHeader } from '../../../notation/model';
 import type { SpeedTrainer } from '../../../playback/tempo';
 import { buildTimeline, type Timeline } from '../../../playback/timeline/timeline';
-import { describeError } from '../../../services/account/describeError';
 import { updatePracticeSettings, type PracticeSettings } from '../../../services/practice/practiceSettings';
 import { SPEED_TRAINER } from '../../../storage/practice/practicePreferences';
 
@@ -24,15 +24,6 @@ export interface Practice {
     readonly setIsTrainerOn: (isOn: boolean) => void;
 }
 
-/** Runs a synchronous save, and tells the user when it fails. */
-export function saveOrReport(save: () => void): void {
-    try {
-        save();
-    } catch (error) {
-        showErrorToast(describeError(error));
-    }
-}
-
 export function usePractice(score: ReadyScore): Practice {
     const account = useAccount();
     const scoreId = score.record.id;
@@ -41,8 +32,9 @@ export function usePractice(score: ReadyScore): Practice {
     const settings = usePracticeSettings(scoreId);
     const [trainer] = usePreference(SPEED_TRAINER);
     const [isTrainerOn, setIsTrainerOn] = useState(false);
-    const updateSettings = useStableCallback((patch: Partial<PracticeSettings>) =>
-        saveOrReport(() => updatePracticeSettings(account, scoreId, patch)),
+    const updateSettings = useStableCallback(
+        (patch: Partial<PracticeSettings>) =>
+            void runReportingErrors(() => updatePracticeSettings(account, scoreId, patch)),
     );
     return { score, header, timeline, settings, updateSettings, trainer: isTrainerOn ? trainer : null, setIsTrainerOn };
 }
