@@ -298,7 +298,7 @@ test('a recording is aligned by its start, by tapping and by correcting one meas
     await installSoundProbe(page);
     const openAlignment = async () => {
         await openSheet(page, 'Sound: Recording');
-        await page.getByRole('button', { name: /^Align with the score/ }).click();
+        await page.getByRole('button', { name: /^Align recording/ }).click();
     };
     await getButton(page, 'Play').click();
 

@@ -69,7 +69,7 @@ test('recording states and alignment', async ({ openDevice }) => {
 
     await openSheet(page, 'Sound: Recording');
     await captureScreen(page, 'practice-sound-recording');
-    await page.getByRole('button', { name: /^Align with the score/ }).click();
+    await page.getByRole('button', { name: /^Align recording/ }).click();
     await pressRepeatedly(page, 'Increase start time', 3);
     await captureScreen(page, 'alignment-start');
     await page.getByRole('radio', { name: 'Tap along' }).click();

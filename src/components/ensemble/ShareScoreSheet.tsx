@@ -64,7 +64,9 @@ function SharedByOthers({ targets }: SharingState): ReactElement {
 
 function describeTarget({ workspace, sharedCount }: ShareTarget, scoreCount: number): string {
     return joinDetails(
-        formatCount(workspace.memberCount, 'member'),
+        workspace.memberCount > 1
+            ? formatCount(workspace.memberCount, 'member')
+            : 'Only you so far. Invite others in Workspaces',
         sharedCount > 0 && sharedCount < scoreCount && `${sharedCount} of ${scoreCount} shared`,
         !hasPermission(workspace.role, 'shareScores') && 'Viewers can’t share',
     );

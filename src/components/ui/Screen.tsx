@@ -8,7 +8,7 @@ import { ScreenFooter } from './ScreenFooter';
 import { Text } from './Text';
 import { useIsWideLayout } from './useIsWideLayout';
 
-/** The title is large already. Any larger, "Workspaces" would not fit beside its button at 320 pt. */
+/** Titles are large already. Any larger, "Workspaces" would not fit beside its button at 320 pt. */
 const MAX_TITLE_FONT_SCALE = 1.1;
 const MIN_TITLE_FONT_SCALE = 0.6;
 
@@ -84,7 +84,12 @@ export function Screen({
                         <IconButton icon={backIcon} label={backLabel} onPress={onBack} />
                         <View style={styles.fill}>
                             {barTitle !== undefined && (
-                                <Text variant="heading" role="heading" numberOfLines={1}>
+                                <Text
+                                    variant="heading"
+                                    role="heading"
+                                    numberOfLines={1}
+                                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                                >
                                     {barTitle}
                                 </Text>
                             )}

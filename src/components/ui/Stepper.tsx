@@ -40,7 +40,14 @@ export function Stepper({
                 isDisabled={value <= min}
                 onPress={() => changeValue(-step)}
             />
-            <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.value}>
+            <Text
+                variant="bodyStrong"
+                align="center"
+                aria-live="polite"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.value}
+            >
                 {formatValue(value)}
             </Text>
             <IconButton

@@ -36,6 +36,14 @@ const ACTION_NAMES: Readonly<Record<SyncItem['action'], string>> = {
 
 const SAFE_ON_DEVICE = 'Everything you do is saved on this device.';
 
+function describePendingWork({ waitingCount, downloadCount }: SyncStatus): string {
+    const phrases = [
+        waitingCount > 0 && `${formatCount(waitingCount, 'change')} to send`,
+        downloadCount > 0 && `${formatCount(downloadCount, 'file')} to download`,
+    ].filter(Boolean);
+    return phrases.length > 0 ? `${phrases.join(', ')}.` : 'Fetching your library.';
+}
+
 export function summarizeSync(status: SyncStatus, isSessionExpired: boolean): SyncSummary {
     if (isSessionExpired) {
         return {
@@ -79,7 +87,7 @@ export function summarizeSync(status: SyncStatus, isSessionExpired: boolean): Sy
         };
     }
     if (status.waitingCount + status.downloadCount > 0 || !status.hasSyncedOnce) {
-        const message = `${formatCount(status.waitingCount, 'change')} to send, ${formatCount(status.downloadCount, 'file')} to download.`;
+        const message = describePendingWork(status);
         return { title: 'Syncing', message, icon: 'sync-outline', tone: 'primary' };
     }
     return {

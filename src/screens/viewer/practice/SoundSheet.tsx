@@ -49,7 +49,7 @@ export function SoundSheet({ practice, accompaniment, onClose }: SoundSheetProps
                         {isOwner && (
                             <Row
                                 icon="git-commit-outline"
-                                title="Align with the score"
+                                title="Align recording"
                                 subtitle="If the highlight runs ahead or behind."
                                 hasChevron
                                 onPress={() => openScreen('AudioAlignment')}
