@@ -1,4 +1,3 @@
-import { RuleViolationError } from '../../services/account/RuleViolationError';
 import { describeError } from '../../services/account/describeError';
 import { showErrorToast } from '../ui';
 
@@ -8,7 +7,7 @@ export async function runReportingErrors(action: () => unknown): Promise<boolean
         await action();
         return true;
     } catch (error) {
-        showErrorToast(error instanceof RuleViolationError ? error.explanation : describeError(error));
+        showErrorToast(describeError(error));
         return false;
     }
 }
