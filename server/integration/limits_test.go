@@ -15,14 +15,14 @@ import (
 func TestFailedLoginsAreLimitedDespiteAForgedForwardingHeader(t *testing.T) {
 	t.Parallel()
 	user := sharedServer.signUp(t)
-	guesser := sharedServer.newClient(t)
+	device := sharedServer.newClient(t)
 	for attempt := range 10 {
-		guesser.header.Set("X-Forwarded-For", fmt.Sprintf("192.0.2.%d", attempt))
-		guesser.header.Set("X-Real-Ip", fmt.Sprintf("192.0.2.%d", attempt))
-		requireStatus(t, guesser.logIn(user.email, "wrong password"), http.StatusUnauthorized)
+		device.header.Set("X-Forwarded-For", fmt.Sprintf("192.0.2.%d", attempt))
+		device.header.Set("X-Real-Ip", fmt.Sprintf("192.0.2.%d", attempt))
+		requireStatus(t, device.logIn(user.email, "wrong password"), http.StatusUnauthorized)
 	}
 
-	limited := guesser.logIn(user.email, password)
+	limited := device.logIn(user.email, password)
 
 	requireProblem(t, limited, http.StatusTooManyRequests, api.ErrorCodeRateLimited)
 	assert.NotEmpty(t, limited.header.Get("Retry-After"))

@@ -108,7 +108,7 @@ func TestOnlyAnExplicitInviteReversesARemoval(t *testing.T) {
 	requireRejected(t, member.push(membership.edit(object{"state": "invited"})), api.OpErrorCodeForbidden)
 	assert.Nil(t, member.pullRecord(choir.score))
 
-	choir.owner.save(membership.edit(object{"state": "invited", "invitedAt": formatTime(nextEditTime())}))
+	choir.owner.save(membership.edit(object{"state": "invited", "invitedAt": formatTime(advanceEditClock())}))
 
 	assert.NotNil(t, member.pullRecord(choir.score))
 }

@@ -31,7 +31,7 @@ var editClock struct {
 	lastTime time.Time
 }
 
-func nextEditTime() time.Time {
+func advanceEditClock() time.Time {
 	editClock.Lock()
 	defer editClock.Unlock()
 	editClock.lastTime = time.UnixMilli(max(time.Now().UnixMilli(), editClock.lastTime.UnixMilli()) + 1)
@@ -42,7 +42,7 @@ func formatTime(value time.Time) string {
 	return value.UTC().Format("2006-01-02T15:04:05.000Z")
 }
 
-// newRecord dates a record an hour back, so that tests can place edits before one another.
+// newRecord dates a record an hour back, so that tests can date an edit earlier than another.
 func newRecord(entity api.Entity, fields object) record {
 	return record{entity, object{"id": uuid.NewString(), "deleted": false}}.editAt(time.Now().Add(-time.Hour), fields)
 }
@@ -58,7 +58,7 @@ func (r record) getText(field string) string {
 
 // edit returns a changed copy that is later than every edit before it.
 func (r record) edit(changes object) record {
-	return r.editAt(nextEditTime(), changes)
+	return r.editAt(advanceEditClock(), changes)
 }
 
 func (r record) editAt(updatedAt time.Time, changes object) record {
