@@ -67,7 +67,7 @@ export async function getScrollOffset(page: Page) {
     return page.getByTestId('score-view').evaluate((view) => view.scrollTop);
 }
 
-export async function resizeViewport(page: Page, width: number, height: number) {
+async function resizeViewport(page: Page, width: number, height: number) {
     await page.setViewportSize({ width, height });
     await expect.poll(async () => Math.round((await getSystems(page).first().boundingBox())?.width ?? 0)).toBe(width);
     await waitForScore(page);

@@ -17,16 +17,11 @@ import { confirmUnsharing, promptNewWorkspace } from './workspaceDialogs';
 
 interface ShareScoreSheetProps {
     readonly scoreIds: readonly string[];
-    readonly isOpen?: boolean;
     readonly onClose: () => void;
 }
 
 /** Shares and unshares scores, with one switch per workspace. */
-export function ShareScoreSheet({ scoreIds, isOpen = true, onClose }: ShareScoreSheetProps): ReactElement | null {
-    return isOpen ? <OpenShareSheet scoreIds={scoreIds} onClose={onClose} /> : null;
-}
-
-function OpenShareSheet({ scoreIds, onClose }: ShareScoreSheetProps): ReactElement {
+export function ShareScoreSheet({ scoreIds, onClose }: ShareScoreSheetProps): ReactElement {
     const query = useSharingState(scoreIds);
     const state = query.data;
     return (

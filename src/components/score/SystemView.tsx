@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScoreHeader } from '../../notation/model';
+import { formatCount } from '../library/libraryText';
 import { DrawingTile } from './DrawingTile';
 import { ShapeLayer } from './ShapeLayer';
 import type { MountedSystem, SystemOverlayRenderer } from './scoreViewTypes';
@@ -18,7 +19,7 @@ function describeSystem({ system, shapes }: MountedSystem, { measures }: ScoreHe
     const last = measures[system.lastMeasure - 1].label;
     const range = system.firstMeasure === system.lastMeasure ? `Measure ${first}` : `Measures ${first} to ${last}`;
     const markCount = new Set(shapes.map((shape) => shape.annotationId)).size;
-    return markCount === 0 ? range : `${range}, ${markCount} ${markCount === 1 ? 'mark' : 'marks'}`;
+    return markCount === 0 ? range : `${range}, ${formatCount(markCount, 'mark')}`;
 }
 
 /** Annotations lie beneath the notation, so that none of them can hide a note. */

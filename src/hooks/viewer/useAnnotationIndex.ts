@@ -7,7 +7,7 @@ import {
 } from '../../services/annotations/annotationQueries';
 import { defineHiddenLayersPreference } from '../../services/annotations/viewerPreferences';
 import { useAccount } from '../useAccount';
-import { useViewerPreference } from './useViewerPreference';
+import { usePreference } from '../usePreference';
 
 interface IndexSource {
     subscribe(onChange: () => void): () => void;
@@ -29,7 +29,7 @@ function createIndexSource(account: Account, score: ScoreEdition, hiddenLayerIds
 }
 
 export function useHiddenLayers(scoreId: string): [readonly string[], (layerIds: readonly string[]) => void] {
-    return useViewerPreference(useMemo(() => defineHiddenLayersPreference(scoreId), [scoreId]));
+    return usePreference(useMemo(() => defineHiddenLayersPreference(scoreId), [scoreId]));
 }
 
 /**

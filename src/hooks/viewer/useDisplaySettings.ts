@@ -5,7 +5,7 @@ import {
     defineDisplayPreference,
     type ScoreDisplaySettings,
 } from '../../services/annotations/viewerPreferences';
-import { useViewerPreference } from './useViewerPreference';
+import { usePreference } from '../usePreference';
 
 export interface DisplaySettings {
     readonly partIds: readonly string[] | null;
@@ -16,8 +16,8 @@ export interface DisplaySettings {
 
 /** How this device shows one score. */
 export function useDisplaySettings(scoreId: string): DisplaySettings {
-    const [settings, setSettings] = useViewerPreference(useMemo(() => defineDisplayPreference(scoreId), [scoreId]));
-    const [defaultStaffSizePercent] = useViewerPreference(DEFAULT_STAFF_SIZE_PERCENT);
+    const [settings, setSettings] = usePreference(useMemo(() => defineDisplayPreference(scoreId), [scoreId]));
+    const [defaultStaffSizePercent] = usePreference(DEFAULT_STAFF_SIZE_PERCENT);
     return {
         ...settings,
         staffSizePercent: settings.staffSizePercent ?? defaultStaffSizePercent,

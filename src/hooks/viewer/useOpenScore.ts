@@ -61,7 +61,7 @@ export function useOpenScore(scoreId: string, transposeSemitones: number): OpenS
         // The model reads its measures from files, which may be evicted once nothing shows the score.
         gcTime: 0,
     });
-    const { isOnline } = useSyncStatus();
+    const isOnline = useSyncStatus((status) => status.isOnline);
     const downloadFraction = useTransferProgress(scoreId, 'xml');
     const { isError, refetch } = modelQuery;
     useRetryOnReconnect(isError, isOnline, refetch);

@@ -55,7 +55,7 @@ export function useLibrarySheets(onMoved?: () => void): LibrarySheets {
                     />
                 )}
                 {sharedScoreIds && (
-                    <ShareScoreSheet scoreIds={sharedScoreIds} isOpen onClose={() => setSharedScoreIds(null)} />
+                    <ShareScoreSheet scoreIds={sharedScoreIds} onClose={() => setSharedScoreIds(null)} />
                 )}
             </>
         ),

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTwoColumnPanel } from '../../components/practice/PanelSurface';
 import { Icon, type IconName } from '../../components/ui';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { ToolbarButton } from './ToolbarButton';
 import type { PracticeMode } from './practiceContract';
-
-/** From this window width the scrubber sits beside the buttons, which saves height in landscape. */
-const SINGLE_ROW_MIN_WIDTH = 640;
 
 export type ToolbarAction = PracticeMode | 'annotate' | 'share';
 
@@ -30,7 +28,7 @@ interface ToolbarProps {
 export function Toolbar({ scrubber, isTransposed, onAction }: ToolbarProps): ReactElement {
     const styles = useStyles();
     const { bottom, left, right } = useSafeAreaInsets();
-    const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_MIN_WIDTH;
+    const isSingleRow = useIsTwoColumnPanel();
     const padding = { paddingBottom: Math.max(bottom, spacing.xs), paddingLeft: left, paddingRight: right };
     return (
         <View style={[styles.bar, isSingleRow && styles.singleRow, padding]}>

@@ -79,6 +79,6 @@ export function ViewerSheets({
                 />
             );
         case 'share':
-            return <ShareScoreSheet scoreIds={[score.record.id]} isOpen onClose={close} />;
+            return <ShareScoreSheet scoreIds={[score.record.id]} onClose={close} />;
     }
 }

@@ -54,7 +54,7 @@ export function SelectionToolbar({ items, location, sheets, onDone }: SelectionT
     }
 
     const offlineButton = (
-        <ToolbarButton
+        <SelectionButton
             label="Offline"
             icon="cloud-download-outline"
             isDisabled={isEmpty}
@@ -66,20 +66,20 @@ export function SelectionToolbar({ items, location, sheets, onDone }: SelectionT
     }
     return (
         <View style={styles.toolbar}>
-            <ToolbarButton
+            <SelectionButton
                 label="Move"
                 icon="folder-open-outline"
                 isDisabled={isEmpty}
                 onPress={() => sheets.openMoveSheet(items, location.folderId)}
             />
-            <ToolbarButton
+            <SelectionButton
                 label="Share"
                 icon="people-outline"
                 isDisabled={items.scoreIds.length === 0 || items.folderIds.length > 0}
                 onPress={() => sheets.openShareSheet(items.scoreIds)}
             />
             {offlineButton}
-            <ToolbarButton
+            <SelectionButton
                 label="Delete"
                 icon="trash-outline"
                 color="danger"
@@ -90,7 +90,7 @@ export function SelectionToolbar({ items, location, sheets, onDone }: SelectionT
     );
 }
 
-interface ToolbarButtonProps {
+interface SelectionButtonProps {
     readonly label: string;
     readonly icon: IconName;
     readonly color?: 'primary' | 'danger';
@@ -98,7 +98,7 @@ interface ToolbarButtonProps {
     readonly onPress: () => void;
 }
 
-function ToolbarButton({ label, icon, color = 'primary', isDisabled, onPress }: ToolbarButtonProps): ReactElement {
+function SelectionButton({ label, icon, color = 'primary', isDisabled, onPress }: SelectionButtonProps): ReactElement {
     return (
         <Touchable disabled={isDisabled} onPress={onPress} style={styles.button}>
             <Icon name={icon} color={color} />

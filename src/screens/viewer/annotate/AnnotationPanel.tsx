@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTwoColumnPanel } from '../../../components/practice/PanelSurface';
 import { Button, ChoiceIndicator, playHaptic, SegmentedControl, Text, Touchable } from '../../../components/ui';
 import { MAX_TEXT_LENGTH } from '../../../notation/anchors/annotation';
 import { PRIVATE_AUDIENCE, type AnnotationAudience } from '../../../services/annotations/annotationEdits';
@@ -17,8 +18,6 @@ import type { AnnotationEditor } from './useAnnotationEditor';
 import type { TextDraft } from './useTextTool';
 
 const PANEL_TOOLS: readonly AnnotationTool[] = ['text', 'symbol', 'fingering', 'highlight', 'ink', 'erase'];
-/** From this window width the panel has two columns, which saves height in landscape. */
-const TWO_COLUMN_MIN_WIDTH = 640;
 /** Below this window width the Private and Shared segments have no room for icons. */
 const SEGMENT_ICON_MIN_WIDTH = 408;
 const MAX_PANEL_WIDTH = 860;
@@ -30,7 +29,7 @@ interface EditorProps {
 export function AnnotationPanel({ editor }: EditorProps): ReactElement {
     const styles = useStyles();
     const safeArea = useSafeAreaInsets();
-    const isTwoColumn = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
+    const isTwoColumn = useIsTwoColumnPanel();
     const padding = {
         paddingBottom: safeArea.bottom + spacing.sm,
         paddingLeft: safeArea.left + spacing.sm,

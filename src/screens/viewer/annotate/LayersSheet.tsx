@@ -1,6 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../components/library/libraryText';
 import {
     Banner,
     EmptyState,
@@ -28,7 +29,7 @@ import {
 import { spacing } from '../../../theme';
 import { listPartNames } from '../partNames';
 import { AnnotationThumbnail } from './AnnotationThumbnail';
-import { describeContent, describeMeasures, describeOwnership, formatMarkCount } from './describeAnnotation';
+import { describeContent, describeMeasures, describeOwnership } from './describeAnnotation';
 import type { AnnotationEditor } from './useAnnotationEditor';
 
 const EMPTY_LISTING: AnnotationListing = { placed: [], orphaned: [] };
@@ -100,7 +101,10 @@ export function LayersSheet({
                     <SwitchRow
                         key={id}
                         title={name}
-                        subtitle={formatMarkCount(placed.filter((annotation) => getLayerId(annotation) === id).length)}
+                        subtitle={formatCount(
+                            placed.filter((annotation) => getLayerId(annotation) === id).length,
+                            'mark',
+                        )}
                         icon={id === PRIVATE_LAYER_ID ? 'lock-closed-outline' : 'people-outline'}
                         value={!hiddenLayerIds.includes(id)}
                         onValueChange={(isShown) => setLayerShown(id, isShown)}
@@ -110,7 +114,7 @@ export function LayersSheet({
             {hiddenPartCount > 0 && (
                 <Banner
                     icon="eye-off-outline"
-                    message={`${formatMarkCount(hiddenPartCount)} on hidden parts`}
+                    message={`${formatCount(hiddenPartCount, 'mark')} on hidden parts`}
                     action={{ label: 'Show full score', onPress: onShowFullScore }}
                 />
             )}

@@ -15,7 +15,7 @@ const EDIT_ERROR_MESSAGES: Readonly<Record<AnnotationEditError['code'], string>>
     tooLarge: 'That mark is too long to save.',
 };
 
-export function describeEditError(error: unknown): string {
+export function describeAnnotationError(error: unknown): string {
     return error instanceof AnnotationEditError ? EDIT_ERROR_MESSAGES[error.code] : describeError(error);
 }
 
@@ -55,8 +55,4 @@ export function describeOwnership(
     const member = workspace?.members.find((candidate) => candidate.userId === annotation.authorId);
     const author = annotation.authorId === userId ? 'You' : (member?.displayName ?? 'A former member');
     return `${author} · ${workspace?.name ?? 'Shared'}`;
-}
-
-export function formatMarkCount(count: number): string {
-    return count === 1 ? '1 mark' : `${count} marks`;
 }

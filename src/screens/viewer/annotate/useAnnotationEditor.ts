@@ -1,16 +1,17 @@
 import { useState, type RefObject } from 'react';
 import type { ContentPoint, ScoreScroll, ScoreViewHandle } from '../../../components/score/scoreViewTypes';
 import { playHaptic } from '../../../components/ui';
+import { usePreference } from '../../../hooks/usePreference';
 import { useAnnotationIndex } from '../../../hooks/viewer/useAnnotationIndex';
 import { useDeferredWhile } from '../../../hooks/viewer/useDeferredWhile';
 import type { ReadyScore } from '../../../hooks/viewer/useOpenScore';
-import { useViewerPreference } from '../../../hooks/viewer/useViewerPreference';
 import { createSymbol } from '../../../notation/anchors/createAnchor';
 import { findShapesNear } from '../../../notation/anchors/findShapes';
 import type { ScoreHit } from '../../../notation/anchors/hitTest';
 import { moveAnnotation, type AnnotationDrag } from '../../../notation/anchors/moveAnnotation';
 import type { AnnotationSymbol } from '../../../notation/anchors/symbols';
 import type { ScoreAnnotation, ScoreAnnotationIndex } from '../../../services/annotations/annotationQueries';
+import { revealAnchor } from './revealAnchor';
 import { addRecentSymbol, TOOL_SETTINGS, type AnnotationTool, type ToolSettings } from './tools';
 import { useAnnotationEdits, type AnnotationEdits } from './useAnnotationEdits';
 import { useAudience, type AudienceChoice } from './useAudience';
@@ -60,7 +61,7 @@ export function useAnnotationEditor({
 }: AnnotationEditorOptions): AnnotationEditor {
     const annotations = useAnnotationIndex(score.record);
     const edits = useAnnotationEdits(score.record);
-    const [settings, setSettings] = useViewerPreference(TOOL_SETTINGS);
+    const [settings, setSettings] = usePreference(TOOL_SETTINGS);
     const sharing = useAudience(score.record, onShareScore);
     const context = { score, scoreViewRef, annotations, edits, settings, audience: sharing.audience };
     const drawing = useDrawingTools(context, scroll);
@@ -153,12 +154,7 @@ export function useAnnotationEditor({
 
     function revealAnnotation(annotation: ScoreAnnotation | null): void {
         if (annotation) {
-            const { anchor } = annotation;
-            scoreViewRef.current?.scrollToMeasure(anchor.measure, {
-                onlyIfHidden: true,
-                viewportFraction: 0.3,
-                staff: anchor,
-            });
+            revealAnchor(scoreViewRef.current, annotation.anchor);
         }
     }
 

@@ -23,7 +23,7 @@ import {
     type ScoreAnnotation,
     type ScoreEdition,
 } from '../../../services/annotations/annotationQueries';
-import { describeEditError } from './describeAnnotation';
+import { describeAnnotationError } from './describeAnnotation';
 
 export interface AnnotationPatch {
     readonly content?: AnnotationContent;
@@ -64,7 +64,7 @@ export function useAnnotationEdits(score: ScoreEdition): AnnotationEdits {
             setHistory(historyRef.current);
             return true;
         } catch (error) {
-            showErrorToast(describeEditError(error));
+            showErrorToast(describeAnnotationError(error));
             return false;
         }
     }

@@ -54,7 +54,7 @@ export function useAudience(score: ScoreRecord, onShareScore: () => void): Audie
         } else if (writableWorkspaces.length === 1) {
             onChoose(createSharedAudience(writableWorkspaces[0].id));
         } else {
-            showActionSheet({
+            void showActionSheet({
                 title: 'Share marks with',
                 actions: writableWorkspaces.map(({ id, name }) => ({
                     label: name,

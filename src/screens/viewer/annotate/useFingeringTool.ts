@@ -5,6 +5,7 @@ import { createFingering, findNoteInColumn } from '../../../notation/anchors/cre
 import type { ScoreHit } from '../../../notation/anchors/hitTest';
 import { findAnchorNote, findStaffBounds } from '../../../notation/anchors/measureBox';
 import { getLayerId } from '../../../services/annotations/annotationQueries';
+import { revealAnchor } from './revealAnchor';
 import type { ToolContext } from './toolContext';
 
 // In staff spaces.
@@ -32,11 +33,7 @@ export function useFingeringTool({
 
     function showNote(note: NoteReference): void {
         setCursor(note);
-        scoreViewRef.current?.scrollToMeasure(note.measure, {
-            onlyIfHidden: true,
-            viewportFraction: 0.3,
-            staff: note,
-        });
+        revealAnchor(scoreViewRef.current, note);
     }
 
     function saveFingering(target: NoteReference, text: string): boolean {
@@ -76,11 +73,7 @@ export function useFingeringTool({
                 return;
             }
             // The cursor's system is no longer mounted after a long scroll.
-            scoreViewRef.current?.scrollToMeasure(cursor.measure, {
-                onlyIfHidden: true,
-                viewportFraction: 0.3,
-                staff: cursor,
-            });
+            revealAnchor(scoreViewRef.current, cursor);
             if (!saveFingering(cursor, text)) {
                 return;
             }
