@@ -26,8 +26,6 @@ const FAILURE_OFFSETS_X: [number, number] = [-8, 8];
 const LIST_CHROME_HEIGHT = 164;
 
 interface SheetProps {
-    /** Unmounting the sheet closes it too, with the same animation. */
-    readonly isOpen?: boolean;
     readonly onClose: () => void;
     readonly title: string;
     readonly subtitle?: string;
@@ -42,12 +40,11 @@ interface SheetProps {
     readonly children: ReactNode;
 }
 
-/** Children render under OverlayProvider, so they do not see contexts that the calling screen provides. */
-export function Sheet({ isOpen = true, ...sheetProps }: SheetProps): ReactElement | null {
-    return isOpen ? <OpenSheet {...sheetProps} /> : null;
-}
-
-function OpenSheet({
+/**
+ * Opens on mount and animates out on unmount. Children render under OverlayProvider, so they do not see contexts that
+ * the calling screen provides.
+ */
+export function Sheet({
     onClose,
     title,
     subtitle,
