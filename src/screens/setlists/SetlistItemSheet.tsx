@@ -42,11 +42,14 @@ export function SetlistItemSheet({ setlistId, entry, score, onClose }: SetlistIt
     const { dirtyFields, errors, isDirty } = formState;
 
     const saveItem = handleSubmit(({ note, startMeasure, transposeSemitones }) => {
-        const start = dirtyFields.startMeasure
-            ? { measure: startMeasure ?? 1, scoreVersion: score.version }
-            : undefined;
+        // Only edited fields are written, so that a change synced while the sheet was open remains.
+        const settings = {
+            note: dirtyFields.note ? note : undefined,
+            start: dirtyFields.startMeasure ? { measure: startMeasure ?? 1, scoreVersion: score.version } : undefined,
+            transposeSemitones: dirtyFields.transposeSemitones ? transposeSemitones : undefined,
+        };
         try {
-            updateSetlistItem(account, setlistId, entry.id, { note, start, transposeSemitones });
+            updateSetlistItem(account, setlistId, entry.id, settings);
             onClose();
         } catch (error) {
             setError('root', { message: describeError(error) });
