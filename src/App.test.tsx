@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
 import { openStatements } from '../test/phone/expoSqlite';
 import { App } from './App';
@@ -42,7 +42,7 @@ test('starts on Sign-in when no session is stored', async () => {
 test('opens every tab of a stored session without a network', async () => {
     startApp(STORED_SESSION);
     for (const name of ['Setlists', 'Rehearsals', 'Workspaces', 'Settings', 'Library']) {
-        fireEvent.press(await screen.findByLabelText(name, {}, START_OPTIONS));
+        await userEvent.press(await screen.findByLabelText(name, {}, START_OPTIONS));
         expect(await screen.findByRole('heading', { name }, START_OPTIONS)).toBeOnTheScreen();
     }
 });
