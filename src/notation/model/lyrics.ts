@@ -10,7 +10,7 @@ export interface LyricWord {
     readonly position: number;
 }
 
-export function continuesWord(lyric: Lyric): boolean {
+function continuesWord(lyric: Lyric): boolean {
     return lyric.syllabic === 'middle' || lyric.syllabic === 'end';
 }
 
