@@ -98,6 +98,9 @@ const annotationSchema = z.discriminatedUnion('type', [
     }),
 ]);
 
+// Every annotation on screen is parsed when a score opens.
+const compiledAnnotationSchema = z.compile(annotationSchema);
+
 export type Annotation = z.infer<typeof annotationSchema>;
 export type AnnotationType = Annotation['type'];
 export type AnnotationOfType<Type extends AnnotationType> = Extract<Annotation, { type: Type }>;
@@ -114,7 +117,7 @@ export type AnnotationContent<Type extends AnnotationType = AnnotationType> = {
 
 /** Returns null for a record that this version cannot draw, such as one with a symbol from a later version. */
 export function parseAnnotation(record: unknown): Annotation | null {
-    return annotationSchema.safeParse(record).data ?? null;
+    return compiledAnnotationSchema.safeParse(record).data ?? null;
 }
 
 /** Throws an error that names the index and field of the first invalid record. */

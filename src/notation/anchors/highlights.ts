@@ -68,11 +68,13 @@ function findHorizontalExtent(highlight: Highlight, system: EngravedSystem): { l
 
 export function resolveHighlight(highlight: Highlight, system: EngravedSystem): HighlightShape[] {
     const measure = Math.max(highlight.anchor.measure, system.firstMeasure);
-    const base = { kind: 'highlight', annotationId: highlight.id, color: highlight.color, measure } as const;
+    const { type: kind, id: annotationId, color } = highlight;
     const note = findAnchorNote(system, highlight.anchor);
     if (note) {
         const { part, staffIndex, noteIndex } = note;
-        return [{ ...base, part, staffIndex, noteIndex, box: expandBox(note, NOTE_PADDING) }];
+        return [
+            { kind, annotationId, color, measure, part, staffIndex, noteIndex, box: expandBox(note, NOTE_PADDING) },
+        ];
     }
     const { left, right } = findHorizontalExtent(highlight, system);
     return listAnnotationStaves(highlight).flatMap((reference) => {
@@ -81,6 +83,7 @@ export function resolveHighlight(highlight: Highlight, system: EngravedSystem): 
             return [];
         }
         const box: Box = { x: left, y: staff.top, width: Math.max(right - left, 0), height: staff.height };
-        return [{ ...base, part: staff.part, staffIndex: staff.staffIndex, box: expandBox(box, 0, STAFF_PADDING) }];
+        const { part, staffIndex } = staff;
+        return [{ kind, annotationId, color, measure, part, staffIndex, box: expandBox(box, 0, STAFF_PADDING) }];
     });
 }

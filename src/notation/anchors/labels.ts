@@ -25,6 +25,16 @@ const STAFF_MIDDLE_OFFSET = 2;
 // Digits have no descenders and are shorter than the font's ascent, so a chord's fingerings stack tightly.
 const DIGIT_HEIGHT_RATIO = 0.74;
 
+const FINGERING_HEIGHT = FINGERING_STYLE.fontSize * DIGIT_HEIGHT_RATIO;
+const LINE_METRICS = {
+    fingering: { ...FINGERING_STYLE, ascent: FINGERING_HEIGHT, lineHeight: FINGERING_HEIGHT },
+    text: {
+        ...TEXT_STYLE,
+        ascent: TEXT_STYLE.fontSize * TEXT_ASCENT,
+        lineHeight: TEXT_STYLE.fontSize * (TEXT_ASCENT + TEXT_DESCENT),
+    },
+};
+
 // Lower ranks are placed first and so stay closest to the notes.
 const PLACEMENT_RANKS = { fingering: 0, symbol: 1, text: 2 } as const;
 
@@ -57,21 +67,12 @@ function wrapLabelText(annotation: AnnotationOfType<'text'>, getPlainSystem: () 
     return paragraphs.flatMap((paragraph) => wrapText(paragraph, font, fontSize, maxWidth));
 }
 
-function getLineMetrics(type: 'text' | 'fingering'): TextStyle & { ascent: number; lineHeight: number } {
-    if (type === 'fingering') {
-        const ascent = FINGERING_STYLE.fontSize * DIGIT_HEIGHT_RATIO;
-        return { ...FINGERING_STYLE, ascent, lineHeight: ascent };
-    }
-    const { fontSize } = TEXT_STYLE;
-    return { ...TEXT_STYLE, ascent: fontSize * TEXT_ASCENT, lineHeight: fontSize * (TEXT_ASCENT + TEXT_DESCENT) };
-}
-
 function measureLabel(annotation: LabelAnnotation, lines: readonly string[]): Pick<Box, 'width' | 'height'> {
     if (annotation.type === 'symbol') {
         const glyph = getGlyph(annotation.payload.symbol);
         return { width: glyph.right - glyph.left, height: glyph.bottom - glyph.top };
     }
-    const { font, fontSize, lineHeight } = getLineMetrics(annotation.type);
+    const { font, fontSize, lineHeight } = LINE_METRICS[annotation.type];
     const textWidth = Math.max(0, ...lines.map((line) => measureText(line, font, fontSize)));
     return {
         width: annotation.type === 'text' ? textWidth + TEXT_END_PADDING : textWidth,
@@ -100,12 +101,15 @@ function moveToShownPart(annotation: LabelAnnotation, partIds: readonly string[]
     return { ...annotation, anchor };
 }
 
+function getDistanceToStaffMiddle({ anchor }: LabelAnnotation): number {
+    return Math.abs(anchor.staffOffsetY - STAFF_MIDDLE_OFFSET);
+}
+
 // The id breaks ties so that every device stacks labels in the same order.
 function comparePlacementOrder(first: LabelAnnotation, second: LabelAnnotation): number {
-    const getDistance = ({ anchor }: LabelAnnotation): number => Math.abs(anchor.staffOffsetY - STAFF_MIDDLE_OFFSET);
     return (
         PLACEMENT_RANKS[first.type] - PLACEMENT_RANKS[second.type] ||
-        getDistance(first) - getDistance(second) ||
+        getDistanceToStaffMiddle(first) - getDistanceToStaffMiddle(second) ||
         (first.id < second.id ? -1 : 1)
     );
 }
@@ -122,6 +126,7 @@ export function createLabels(
         .map((annotation) => {
             const { part, staffIndex, measure, noteIndex, staffOffsetY } = annotation.anchor;
             const lines = listLines(annotation, getPlainSystem);
+            const { width, height } = measureLabel(annotation, lines);
             const attachment: Attachment = {
                 id: annotation.id,
                 part,
@@ -131,7 +136,8 @@ export function createLabels(
                 timeFraction: annotation.payload.time ?? 0,
                 align: annotation.type === 'text' ? 'left' : 'center',
                 preferredY: staffOffsetY,
-                ...measureLabel(annotation, lines),
+                width,
+                height,
             };
             return { annotation, attachment, lines };
         });
@@ -142,15 +148,30 @@ export function resolveLabel({ annotation, lines }: Label, system: EngravedSyste
     if (!box) {
         return [];
     }
-    const { part, staffIndex, measure, noteIndex } = annotation.anchor;
+    const { part, staffIndex, measure } = annotation.anchor;
+    const noteIndex = annotation.anchor.noteIndex ?? undefined;
     const { id: annotationId, color } = annotation;
-    const base = { annotationId, color, part, staffIndex, measure, noteIndex: noteIndex ?? undefined, box };
     if (annotation.type === 'symbol') {
         const { symbol } = annotation.payload;
         const glyph = getGlyph(symbol);
-        return [{ ...base, kind: 'glyph', pathData: getGlyphPath(symbol, box.x - glyph.left, box.y - glyph.top) }];
+        const pathData = getGlyphPath(symbol, box.x - glyph.left, box.y - glyph.top);
+        return [{ kind: 'glyph', annotationId, color, part, staffIndex, measure, noteIndex, box, pathData }];
     }
-    const { font, fontSize, ascent, lineHeight } = getLineMetrics(annotation.type);
+    const { font, fontSize, ascent, lineHeight } = LINE_METRICS[annotation.type];
     const placedLines = lines.map((text, index) => ({ text, baseline: box.y + ascent + index * lineHeight }));
-    return [{ ...base, kind: 'text', font, fontSize, lines: placedLines }];
+    return [
+        {
+            kind: 'text',
+            annotationId,
+            color,
+            part,
+            staffIndex,
+            measure,
+            noteIndex,
+            box,
+            font,
+            fontSize,
+            lines: placedLines,
+        },
+    ];
 }

@@ -21,7 +21,8 @@ export function resolveSegment(ink: Ink, segment: InkSegment, system: EngravedSy
     // barline must not reach back over it.
     const isEnteredFromLeft = ink.payload.segments.some((other) => other.measure === segment.measure - 1);
     const minimumX = isEnteredFromLeft ? measure.left : -Infinity;
-    return segment.points.map(([time, y, offsetX = 0, offsetY = 0]) => ({
+    // Destructured by index, since an array pattern would create an iterator for each point.
+    return segment.points.map(({ 0: time, 1: y, 2: offsetX = 0, 3: offsetY = 0 }) => ({
         x: Math.max((noteCenter?.x ?? findTimeX(measure, time)) + offsetX, minimumX),
         y: originY + denormalizeStaffOffset(y) + offsetY,
     }));

@@ -39,13 +39,14 @@ export function createBoundsIndex(
     const notes: NoteBounds[] = [];
     const lyrics: LyricBounds[] = [];
     for (const staff of staves) {
+        const { partId: part, staffIndex } = staff;
         for (const element of staff.elements) {
-            const { noteIndex, onset, verse, text } = element;
+            const { kind, measure, noteIndex, onset, verse, text, x, y, width, height } = element;
             if (noteIndex === undefined || onset === undefined) {
                 continue;
             }
-            const timeFraction = onset / getDuration(element.measure);
-            const box = { ...createElementBox(element, staff), noteIndex, timeFraction };
+            const timeFraction = onset / getDuration(measure);
+            const box = { kind, part, staffIndex, measure, noteIndex, timeFraction, x, y: staff.y + y, width, height };
             if (verse === undefined || text === undefined) {
                 notes.push(box);
             } else {

@@ -34,11 +34,7 @@ export function getLayerId({ visibility, workspaceId }: Pick<AnnotationRecord, '
     return visibility === 'shared' && workspaceId !== null ? workspaceId : PRIVATE_LAYER_ID;
 }
 
-function addOwnership(annotation: Annotation, record: LiveAnnotationRecord): ScoreAnnotation {
-    const { scoreId, authorId, visibility, workspaceId, updatedAt } = record;
-    return { ...annotation, scoreId, authorId, visibility, workspaceId, updatedAt };
-}
-
+/** Completes the records in place, because copying each annotation would cost more than parsing it. */
 function placeRecords(records: readonly LiveAnnotationRecord[], score: ScoreEdition): AnnotationListing {
     const placed: ScoreAnnotation[] = [];
     const orphaned: ScoreAnnotation[] = [];
@@ -46,10 +42,10 @@ function placeRecords(records: readonly LiveAnnotationRecord[], score: ScoreEdit
         const stored = parseAnnotation(record);
         const followed = stored && followEdition(stored, score.measureMappings ?? []);
         if (followed) {
-            const anchor = { ...followed.anchor, scoreVersion: score.version };
-            placed.push(addOwnership({ ...followed, anchor }, record));
+            followed.anchor.scoreVersion = score.version;
+            placed.push(Object.assign(record, followed));
         } else if (stored) {
-            orphaned.push(addOwnership(stored, record));
+            orphaned.push(Object.assign(record, stored));
         }
     }
     return { placed, orphaned };
@@ -57,7 +53,11 @@ function placeRecords(records: readonly LiveAnnotationRecord[], score: ScoreEdit
 
 export function findScoreAnnotation(db: Database, score: ScoreEdition, id: string): ScoreAnnotation | null {
     const record = findRecord(db, 'annotation', id);
-    return record && !record.deleted ? (placeRecords([record], score).placed[0] ?? null) : null;
+    if (!record) {
+        return null;
+    }
+    const { deleted: isDeleted, ...liveRecord } = record;
+    return isDeleted ? null : (placeRecords([liveRecord], score).placed[0] ?? null);
 }
 
 export function listScoreAnnotations(db: Database, score: ScoreEdition): AnnotationListing {

@@ -9,9 +9,12 @@ const FIRST_MEASURE = sql`json_extract(anchor, '$.measure')`;
 const LAST_MEASURE = sql`coalesce(json_extract(payload, '$.lastMeasure'), ${FIRST_MEASURE})`;
 const SCORE_VERSION = sql`json_extract(anchor, '$.scoreVersion')`;
 
-const RECORD_JSON = sql`json_object(
-    'id', id, 'scoreId', score_id, 'authorId', author_id, 'visibility', visibility, 'workspaceId', workspace_id,
-    'type', type, 'color', color, 'anchor', json(anchor), 'payload', json(payload), 'updatedAt', updated_at
+// `anchor` and `payload` hold JSON already. They are concatenated, because SQLite's JSON functions would parse them.
+const RECORD_JSON = sql`concat(
+    '{"id":', json_quote(id), ',"scoreId":', json_quote(score_id), ',"authorId":', json_quote(author_id),
+    ',"visibility":', json_quote(visibility), ',"workspaceId":', json_quote(workspace_id),
+    ',"type":', json_quote(type), ',"color":', json_quote(color), ',"updatedAt":', json_quote(updated_at),
+    ',"anchor":', anchor, ',"payload":', payload, '}'
 )`;
 
 export type LiveAnnotationRecord = Omit<AnnotationRecord, 'deleted'>;
@@ -28,8 +31,8 @@ function selectLiveRows(columns: SQL, scoreId: string, condition: SQL): SQL {
 
 /** SQLite returns all rows as one JSON value, which is several times quicker to read than column by column. */
 function readAsJson<Row>(db: Database, rowJson: SQL, query: SQL): Row[] {
-    const { json } = db.get<{ json: string }>(sql`select json_group_array(${rowJson}) as json from (${query})`);
-    return JSON.parse(json) as Row[];
+    const { items } = db.get<{ items: string | null }>(sql`select group_concat(${rowJson}) as items from (${query})`);
+    return JSON.parse(`[${items ?? ''}]`) as Row[];
 }
 
 function readRecords(db: Database, scoreId: string, condition: SQL): LiveAnnotationRecord[] {

@@ -20,7 +20,7 @@ const MAX_WRAPPED_HEIGHT = 5;
 const TIME_SIGNATURE_WIDTH = 2;
 const TEXT_MARGIN = 3;
 
-interface PlacedDirection {
+export interface PlacedDirection {
     readonly direction: Direction;
     readonly measure: PlacedMeasure;
 }
@@ -107,9 +107,11 @@ function createTextItem(
 }
 
 /** At one time, signs come before words. */
+function getRank({ direction }: PlacedDirection): number {
+    return isDynamic(direction) || isSectionSign(direction) ? 0 : 1;
+}
+
 export function createTextItems(context: SystemContext, staff: StaffCanvas, directions: PlacedDirection[]): RowItem[] {
-    const getRank = ({ direction }: PlacedDirection): number =>
-        isDynamic(direction) || isSectionSign(direction) ? 0 : 1;
     directions.sort(
         (first, second) =>
             first.measure.firstMeasure - second.measure.firstMeasure ||
@@ -118,14 +120,14 @@ export function createTextItems(context: SystemContext, staff: StaffCanvas, dire
     );
     const items: RowItem[] = [];
     directions.forEach((placed, index) => {
-        const previous = directions[index - 1];
+        const previous = index > 0 ? directions[index - 1] : undefined;
         const isSimultaneous =
             previous?.measure === placed.measure && previous.direction.onset === placed.direction.onset;
         // Exporters repeat a dynamic for each voice.
         if (isSimultaneous && JSON.stringify(previous.direction.items) === JSON.stringify(placed.direction.items)) {
             return;
         }
-        const item = createTextItem(context, staff, placed, items[items.length - 1], isSimultaneous);
+        const item = createTextItem(context, staff, placed, items.at(-1), isSimultaneous);
         if (item) {
             items.push(item);
         }

@@ -5,7 +5,7 @@ import { drawRows, type RowItem, type RowStyle } from '../rows';
 import type { StaffCanvas } from '../staffCanvas';
 import type { PlacedPart, SystemContext } from '../systemContext';
 import { createLineItems, isDirectionLine } from './directionLines';
-import { createTextItems, WORD_GAP } from './directionTexts';
+import { createTextItems, type PlacedDirection, WORD_GAP } from './directionTexts';
 
 const DIRECTION_ROW: RowStyle = { maxGap: 2.5, padding: 0.4, staffPadding: 0.8 };
 const SYSTEM_DIRECTION_ROW: RowStyle = { maxGap: 1.5, padding: 0.5, staffPadding: 1 };
@@ -20,38 +20,57 @@ function isSung({ staves, measures }: PlacedPart): boolean {
     return staves.length === 1 && measures.reduce((count, { layout }) => count + layout.syllables.length, 0) > 1;
 }
 
+function listStaffDirections(part: PlacedPart): PlacedDirection[] {
+    const directions: PlacedDirection[] = [];
+    for (const { measure, layout } of part.measures) {
+        for (const direction of layout.source.directions ?? []) {
+            if (!getPedalSign(direction)) {
+                directions.push({ direction, measure });
+            }
+        }
+    }
+    return directions;
+}
+
+function getSide(placement: Placement, isVocal: boolean): Side {
+    return placement === 'above' || isVocal ? ABOVE : BELOW;
+}
+
+function getLinePlacement({ placement, kind }: Spanner): Placement {
+    return placement ?? (kind === 'hairpin' ? 'below' : 'above');
+}
+
 /** Words, dynamics, hairpins and dashes. They go above a sung staff, and avoid stems that cross between staves. */
 export function drawDirections(context: SystemContext, part: PlacedPart): void {
-    const directions = part.measures.flatMap(
-        ({ measure, layout }) =>
-            layout.source.directions
-                ?.filter((direction) => !getPedalSign(direction))
-                .map((direction) => ({ direction, measure })) ?? [],
-    );
+    const directions = listStaffDirections(part);
     const lines = part.spanners.filter(isDirectionLine);
     if (directions.length === 0 && lines.length === 0) {
         return;
     }
     const isVocal = isSung(part);
-    const getSide = (placement: Placement): Side => (placement === 'above' || isVocal ? ABOVE : BELOW);
-    const getLineSide = ({ placement, kind }: Spanner): Side =>
-        getSide(placement ?? (kind === 'hairpin' ? 'below' : 'above'));
     for (const staff of part.staves) {
-        const items: Record<Side, RowItem[]> = { [ABOVE]: [], [BELOW]: [] };
+        const itemsAbove: RowItem[] = [];
+        const itemsBelow: RowItem[] = [];
         for (const side of SIDES) {
             const ownDirections = directions.filter(
-                ({ direction }) => direction.staffIndex === staff.staffIndex && getSide(direction.placement) === side,
+                ({ direction }) =>
+                    direction.staffIndex === staff.staffIndex && getSide(direction.placement, isVocal) === side,
             );
-            const textItems = createTextItems(context, staff, ownDirections);
             const ownLines = lines.filter(
-                (line) => line.start.staffIndex === staff.staffIndex && getLineSide(line) === side,
+                (line) =>
+                    line.start.staffIndex === staff.staffIndex && getSide(getLinePlacement(line), isVocal) === side,
             );
-            for (const item of [...textItems, ...createLineItems(context, staff, ownLines, textItems)]) {
-                items[isCrossed(staff, side, item) ? getOppositeSide(side) : side].push(item);
+            if (ownDirections.length === 0 && ownLines.length === 0) {
+                continue;
+            }
+            const textItems = createTextItems(context, staff, ownDirections);
+            for (const item of textItems.concat(createLineItems(context, staff, ownLines, textItems))) {
+                const freeSide = isCrossed(staff, side, item) ? getOppositeSide(side) : side;
+                (freeSide === ABOVE ? itemsAbove : itemsBelow).push(item);
             }
         }
-        drawRows(staff, items[ABOVE], ABOVE, DIRECTION_ROW);
-        drawRows(staff, items[BELOW], BELOW, DIRECTION_ROW);
+        drawRows(staff, itemsAbove, ABOVE, DIRECTION_ROW);
+        drawRows(staff, itemsBelow, BELOW, DIRECTION_ROW);
     }
 }
 

@@ -1,4 +1,5 @@
 import { getGlyph, isGlyphName } from '../../fonts/glyphs';
+import { LruCache } from '../../layout/lruCache';
 import { isVisible } from '../../layout/passes/chords';
 import { ABOVE, BELOW, getOutermost, type Side, toSide } from '../../layout/staffGeometry';
 import { type GlyphGroup, setGlyphRow } from '../../layout/symbols/glyphGroup';
@@ -12,6 +13,10 @@ const NUMBER_GAP = 0.3;
 const PADDING = 0.35;
 const HOOK_LENGTH = 0.55;
 const MAX_SLOPE = 0.2;
+
+// Nearly all tuplets of a score have the same few labels.
+const CACHED_LABEL_COUNT = 16;
+const labels = new LruCache<string, GlyphGroup>(CACHED_LABEL_COUNT);
 
 function setLabel(label: string): GlyphGroup {
     const names = Array.from(label, (character) => (character === ':' ? 'tupletColon' : `tuplet${character}`));
@@ -76,7 +81,7 @@ function drawBracket(chords: readonly PlacedChord[], label: GlyphGroup, side: Si
 
 function drawTuplet(tuplet: Tuplet, members: readonly PlacedChord[]): void {
     const visible = members.filter(({ layout }) => isVisible(layout) && !layout.chord.grace);
-    const label = setLabel(tuplet.label);
+    const label = labels.getOrCreate(tuplet.label, setLabel);
     if (visible.length === 0) {
         return;
     }
