@@ -4,6 +4,8 @@ import { getChromiumLaunchOptions } from './dev/launcher/chromium';
 export default defineConfig({
     globalSetup: './e2e/support/globalSetup.ts',
     fullyParallel: true,
+    // Tests spend much of their time waiting for playback and sync, so two workers suit two cores.
+    workers: 2,
     forbidOnly: Boolean(process.env.CI),
     timeout: 180_000,
     expect: { timeout: 30_000 },
