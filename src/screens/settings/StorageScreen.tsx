@@ -29,7 +29,7 @@ function CloudStorageCard(): ReactElement {
                 {usage ? `${prettyBytes(usage.usedBytes)} of ${prettyBytes(usage.quotaBytes)} used` : 'Measuring…'}
             </Text>
             <ProgressBar label="Cloud storage used" fraction={usage ? usage.usedBytes / usage.quotaBytes : 0} />
-            <Text variant="caption">Your own scores and recordings. Deleted ones count for 30 more days.</Text>
+            <Text variant="caption">Your own scores and recordings. Those shared with you don’t count.</Text>
         </Card>
     );
 }
