@@ -143,15 +143,15 @@ test('auto-scroll keeps the measure at one third, pauses on a tap, follows a dra
     const isSystemAtOneThird = async () => {
         const panel = await page.getByRole('region', { name: 'Auto-scroll' }).boundingBox();
         const thirdY = TOP_BAR_HEIGHT_PX + (panel.y - TOP_BAR_HEIGHT_PX) / 3;
-        return page
-            .getByTestId(/^measure-highlight/)
-            .evaluateAll(
-                (highlights, y) =>
-                    highlights
-                        .map((highlight) => highlight.parentElement.getBoundingClientRect())
-                        .some((system) => system.top <= y && y <= system.bottom),
-                thirdY,
-            );
+        return page.getByTestId(/^measure-highlight/).evaluateAll(
+            (highlights, y) =>
+                highlights
+                    // The highlight can move to the next system between the query and this call.
+                    .filter((highlight) => highlight.isConnected)
+                    .map((highlight) => highlight.parentElement.getBoundingClientRect())
+                    .some((system) => system.top <= y && y <= system.bottom),
+            thirdY,
+        );
     };
 
     await getButton(page, 'Scroll').click();

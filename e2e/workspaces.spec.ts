@@ -165,11 +165,11 @@ test('an invite sent while SMTP is down is mailed later, and joins once the addr
     await expect.poll(async () => (await inbox.getMailbox(email)).messages.length).toBe(2);
 
     const tenorPage = await openDevice(await createUser({ displayName: 'Tenor', email }));
-    await openTab(tenorPage, 'Workspaces');
     await expect(tenorPage.getByText('Been invited? Verify your email address to join.')).toBeVisible();
     await getButton(tenorPage, 'Verify').click();
     await tenorPage.getByRole('textbox', { name: /code/i }).fill(await inbox.waitForCode(email));
     await tenorPage.getByRole('button', { name: /^Verify/ }).click();
+    await openTab(tenorPage, 'Workspaces');
     await tenorPage.getByRole('button', { name: 'Chamber choir, 2 members' }).click();
 
     await getButton(tenorPage, 'Workspace options').click();
