@@ -10,14 +10,18 @@ export interface TextStore {
     write(path: string, text: string): void;
 }
 
-/** One part's consecutive measures: a line of JSON each, parsed when first read. */
+/**
+ * One part's consecutive measures: a line of JSON each, parsed when first read. Most measures have the same clefs and
+ * signatures, so the file's first line lists the distinct values of `staves`, and each measure has an index instead.
+ */
 interface Chunk {
+    readonly distinctStaves: readonly PartMeasure['staves'][];
     readonly lines: readonly string[];
     readonly measures: PartMeasure[];
 }
 
 /** Increase it whenever the model or the importer's output changes, so that older caches read as missing. */
-const MODEL_VERSION = 1;
+const MODEL_VERSION = 2;
 const MEASURES_PER_CHUNK = 32;
 // Bounds memory while a long score is scrolled: the chunks around the screen stay loaded, the others are dropped.
 const LOADED_CHUNKS_PER_PART = 4;
@@ -30,17 +34,37 @@ function getChunkPath(directory: string, partIndex: number, chunkIndex: number):
     return `${directory}/v${MODEL_VERSION}/${partIndex}-${chunkIndex}.jsonl`;
 }
 
+function serializeChunk(measures: readonly PartMeasure[]): string {
+    const stavesTexts = measures.map(({ staves }) => JSON.stringify(staves));
+    const distinctTexts = [...new Set(stavesTexts)];
+    const lines = measures.map((measure, index) =>
+        JSON.stringify({ ...measure, staves: distinctTexts.indexOf(stavesTexts[index]) }),
+    );
+    return [`[${distinctTexts.join()}]`, ...lines].join('\n');
+}
+
+function parseChunk(text: string): Chunk {
+    const [firstLine, ...lines] = text.split('\n');
+    return { distinctStaves: JSON.parse(firstLine), lines, measures: [] };
+}
+
+function parseMeasure({ distinctStaves, lines }: Chunk, lineIndex: number): PartMeasure {
+    const measure = JSON.parse(lines[lineIndex]);
+    measure.staves = distinctStaves[measure.staves];
+    return measure;
+}
+
 function* writeChunks(store: TextStore, directory: string, score: Score): SlicedTask<void> {
     const { header } = score;
     const chunkCount = Math.ceil(header.measures.length / MEASURES_PER_CHUNK);
     for (let partIndex = 0; partIndex < header.parts.length; partIndex++) {
         for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
             const lastPosition = Math.min((chunkIndex + 1) * MEASURES_PER_CHUNK, header.measures.length);
-            const lines: string[] = [];
+            const measures: PartMeasure[] = [];
             for (let position = chunkIndex * MEASURES_PER_CHUNK + 1; position <= lastPosition; position++) {
-                lines.push(JSON.stringify(score.getPartMeasure(partIndex, position)));
+                measures.push(score.getPartMeasure(partIndex, position));
             }
-            store.write(getChunkPath(directory, partIndex, chunkIndex), lines.join('\n'));
+            store.write(getChunkPath(directory, partIndex, chunkIndex), serializeChunk(measures));
             yield (partIndex + chunkIndex / chunkCount) / header.parts.length;
         }
     }
@@ -87,8 +111,7 @@ export function openScoreCache(store: TextStore, directory: string): Score | nul
             );
             chunks.delete(farthestIndex);
         }
-        const lines = store.readText(getChunkPath(directory, partIndex, chunkIndex)).split('\n');
-        const chunk = { lines, measures: [] };
+        const chunk = parseChunk(store.readText(getChunkPath(directory, partIndex, chunkIndex)));
         chunks.set(chunkIndex, chunk);
         return chunk;
     }
@@ -100,7 +123,7 @@ export function openScoreCache(store: TextStore, directory: string): Score | nul
             const chunkIndex = Math.floor((position - 1) / MEASURES_PER_CHUNK);
             const lineIndex = (position - 1) % MEASURES_PER_CHUNK;
             const chunk = chunksByPart[partIndex].get(chunkIndex) ?? loadChunk(partIndex, chunkIndex);
-            chunk.measures[lineIndex] ??= JSON.parse(chunk.lines[lineIndex]);
+            chunk.measures[lineIndex] ??= parseMeasure(chunk, lineIndex);
             return chunk.measures[lineIndex];
         },
     };
