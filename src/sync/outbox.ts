@@ -12,6 +12,9 @@ export type OutboxOp = typeof outboxOps.$inferSelect;
 /** Ops from this rank on take access away, so they follow the edits that may need that access. */
 export const FIRST_REVOCATION_RANK = ENTITY_NAMES.length;
 
+// A character takes at most 3 bytes of UTF-8, which keeps a push under the server's 4 MB.
+export const MAX_PUSH_CHARACTERS = 1_000_000;
+
 // Older ones belong to requests that ended long ago.
 const MAX_RESENT_OP_IDS = 3;
 
@@ -25,7 +28,11 @@ export function getOpRecord(op: Pick<OutboxOp, 'entity' | 'body'>): EntityRecord
  * used with the newer body, it is only a replay.
  */
 export function listWireOpIds(op: OutboxOp): string[] {
-    return [...op.replacedOpIds.slice(-MAX_RESENT_OP_IDS), op.id];
+    if (op.replacedOpIds.length === 0) {
+        return [op.id];
+    }
+    const fittingCopyCount = Math.max(1, Math.floor(MAX_PUSH_CHARACTERS / JSON.stringify(op.body).length));
+    return [...op.replacedOpIds.slice(-MAX_RESENT_OP_IDS), op.id].slice(-fittingCopyCount);
 }
 
 function isRevocation({ entity, record }: EntityRecord, userId: string): boolean {

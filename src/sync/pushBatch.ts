@@ -3,13 +3,11 @@ import { inList, type Database } from '../storage/database';
 import type { EntityRecord, FolderRecord } from '../storage/entities';
 import { findRecord } from '../storage/records';
 import { localFiles, outboxOps } from '../storage/schema';
-import { FIRST_REVOCATION_RANK, getOpRecord, listWireOpIds, type OutboxOp } from './outbox';
+import { FIRST_REVOCATION_RANK, getOpRecord, listWireOpIds, MAX_PUSH_CHARACTERS, type OutboxOp } from './outbox';
 import { isAttemptDue } from './retryPolicy';
 
 // Well under the server's limit of 500, so that handling one batch does not hold the thread for long.
 const MAX_BATCH_OPS = 100;
-// A character takes at most 3 bytes of UTF-8, which keeps a batch under the server's 4 MB.
-const MAX_BATCH_CHARACTERS = 1_000_000;
 
 /** Names a share link by its natural key, which is how a shared annotation refers to it. */
 function getShareKey(workspaceId: string | null, scoreId: string): string {
@@ -88,7 +86,7 @@ function selectSendableOps(db: Database, candidates: readonly OutboxOp[]): Outbo
             continue;
         }
         characterCount += JSON.stringify(op.body).length * listWireOpIds(op).length;
-        if (batch.length > 0 && characterCount > MAX_BATCH_CHARACTERS) {
+        if (batch.length > 0 && characterCount > MAX_PUSH_CHARACTERS) {
             break;
         }
         batch.push(op);
