@@ -47,7 +47,7 @@ export const LIBRARY_CREDITS: readonly Credit[] = [
     {
         name: 'JavaScript libraries',
         attribution:
-            'axios, date-fns, encoding-sniffer, @exodus/bytes, fast-xml-parser, fflate, ical-generator, mitt, pretty-bytes, React Hook Form, TanStack Query, uuid, Zod and Zustand.',
+            'axios, date-fns, encoding-sniffer, @exodus/bytes, fast-xml-parser, fflate, ical-generator, pretty-bytes, React Hook Form, TanStack Query, uuid, Zod and Zustand.',
         licence: 'MIT License',
     },
     { name: 'Drizzle ORM', attribution: 'Reads and writes your library.', licence: 'Apache License 2.0' },
