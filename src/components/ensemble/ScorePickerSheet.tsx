@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useScoreOutlines } from '../../hooks/ensemble/useScoreOutlines';
 import type { ScoreOutline } from '../../storage/workspaces/workspaceRepository';
 import { spacing } from '../../theme';
-import { formatCount } from '../library/libraryText';
+import { QueryFallback } from '../app/QueryFallback';
+import { formatCount } from '../app/formatCount';
 import { Button, ChoiceRow, EmptyState, FieldError, SearchField, Sheet } from '../ui';
-import { QueryFallback } from './QueryFallback';
 import { joinDetails } from './ensembleText';
 import { filterByText } from './filterByText';
 

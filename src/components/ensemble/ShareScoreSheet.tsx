@@ -8,10 +8,10 @@ import {
     type ShareTarget,
     type SharingState,
 } from '../../services/workspaces/scoreSharing';
+import { QueryFallback } from '../app/QueryFallback';
+import { formatCount } from '../app/formatCount';
 import { runReportingErrors } from '../app/runReportingErrors';
-import { formatCount } from '../library/libraryText';
 import { Avatar, Banner, Button, EmptyState, Row, RowGroup, Sheet, SwitchRow, Text } from '../ui';
-import { QueryFallback } from './QueryFallback';
 import { formatScoreNames, joinDetails } from './ensembleText';
 import { confirmUnsharing, promptNewWorkspace } from './workspaceDialogs';
 

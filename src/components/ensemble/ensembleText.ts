@@ -1,7 +1,7 @@
 import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import type { WorkspaceRole } from '../../services/permissions';
 import type { Setlist } from '../../services/setlists/setlistQueries';
-import { formatCount } from '../library/libraryText';
+import { formatCount } from '../app/formatCount';
 
 export const ROLE_LABELS: Record<WorkspaceRole, string> = { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' };
 

@@ -1,9 +1,5 @@
 import { format, isSameDay, isSameYear, subDays } from 'date-fns';
-
-/** "1 score", "1,200 scores". `noun` must have a regular plural. */
-export function formatCount(count: number, noun: string): string {
-    return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { formatCount } from '../app/formatCount';
 
 /** "2 folders · 9 scores", without the kinds whose count is 0. */
 export function formatContents(folderCount: number, scoreCount: number, separator = ' · '): string {

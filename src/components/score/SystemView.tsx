@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScoreHeader } from '../../notation/model';
-import { formatCount } from '../library/libraryText';
+import { formatCount } from '../app/formatCount';
 import { DrawingTile } from './DrawingTile';
 import { ShapeLayer } from './ShapeLayer';
 import type { MountedSystem, SystemOverlayRenderer } from './scoreViewTypes';

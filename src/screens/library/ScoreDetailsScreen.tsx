@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
-import { QueryFallback } from '../../components/ensemble/QueryFallback';
-import { OfflineBanner } from '../../components/library/OfflineBanner';
+import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { QueryFallback } from '../../components/app/QueryFallback';
 import { Button, EmptyState, Row, RowGroup, Screen } from '../../components/ui';
 import { useScoreDetails, type ScoreDetails } from '../../hooks/library/useScoreDetails';
 import { useAccount } from '../../hooks/useAccount';

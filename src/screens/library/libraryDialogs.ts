@@ -1,5 +1,6 @@
+import { formatCount } from '../../components/app/formatCount';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
-import { formatContents, formatCount } from '../../components/library/libraryText';
+import { formatContents } from '../../components/library/libraryText';
 import { showChoiceDialog, showConfirmDialog, showPromptDialog, showToast, showUndoToast } from '../../components/ui';
 import type { Account } from '../../services/account/Account';
 import { describeError } from '../../services/account/describeError';

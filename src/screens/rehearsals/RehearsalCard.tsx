@@ -1,8 +1,8 @@
 import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../components/app/formatCount';
 import { SyncFailureChip } from '../../components/ensemble/SyncFailureChip';
-import { formatCount } from '../../components/library/libraryText';
 import { Card, Chip, Icon, Text, type IconName } from '../../components/ui';
 import type { Rehearsal } from '../../services/rehearsals/rehearsalQueries';
 import { formatLongDate, formatTimeRange, getPeriod } from '../../services/rehearsals/rehearsalSchedule';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { UnavailableScreen } from '../../components/app/QueryFallback';
+import { formatCount } from '../../components/app/formatCount';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
-import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
 import { UnsharedScoresBanner } from '../../components/ensemble/UnsharedScoresBanner';
 import { formatMinutes, formatSetlistSize, joinDetails } from '../../components/ensemble/ensembleText';
-import { OfflineBanner } from '../../components/library/OfflineBanner';
-import { formatCount } from '../../components/library/libraryText';
 import {
     Button,
     Card,

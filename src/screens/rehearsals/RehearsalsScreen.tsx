@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { QueryFallback } from '../../components/app/QueryFallback';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { CardList } from '../../components/ensemble/CardList';
-import { QueryFallback } from '../../components/ensemble/QueryFallback';
-import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { Button, EmptyState, Screen, SegmentedControl, Text } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/ensemble/useCurrentTime';
 import { useRehearsals } from '../../hooks/ensemble/useRehearsals';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../components/library/libraryText';
+import { formatCount } from '../../components/app/formatCount';
 import { Banner, Icon, Text } from '../../components/ui';
 import { useFileReadiness } from '../../hooks/ensemble/useFileReadiness';
 import { describeError } from '../../services/account/describeError';

@@ -4,11 +4,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
+import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { UnavailableScreen } from '../../components/app/QueryFallback';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
-import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
 import { UnsharedScoresBanner } from '../../components/ensemble/UnsharedScoresBanner';
 import { MISSING_SCORE_TITLE } from '../../components/ensemble/ensembleText';
-import { OfflineBanner } from '../../components/library/OfflineBanner';
 import {
     Button,
     EmptyState,

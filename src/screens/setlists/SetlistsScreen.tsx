@@ -1,11 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { QueryFallback } from '../../components/app/QueryFallback';
 import { CardList } from '../../components/ensemble/CardList';
-import { QueryFallback } from '../../components/ensemble/QueryFallback';
 import { SyncFailureChip } from '../../components/ensemble/SyncFailureChip';
 import { formatSetlistSize, joinDetails } from '../../components/ensemble/ensembleText';
-import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { Button, Card, EmptyState, Icon, Screen, Text } from '../../components/ui';
 import { useSetlists } from '../../hooks/ensemble/useSetlists';
 import type { Setlist } from '../../services/setlists/setlistQueries';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { FormSubmit } from '../../components/app/FormSubmit';
+import { formatCount } from '../../components/app/formatCount';
 import { CURRENT_PASSWORD_INPUT } from '../../components/app/inputPresets';
-import { formatCount } from '../../components/library/libraryText';
 import {
     FormTextField,
     Row,

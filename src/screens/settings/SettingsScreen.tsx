@@ -1,8 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
+import { OfflineBanner } from '../../components/app/OfflineBanner';
 import { VerifyEmailBanner } from '../../components/app/VerifyEmailBanner';
-import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { DefaultStaffSizeSetting } from '../../components/score/DefaultStaffSizeSetting';
 import { Avatar, Row, RowGroup, Screen, SectionHeader, Text } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';

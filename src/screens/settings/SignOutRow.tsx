@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { formatCount } from '../../components/app/formatCount';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
-import { formatCount } from '../../components/library/libraryText';
 import { Row, showConfirmDialog } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';

@@ -1,4 +1,4 @@
-import { formatCount } from '../../components/library/libraryText';
+import { formatCount } from '../../components/app/formatCount';
 import type { IconName, Tone } from '../../components/ui';
 import { describeErrorCode } from '../../services/account/describeError';
 import type { SyncNotice } from '../../sync/notices';

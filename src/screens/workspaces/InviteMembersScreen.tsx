@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
-import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
+import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { UnavailableScreen } from '../../components/app/QueryFallback';
+import { formatCount } from '../../components/app/formatCount';
 import { joinDetails, ROLE_DESCRIPTIONS, ROLE_LABELS } from '../../components/ensemble/ensembleText';
-import { OfflineBanner } from '../../components/library/OfflineBanner';
-import { formatCount } from '../../components/library/libraryText';
 import {
     Button,
     Chip,

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { formatCount } from '../../components/app/formatCount';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { confirmUnsharing } from '../../components/ensemble/workspaceDialogs';
 import { ScoreCard } from '../../components/library/ScoreCard';
-import { formatCount } from '../../components/library/libraryText';
 import { showActionSheet } from '../../components/ui';
 import type { WorkspaceDetails } from '../../hooks/ensemble/useWorkspaces';
 import { useAccount } from '../../hooks/useAccount';

@@ -1,11 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { UnavailableScreen } from '../../components/app/QueryFallback';
 import { CardList } from '../../components/ensemble/CardList';
-import { UnavailableScreen } from '../../components/ensemble/QueryFallback';
 import { joinDetails } from '../../components/ensemble/ensembleText';
 import { filterByText } from '../../components/ensemble/filterByText';
-import { OfflineBanner } from '../../components/library/OfflineBanner';
 import { Button, Card, EmptyState, Screen, ScreenTitle, SearchField } from '../../components/ui';
 import { useWorkspace } from '../../hooks/ensemble/useWorkspaces';
 import { hasPermission } from '../../services/permissions';

@@ -1,12 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { QueryFallback, UnavailableScreen } from '../../components/app/QueryFallback';
+import { formatCount } from '../../components/app/formatCount';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { CardList } from '../../components/ensemble/CardList';
-import { QueryFallback, UnavailableScreen } from '../../components/ensemble/QueryFallback';
 import { ScorePickerSheet } from '../../components/ensemble/ScorePickerSheet';
 import { filterByText } from '../../components/ensemble/filterByText';
-import { OfflineBanner } from '../../components/library/OfflineBanner';
-import { formatCount } from '../../components/library/libraryText';
 import {
     EmptyState,
     IconButton,

@@ -1,15 +1,15 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { QueryFallback } from '../../components/app/QueryFallback';
 import { VerifyEmailBanner } from '../../components/app/VerifyEmailBanner';
+import { formatCount } from '../../components/app/formatCount';
 import { CardList } from '../../components/ensemble/CardList';
-import { QueryFallback } from '../../components/ensemble/QueryFallback';
 import { SyncFailureChip } from '../../components/ensemble/SyncFailureChip';
 import { joinDetails, ROLE_LABELS } from '../../components/ensemble/ensembleText';
 import { promptNewWorkspace } from '../../components/ensemble/workspaceDialogs';
 import { NewContentDot } from '../../components/library/NewContentDot';
-import { OfflineBanner } from '../../components/library/OfflineBanner';
-import { formatCount } from '../../components/library/libraryText';
 import { Avatar, Button, Card, Chip, EmptyState, Icon, Screen, Text } from '../../components/ui';
 import { useHasNewScores, useWorkspaces } from '../../hooks/ensemble/useWorkspaces';
 import { useAccount } from '../../hooks/useAccount';

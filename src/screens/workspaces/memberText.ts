@@ -1,5 +1,5 @@
+import { formatCount } from '../../components/app/formatCount';
 import { joinDetails } from '../../components/ensemble/ensembleText';
-import { formatCount } from '../../components/library/libraryText';
 import type { Member } from '../../services/workspaces/workspaceQueries';
 
 /** "3 members · 1 invited". */

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner } from '../../../components/library/OfflineBanner';
+import { OfflineBanner } from '../../../components/app/OfflineBanner';
 import { ErrorState, LoadingState, SearchField, useHardwareBack } from '../../../components/ui';
 import { useLibraryListing } from '../../../hooks/library/useLibraryQueries';
 import { usePreference } from '../../../hooks/usePreference';

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../components/app/formatCount';
 import { FolderCard } from '../../../components/library/FolderCard';
 import { ScoreCard } from '../../../components/library/ScoreCard';
-import { formatContents, formatCount, formatLastOpened } from '../../../components/library/libraryText';
+import { formatContents, formatLastOpened } from '../../../components/library/libraryText';
 import { SectionHeader } from '../../../components/ui';
 import { usePreference } from '../../../hooks/usePreference';
 import type { FolderSummary, SharedSummary } from '../../../services/library/libraryListing';

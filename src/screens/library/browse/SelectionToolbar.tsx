@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../components/app/formatCount';
 import { runReportingErrors } from '../../../components/app/runReportingErrors';
-import { formatCount } from '../../../components/library/libraryText';
 import { Icon, showActionSheet, showToast, Text, Touchable, type IconName } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
 import { setKeepOffline } from '../../../services/account/offlineFiles';

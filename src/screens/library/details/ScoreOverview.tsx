@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../components/app/formatCount';
 import { formatTime } from '../../../components/app/formatTime';
 import { ScoreOpening } from '../../../components/library/ScoreOpening';
-import { formatCount } from '../../../components/library/libraryText';
 import { Card, Chip, Text } from '../../../components/ui';
 import { useScoreCardState } from '../../../hooks/library/useScoreCardState';
 import type { ScoreRecord } from '../../../storage/entities';

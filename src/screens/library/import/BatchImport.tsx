@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner } from '../../../components/library/OfflineBanner';
-import { formatCount } from '../../../components/library/libraryText';
+import { OfflineBanner } from '../../../components/app/OfflineBanner';
+import { formatCount } from '../../../components/app/formatCount';
 import {
     Banner,
     Button,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner } from '../../../components/library/OfflineBanner';
+import { OfflineBanner } from '../../../components/app/OfflineBanner';
 import { ScoreOpening } from '../../../components/library/ScoreOpening';
 import {
     Banner,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { formatCount } from '../../../components/library/libraryText';
+import { formatCount } from '../../../components/app/formatCount';
 import { EmptyState, ErrorState, LoadingState, Text, useIsWideLayout } from '../../../components/ui';
 import { useSearchResults } from '../../../hooks/library/useLibraryQueries';
 import { useAccount } from '../../../hooks/useAccount';

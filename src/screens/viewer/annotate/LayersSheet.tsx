@@ -1,7 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../../components/library/libraryText';
+import { formatCount } from '../../../components/app/formatCount';
 import {
     Banner,
     EmptyState,

@@ -4,7 +4,7 @@ import { useIsSessionExpired } from '../../hooks/account/useIsSessionExpired';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Banner } from '../ui';
-import { formatCount } from './libraryText';
+import { formatCount } from './formatCount';
 
 /** Says why changes are not reaching the server. Renders nothing while they are. */
 export function OfflineBanner(): ReactElement | null {
