@@ -7,11 +7,14 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { playHaptic } from './haptics';
 import { useOverlayStore, type ToastMessage } from './overlayStore';
+import { useIsWideLayout } from './useIsWideLayout';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
 /** Clears the tab bar and the viewer's toolbar. */
 const MIN_BOTTOM_OFFSET = 108;
+/** A wide layout has a side rail, and a toolbar of one row. */
+const WIDE_MIN_BOTTOM_OFFSET = 72;
 
 /** Replaces the visible toast. */
 export function showToast(message: string, action?: ToastMessage['action']): void {
@@ -35,12 +38,13 @@ export function Toast({ toast }: { readonly toast: ToastMessage }): ReactElement
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const { dialogs, openSheetCount, toastClearance } = useOverlayStore();
+    const minBottomOffset = useIsWideLayout() ? WIDE_MIN_BOTTOM_OFFSET : MIN_BOTTOM_OFFSET;
     const { message, action, isError } = toast;
     // A sheet or a dialog has its buttons where the toast would be.
     const position =
         dialogs.length + openSheetCount > 0
             ? { top: insets.top + spacing.sm }
-            : { bottom: insets.bottom + Math.max(MIN_BOTTOM_OFFSET, toastClearance + spacing.md) };
+            : { bottom: insets.bottom + Math.max(minBottomOffset, toastClearance + spacing.md) };
 
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(toast.message);

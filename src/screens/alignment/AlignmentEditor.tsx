@@ -117,7 +117,7 @@ export function AlignmentEditor({ score, audio, onClose }: AlignmentEditorProps)
                 ]}
             >
                 <IconButton icon="close" label="Close" onPress={onClose} />
-                <Text variant="section" role="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+                <Text variant="section" role="heading" numberOfLines={2} adjustsFontSizeToFit style={styles.title}>
                     {ALIGNMENT_TITLE}
                 </Text>
                 <IconButton
