@@ -3,13 +3,9 @@ import type { SqlConnection, SqlResult, SqlValue } from '../../src/device/databa
 
 /** Adapts a sqlite-wasm database, in the browser or under Node, to the app's connection interface. */
 export function createSqliteConnection(database: Database): SqlConnection {
-    const lastRowIdStatement = database.prepare('SELECT last_insert_rowid()');
-
+    // Not kept prepared: sqlite-wasm never frees a database that is closed with a statement still open.
     function getLastInsertRowId(): number {
-        lastRowIdStatement.step();
-        const rowId = Number(lastRowIdStatement.get(0));
-        lastRowIdStatement.reset();
-        return rowId;
+        return Number(database.selectValue('SELECT last_insert_rowid()'));
     }
 
     function runStatement<Row>(
