@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from './eventLoop';
+
 // Short enough that a slice and the step that overruns it stay under 100 ms without a JIT.
 const SLICE_DURATION_MS = 30;
 
@@ -34,7 +36,7 @@ export async function runInSlices<Result>(task: SlicedTask<Result>, options: Sli
             return step.value;
         }
         options.onProgress?.(step.value);
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await yieldToEventLoop();
     }
 }
 

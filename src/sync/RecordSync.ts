@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../notation/eventLoop';
 import { setPreference } from '../storage/preferences';
 import type { SyncContext } from './SyncContext';
 import { settleUploadedFiles } from './files/uploadSettlement';
@@ -76,7 +77,7 @@ export class RecordSync {
 
     private async runLoop(): Promise<void> {
         // Lets the edit that asked for the push render first, and collects the edits of one gesture.
-        await new Promise((resolve) => setTimeout(resolve));
+        await yieldToEventLoop();
         while (this.controller && (this.isPushRequested || this.isPullRequested)) {
             if (this.isPushRequested) {
                 await this.pushNextBatch(this.controller.signal);

@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { yieldToEventLoop } from '../../notation/eventLoop';
 import type { LocalStore } from '../LocalStore';
 import type { Database } from '../database';
 import { getFolderPath, readFolderTree } from '../library/folderTree';
@@ -21,7 +22,7 @@ const RANK = sql`bm25(search_index, 20, 10, 6, 3, 1)`;
 export async function refreshSearchIndex(store: LocalStore): Promise<void> {
     try {
         while (indexStaleBatch(store) === BATCH_SIZE) {
-            await new Promise((resolve) => setTimeout(resolve, 0));
+            await yieldToEventLoop();
         }
     } catch (error) {
         ignoreDiskFullError(error);

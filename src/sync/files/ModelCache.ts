@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { openScoreCache, writeScoreCache } from '../../notation/cache/scoreCache';
+import { yieldToEventLoop } from '../../notation/eventLoop';
 import type { Score } from '../../notation/model';
 import { readScore } from '../../notation/musicxml/readScore';
 import { findRecord } from '../../storage/records';
@@ -87,7 +88,7 @@ export class ModelCache {
         for (let file = this.findUnpreparedFile(); file; file = this.findUnpreparedFile()) {
             // A file that fails here is parsed again when the user opens it, and the viewer shows the reason.
             const model = this.findModel(file) ?? (await this.buildModel(file).catch(() => null));
-            await new Promise((resolve) => setTimeout(resolve));
+            await yieldToEventLoop();
             if (this.controller.signal.aborted) {
                 return;
             }
