@@ -6,13 +6,13 @@ import { useOverlayStore } from './overlayStore';
 
 /** Draws sheets, then dialogs, then the toast over `children`, and hides what they cover from screen readers. */
 export function OverlayProvider({ children }: { readonly children: ReactNode }): ReactElement {
-    const { dialogs, actionSheets, openSheetCount, toast } = useOverlayStore();
+    const { dialogs, actionSheets, openSheetIds, toast } = useOverlayStore();
     const dialog = dialogs.at(0);
     return (
         <View style={styles.layer}>
             <View collapsable={false} aria-hidden={dialog !== undefined} style={styles.layer}>
                 <BottomSheetModalProvider>
-                    <View collapsable={false} aria-hidden={openSheetCount > 0} style={styles.layer}>
+                    <View collapsable={false} aria-hidden={openSheetIds.length > 0} style={styles.layer}>
                         {children}
                     </View>
                     {actionSheets.map(({ id, element }) => (

@@ -4,7 +4,7 @@ import {
     type BottomSheetBackdropProps,
     type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useId, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
@@ -58,12 +58,13 @@ export function Sheet({
     const insets = useSafeAreaInsets();
     const { width } = useWindowDimensions();
     const modalRef = useRef<BottomSheetModal>(null);
+    const sheetId = useId();
 
     useEffect(() => {
         Keyboard.dismiss();
         modalRef.current?.present();
-        return registerOpenSheet();
-    }, []);
+        return registerOpenSheet(sheetId);
+    }, [sheetId]);
 
     // The modal outlives this component while it animates out, and must not close a sheet opened in the meantime.
     const closeIfMounted = useStableCallback(() => {
@@ -78,8 +79,10 @@ export function Sheet({
     });
     useHardwareBack(requestClose);
     const renderBackdrop = useCallback(
-        (backdropProps: BottomSheetBackdropProps) => <SheetBackdrop {...backdropProps} onPress={requestClose} />,
-        [requestClose],
+        (backdropProps: BottomSheetBackdropProps) => (
+            <SheetBackdrop {...backdropProps} sheetId={sheetId} onPress={requestClose} />
+        ),
+        [sheetId, requestClose],
     );
 
     const isList = layout === 'list';

@@ -3,20 +3,33 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { Extrapolation, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '../../theme';
+import { useOverlayStore } from './overlayStore';
 
 interface SheetBackdropProps extends BottomSheetBackdropProps {
+    readonly sheetId: string;
     readonly onPress: () => void;
 }
 
 /** Unlike the library's backdrop, a press only reports itself, so the sheet can ask before it discards a form. */
-export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps): ReactElement {
+export function SheetBackdrop({ animatedIndex, sheetId, onPress }: SheetBackdropProps): ReactElement {
     const { colors } = useTheme();
+    // The backdrop outlives its sheet while it fades, and the user's next tap is meant for the screen beneath.
+    const isOpen = useOverlayStore(({ openSheetIds }) => openSheetIds.includes(sheetId));
     const fadeStyle = useAnimatedStyle(() => ({
         opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], Extrapolation.CLAMP),
     }));
     return (
-        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, fadeStyle]}>
-            <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
+        <Animated.View
+            pointerEvents={isOpen ? 'auto' : 'none'}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, fadeStyle]}
+        >
+            <Pressable
+                testID="sheet-backdrop"
+                aria-hidden
+                tabIndex={-1}
+                onPress={onPress}
+                style={StyleSheet.absoluteFill}
+            />
         </Animated.View>
     );
 }

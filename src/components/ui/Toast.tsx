@@ -37,12 +37,12 @@ function hideToast(): void {
 export function Toast({ toast }: { readonly toast: ToastMessage }): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const { dialogs, openSheetCount, toastClearance } = useOverlayStore();
+    const { dialogs, openSheetIds, toastClearance } = useOverlayStore();
     const minBottomOffset = useIsWideLayout() ? WIDE_MIN_BOTTOM_OFFSET : MIN_BOTTOM_OFFSET;
     const { message, action, isError } = toast;
     // A sheet or a dialog has its buttons where the toast would be.
     const position =
-        dialogs.length + openSheetCount > 0
+        dialogs.length + openSheetIds.length > 0
             ? { top: insets.top + spacing.sm }
             : { bottom: insets.bottom + Math.max(minBottomOffset, toastClearance + spacing.md) };
 

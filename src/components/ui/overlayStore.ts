@@ -16,7 +16,8 @@ interface OverlayState {
     /** A queue: only the first is visible. */
     readonly dialogs: readonly Overlay[];
     readonly actionSheets: readonly Overlay[];
-    readonly openSheetCount: number;
+    /** A sheet that is animating out is no longer listed. */
+    readonly openSheetIds: readonly string[];
     /** The height of the bars at the bottom of the focused screen, which a toast must not cover. */
     readonly toastClearance: number;
     readonly toast: ToastMessage | null;
@@ -25,7 +26,7 @@ interface OverlayState {
 export const useOverlayStore = create<OverlayState>(() => ({
     dialogs: [],
     actionSheets: [],
-    openSheetCount: 0,
+    openSheetIds: [],
     toastClearance: 0,
     toast: null,
 }));
@@ -47,12 +48,13 @@ export function presentOverlay<Result>(
     });
 }
 
-/** Counts a sheet as open until the returned function is called. */
-export function registerOpenSheet(): () => void {
-    useOverlayStore.setState(({ openSheetCount, toast }) => ({
-        openSheetCount: openSheetCount + 1,
+/** Lists a sheet as open until the returned function is called. */
+export function registerOpenSheet(sheetId: string): () => void {
+    useOverlayStore.setState(({ openSheetIds, toast }) => ({
+        openSheetIds: [...openSheetIds, sheetId],
         // A plain confirmation of an earlier action would only cover the sheet.
         toast: toast?.action || toast?.isError ? toast : null,
     }));
-    return () => useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount - 1 }));
+    return () =>
+        useOverlayStore.setState(({ openSheetIds }) => ({ openSheetIds: openSheetIds.filter((id) => id !== sheetId) }));
 }
