@@ -2,13 +2,9 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 import type { ReactElement } from 'react';
-import { TextInput } from 'react-native';
 import { App } from '../src/App';
 import { parseApiUrl } from '../src/config/apiUrl';
 import { createBrowserServices } from './standIns/createBrowserServices';
-
-// BottomSheetTextInput calls this on blur, and react-native-web lacks it.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 // A phone draws no focus ring inside a field and selects no text on a drag.
 document.head.append(

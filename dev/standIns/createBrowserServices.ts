@@ -1,3 +1,4 @@
+import { TextInput } from 'react-native';
 import type { DeviceServices, NetworkMonitor, NetworkState, SecureStorage } from '../../src/device/DeviceServices';
 import { nativeLifecycle } from '../../src/device/native/nativeLifecycle';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -43,5 +44,6 @@ export async function createBrowserServices(): Promise<DeviceServices> {
         audio: createBrowserAudio(),
         KeyListener: BrowserKeyListener,
         DateTimePicker: BrowserDateTimePicker,
+        SheetInput: TextInput,
     };
 }

@@ -1,4 +1,5 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
 import type { AudioServices } from './audio';
 import type { DatabaseProvider } from './database';
 import type { FilePicker, FileSharing, FileStore } from './files';
@@ -37,6 +38,10 @@ export interface DateTimePickerProps {
     readonly onChange: (value: Date) => void;
 }
 
+export interface InputProps extends TextInputProps {
+    readonly ref?: Ref<TextInput>;
+}
+
 /** The services that storage and sync need. They have no React or audio dependency, so they also run under Node. */
 export interface CoreDeviceServices {
     readonly databases: DatabaseProvider;
@@ -58,4 +63,6 @@ export interface DeviceServices extends CoreDeviceServices {
     readonly KeyListener: ComponentType<KeyListenerProps>;
     /** An inline control that shows `value` and opens the platform's date or time picker. */
     readonly DateTimePicker: ComponentType<DateTimePickerProps>;
+    /** A text input that makes the sheet around it rise with the on-screen keyboard. */
+    readonly SheetInput: ComponentType<InputProps>;
 }

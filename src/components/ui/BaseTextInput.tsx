@@ -1,19 +1,18 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, useContext, type ComponentType, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { createContext, useContext, type ReactElement } from 'react';
+import { TextInput } from 'react-native';
+import type { InputProps } from '../../device/DeviceServices';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { createThemedStyles, typography, useTheme } from '../../theme';
 
 export const IsInsideSheetContext = createContext(false);
 
-export interface BaseTextInputProps extends TextInputProps {
-    readonly ref?: Ref<TextInput>;
+function SheetTextInput(props: InputProps): ReactElement {
+    const { SheetInput } = useDeviceServices();
+    return <SheetInput {...props} />;
 }
 
-// The library types its ref as gesture-handler's wrapper, but it forwards the native TextInput.
-const SheetTextInput = BottomSheetTextInput as ComponentType<BaseTextInputProps>;
-
 /** A themed, borderless input. Inside a sheet it uses the input that makes the sheet rise with the keyboard. */
-export function BaseTextInput({ style, ...inputProps }: BaseTextInputProps): ReactElement {
+export function BaseTextInput({ style, ...inputProps }: InputProps): ReactElement {
     const styles = useStyles();
     const { colors, isDark } = useTheme();
     const Input = useContext(IsInsideSheetContext) ? SheetTextInput : TextInput;

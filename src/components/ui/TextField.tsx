@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { InputProps } from '../../device/DeviceServices';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
+import { BaseTextInput } from './BaseTextInput';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export interface TextFieldProps extends Omit<BaseTextInputProps, 'style' | 'secureTextEntry'> {
+export interface TextFieldProps extends Omit<InputProps, 'style' | 'secureTextEntry'> {
     readonly label: string;
     readonly error?: string;
     readonly hint?: string;

@@ -1,4 +1,5 @@
 import { toHex } from '@exodus/bytes/hex.js';
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { shareAsync } from 'expo-sharing';
 import type { DeviceServices } from '../DeviceServices';
@@ -30,5 +31,7 @@ export function createNativeServices(): DeviceServices {
         audio: createNativeAudio(),
         KeyListener: NativeKeyListener,
         DateTimePicker: NativeDateTimePicker,
+        // The library types its ref as gesture-handler's wrapper, but it forwards the native TextInput.
+        SheetInput: BottomSheetTextInput as DeviceServices['SheetInput'],
     };
 }
