@@ -1,43 +1,31 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MeasureTint } from '../../components/score/MeasureTint';
 import { PedalListener } from '../../components/score/PedalListener';
 import { ScoreView } from '../../components/score/ScoreView';
-import type {
-    ContentPoint,
-    MountedSystem,
-    PageDirection,
-    ScoreViewHandle,
-} from '../../components/score/scoreViewTypes';
+import type { MountedSystem, ScoreViewHandle } from '../../components/score/scoreViewTypes';
 import { useScoreScroll } from '../../components/score/useScoreScroll';
 import { useHardwareBack } from '../../components/ui';
 import { useDisplaySettings } from '../../hooks/viewer/useDisplaySettings';
 import type { ReadyScore } from '../../hooks/viewer/useOpenScore';
 import type { ViewerParams } from '../../navigation/routes';
-import type { ScoreHit } from '../../notation/anchors/hitTest';
 import type { EngravedSystem } from '../../notation/engraving/engravedSystem';
 import { createThemedStyles } from '../../theme';
-import { ReadingBar } from './ReadingBar';
-import { Scrubber } from './Scrubber';
-import { SlidingBar } from './SlidingBar';
-import { Toolbar } from './Toolbar';
+import { ViewerBars } from './ViewerBars';
 import { ViewerSheets, type ViewerSheetName } from './ViewerSheets';
-import { AnnotationBar } from './annotate/AnnotationBar';
-import { AnnotationPanel } from './annotate/AnnotationPanel';
 import { EditorViews } from './annotate/EditorViews';
 import { isDrawingTool } from './annotate/tools';
 import { useAnnotationEditor } from './annotate/useAnnotationEditor';
 import { useTapMenu } from './annotate/useTapMenu';
 import { usePracticeSession } from './practice/usePracticeSession';
-import type { PracticeMode } from './practiceContract';
 import { useBarInsets } from './useBarInsets';
 import { useGoTo } from './useGoTo';
 import { usePinchToResize } from './usePinchToResize';
-
-type ViewerMode = 'read' | 'annotate' | PracticeMode;
+import { useScoreInput } from './useScoreInput';
+import { getPracticeMode, type ViewerMode } from './viewerMode';
 
 interface ScoreReaderProps {
     readonly score: ReadyScore;
@@ -46,12 +34,11 @@ interface ScoreReaderProps {
     readonly onBack: () => void;
 }
 
-/** The open score with its bars. It routes each tap, drag and pedal to the current mode. */
+/** The open score with its bars. It owns the mode, and joins the annotation and practice tools to the score view. */
 export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReaderProps): ReactElement {
     const styles = useStyles();
     const safeArea = useSafeAreaInsets();
     const isFocused = useIsFocused();
-    const { header } = score.source;
     const scoreViewRef = useRef<ScoreViewHandle>(null);
     const scroll = useScoreScroll();
     const [mode, setMode] = useState<ViewerMode>(params.loop ? 'loop' : 'read');
@@ -61,7 +48,6 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
     const { tintedMeasure, goToMeasure } = useGoTo(scoreViewRef);
 
     const isAnnotating = mode === 'annotate';
-    const practiceMode = mode === 'read' || isAnnotating ? null : mode;
     const areBarsVisible = mode !== 'read' || !areBarsDismissed;
     const { insets, topPadding, onScreenLayout, onBottomBarLayout } = useBarInsets(areBarsVisible);
 
@@ -70,16 +56,26 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
         displaySettings.updateSettings({ staffSizePercent }),
     );
     const editor = useAnnotationEditor({ score, scoreViewRef, scroll, onShareScore: () => setOpenSheet('share') });
-    const tapMenu = useTapMenu(editor, header, scroll, () => setMode('annotate'));
+    const tapMenu = useTapMenu(editor, score.source.header, scroll, () => setMode('annotate'));
     const practice = usePracticeSession({
         score,
-        mode: practiceMode,
+        mode: getPracticeMode(mode),
         onModeChange: (newMode) => changeMode(newMode ?? 'read'),
         initialLoop: params.loop,
         scoreViewRef,
         scroll,
         topInset: insets.top,
         bottomInset: insets.bottom,
+    });
+    const input = useScoreInput({
+        mode,
+        editor,
+        tapMenu,
+        practice,
+        scroll,
+        scoreViewRef,
+        areBarsDismissed,
+        setAreBarsDismissed,
     });
 
     function changeMode(newMode: ViewerMode): void {
@@ -90,40 +86,6 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
         }
     }
     useHardwareBack(() => changeMode('read'), mode !== 'read' && isFocused);
-
-    function handleTap(hit: ScoreHit, point: ContentPoint): void {
-        if (practiceMode) {
-            practice.onTap?.(hit, point);
-        } else if (isAnnotating) {
-            editor.applyTool(editor.settings.tool, hit, point);
-        } else if (tapMenu.isOpen) {
-            tapMenu.close();
-        } else if (!tapMenu.open(hit, point)) {
-            setAreBarsDismissed(!areBarsDismissed);
-        }
-    }
-
-    function handleDragStart(): void {
-        tapMenu.close();
-        setAreBarsDismissed(true);
-        practice.onDragStart?.();
-    }
-
-    function handleDragEnd(): void {
-        if (scroll.offset.get() <= 0) {
-            setAreBarsDismissed(false);
-        }
-        practice.onDragEnd?.();
-    }
-
-    function handlePedal(direction: PageDirection): void {
-        tapMenu.close();
-        if (practice.onPedal) {
-            practice.onPedal(direction);
-        } else {
-            scoreViewRef.current?.turnPage(direction);
-        }
-    }
 
     function renderSystemUnderlay(system: EngravedSystem): ReactNode {
         return (
@@ -177,9 +139,9 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
                     renderSystemUnderlay={renderSystemUnderlay}
                     renderSystemOverlay={practice.renderSystemOverlay}
                     renderFloatingViews={renderFloatingViews}
-                    onTap={handleTap}
-                    onDragStart={handleDragStart}
-                    onDragEnd={handleDragEnd}
+                    onTap={input.onTap}
+                    onDragStart={input.onDragStart}
+                    onDragEnd={input.onDragEnd}
                     onContentChange={practice.onContentChange}
                     onTopMeasureChange={(measure) => {
                         setTopMeasure(measure);
@@ -188,42 +150,20 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
                 />
             </Animated.View>
             <View style={[styles.statusBarCover, { height: safeArea.top }]} />
-            <KeyboardAvoidingView behavior="padding" enabled={editor.text.draft !== null} style={styles.bars}>
-                <SlidingBar edge="top" isVisible={areBarsVisible}>
-                    {isAnnotating ? (
-                        <AnnotationBar
-                            editor={editor}
-                            onOpenLayers={() => editor.finishEditing() && setOpenSheet('layers')}
-                            onDone={() => changeMode('read')}
-                        />
-                    ) : (
-                        <ReadingBar
-                            score={score}
-                            onBack={onBack}
-                            onOpenParts={() => setOpenSheet('parts')}
-                            onOpenOptions={() => setOpenSheet('display')}
-                        />
-                    )}
-                </SlidingBar>
-                <SlidingBar edge="bottom" isVisible={areBarsVisible} onLayout={onBottomBarLayout}>
-                    {isAnnotating && <AnnotationPanel editor={editor} />}
-                    {practiceMode && practice.panel}
-                    {mode === 'read' && (
-                        <Toolbar
-                            isTransposed={isTransposed}
-                            onAction={(action) => (action === 'share' ? setOpenSheet('share') : changeMode(action))}
-                            scrubber={
-                                <Scrubber
-                                    measures={header.measures}
-                                    topMeasure={topMeasure}
-                                    onScrub={(measure) => scoreViewRef.current?.scrollToMeasure(measure)}
-                                    onOpenGoTo={() => setOpenSheet('goTo')}
-                                />
-                            }
-                        />
-                    )}
-                </SlidingBar>
-            </KeyboardAvoidingView>
+            <ViewerBars
+                score={score}
+                mode={mode}
+                editor={editor}
+                practicePanel={practice.panel}
+                topMeasure={topMeasure}
+                isTransposed={isTransposed}
+                isVisible={areBarsVisible}
+                onChangeMode={changeMode}
+                onOpenSheet={setOpenSheet}
+                onScrub={(measure) => scoreViewRef.current?.scrollToMeasure(measure)}
+                onBottomBarLayout={onBottomBarLayout}
+                onBack={onBack}
+            />
             {tapMenu.symbolSheet}
             {openSheet && (
                 <ViewerSheets
@@ -237,7 +177,7 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
                     onAnnotate={() => changeMode('annotate')}
                 />
             )}
-            {!openSheet && !editor.text.draft && <PedalListener onTurn={handlePedal} />}
+            {!openSheet && !editor.text.draft && <PedalListener onTurn={input.onPedal} />}
         </View>
     );
 }
@@ -246,5 +186,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.scoreBackground },
     score: { flex: 1, transformOrigin: 'top left' },
     statusBarCover: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.scoreBackground },
-    bars: { position: 'absolute', inset: 0, justifyContent: 'space-between', pointerEvents: 'box-none' },
 }));
