@@ -43,7 +43,7 @@ export interface AudioGraph {
 
 export interface PianoSample {
     readonly midiNoteNumber: number;
-    readonly buffer: AudioGraphBuffer;
+    decode(): Promise<AudioGraphBuffer>;
 }
 
 /** An open mp3 or m4a file. */
@@ -62,7 +62,7 @@ export interface AudioTrack {
 export interface AudioServices {
     /** Returns the one graph of the app, created on first use. */
     getGraph(): AudioGraph;
-    decodePianoSamples(): Promise<PianoSample[]>;
+    listPianoSamples(): PianoSample[];
     /** Rejects when the file at `uri` cannot be decoded. */
     openTrack(uri: string): Promise<AudioTrack>;
     /** Takes the audio output, also with the silent switch on, and starts the audio clock. Rejects during a call. */

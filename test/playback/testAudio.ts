@@ -1,5 +1,5 @@
 import type { AudioGraph, AudioServices, AudioTrack } from '../../src/device/audio';
-import { createOfflineContext, decodePianoSamples } from './nodeAudio';
+import { createOfflineContext, listPianoSamples } from './nodeAudio';
 
 export const SAMPLE_RATE = 22_050;
 
@@ -65,7 +65,7 @@ export function createTestAudio(durationSeconds: number) {
     };
     const services = {
         getGraph: () => graph,
-        decodePianoSamples: () => decodePianoSamples(SAMPLE_RATE),
+        listPianoSamples: () => listPianoSamples(SAMPLE_RATE),
         openTrack: async () => createFakeTrack(durationSeconds * 1000),
         activateSession: jest.fn(async () => undefined),
         deactivateSession: jest.fn(async () => undefined),

@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
-import type { AudioServices, PianoSample } from '../../../src/device/audio';
+import type { AudioGraphBuffer, AudioServices } from '../../../src/device/audio';
 import { openAudioTrack } from '../../../src/device/native/audio/openAudioTrack';
-import { PIANO_SAMPLE_ASSETS, type PianoSampleAsset } from '../../../src/device/native/audio/pianoSampleAssets';
+import { PIANO_SAMPLE_ASSETS } from '../../../src/device/native/audio/pianoSampleAssets';
 
 /** A hidden tab stands in for a call. */
 function subscribeToInterruptions(listener: () => void): () => void {
@@ -23,14 +23,18 @@ export function createBrowserAudio(): AudioServices {
         return context;
     }
 
-    async function decodePianoSample({ midiNoteNumber, assetId }: PianoSampleAsset): Promise<PianoSample> {
+    async function decodeAsset(assetId: number): Promise<AudioGraphBuffer> {
         const response = await fetch(Asset.fromModule(assetId).uri);
-        return { midiNoteNumber, buffer: await getGraph().decodeAudioData(await response.arrayBuffer()) };
+        return getGraph().decodeAudioData(await response.arrayBuffer());
     }
 
     return {
         getGraph,
-        decodePianoSamples: () => Promise.all(PIANO_SAMPLE_ASSETS.map(decodePianoSample)),
+        listPianoSamples: () =>
+            PIANO_SAMPLE_ASSETS.map(({ midiNoteNumber, assetId }) => ({
+                midiNoteNumber,
+                decode: () => decodeAsset(assetId),
+            })),
         openTrack: openAudioTrack,
         activateSession: () => getGraph().resume(),
         deactivateSession: () => getGraph().suspend(),

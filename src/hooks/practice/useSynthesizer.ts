@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useMemo } from 'react';
 import type { AudioServices } from '../../device/audio';
 import type { Score } from '../../notation/model';
 import { Piano } from '../../playback/synthesizer/Piano';
+import { SampleBank } from '../../playback/synthesizer/SampleBank';
 import { SynthesizerPlayer } from '../../playback/synthesizer/SynthesizerPlayer';
 import type { ChannelVolumes } from '../../playback/synthesizer/mixer';
 import type { Timeline } from '../../playback/timeline/timeline';
@@ -22,16 +23,22 @@ interface SynthesizerOptions {
 }
 
 interface Synthesizer {
-    /** Null while it is disabled or its samples are loading. */
+    /** Null while it is disabled or its first sample is decoding. */
     readonly player: SynthesizerPlayer | null;
     readonly hasFailed: boolean;
     readonly retry: () => void;
 }
 
+async function openPiano(audio: AudioServices): Promise<Piano> {
+    const samples = await SampleBank.open(audio.listPianoSamples());
+    void samples.decodeRemaining();
+    return new Piano(audio.getGraph(), samples);
+}
+
 function createPianoQuery(audio: AudioServices): UseQueryOptions<Piano, Error, Piano, string[]> {
     return queryOptions({
         queryKey: ['piano'],
-        queryFn: async () => new Piano(audio.getGraph(), await audio.decodePianoSamples()),
+        queryFn: () => openPiano(audio),
         staleTime: Infinity,
         networkMode: 'always',
         retry: false,

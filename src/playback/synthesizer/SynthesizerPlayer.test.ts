@@ -1,12 +1,12 @@
 import { parseSource, parseVoice } from '../../../test/fixtures/scores';
-import { decodePianoSamples } from '../../../test/playback/nodeAudio';
+import { decodePianoSamples, listPianoSamples } from '../../../test/playback/nodeAudio';
 import { convertMidiToHz, detectMidiNote, detectOnsets, measureAmplitude } from '../../../test/playback/signal';
 import { createTestAudio, SAMPLE_RATE } from '../../../test/playback/testAudio';
-import type { PianoSample } from '../../device/audio';
 import type { Score } from '../../notation/model';
 import { DEFAULT_TRANSPORT_SETTINGS, Transport, type TransportSettings } from '../Transport';
 import { buildTimeline } from '../timeline/timeline';
 import { Piano } from './Piano';
+import { SampleBank } from './SampleBank';
 import { SynthesizerPlayer } from './SynthesizerPlayer';
 import { computePresetVolumes } from './mixer';
 
@@ -14,7 +14,7 @@ const START_SECONDS = 0.05;
 const MAX_ONSET_ERROR_SECONDS = 0.005;
 const ALLEGRO = { tempo: { text: 'Allegro', bpm: 120 } };
 
-let samples: PianoSample[];
+let samples: SampleBank;
 
 beforeAll(async () => {
     samples = await decodePianoSamples(SAMPLE_RATE, [3, 4, 5]);
@@ -22,10 +22,15 @@ beforeAll(async () => {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function createPlayback(score: Score, durationSeconds: number, initialSettings: Partial<TransportSettings> = {}) {
+function createPlayback(
+    score: Score,
+    durationSeconds: number,
+    initialSettings: Partial<TransportSettings> = {},
+    sampleBank = samples,
+) {
     const audio = createTestAudio(durationSeconds);
     const timeline = buildTimeline(score.header);
-    const player = new SynthesizerPlayer(audio.graph, new Piano(audio.graph, samples), score, timeline);
+    const player = new SynthesizerPlayer(audio.graph, new Piano(audio.graph, sampleBank), score, timeline);
     const listener = { onTempoChange: jest.fn(), onError: jest.fn() };
     const transport = new Transport(audio.services, score.header, timeline, listener);
     const settings = { ...DEFAULT_TRANSPORT_SETTINGS, ...initialSettings };
@@ -225,6 +230,58 @@ test('reads only the opening measures to start a long score', async () => {
     await playback.advance(100);
 
     expect(getPartMeasure.mock.calls).toEqual([[0, 1]]);
+});
+
+/** A bank of A3 to C6 in which only C6 is decoded, and each other sample waits for `finishDecoding`. */
+async function openSlowSampleBank() {
+    const pendingDecodings = new Map<number, () => void>();
+    const slowSamples = listPianoSamples(SAMPLE_RATE, [3, 4, 5]).map(async ({ midiNoteNumber, decode }) => {
+        const buffer = await decode();
+        const decodeSlowly = () =>
+            new Promise<typeof buffer>((resolve) => pendingDecodings.set(midiNoteNumber, () => resolve(buffer)));
+        return { midiNoteNumber, decode: midiNoteNumber === 84 ? async () => buffer : decodeSlowly };
+    });
+    return {
+        sampleBank: await SampleBank.open(await Promise.all(slowSamples)),
+        listRequestedNotes: () => [...pendingDecodings.keys()],
+        finishDecoding: (midiNoteNumber: number) => pendingDecodings.get(midiNoteNumber)?.(),
+    };
+}
+
+test('waits only for the samples of the first notes, at their transposed pitch', async () => {
+    const { sampleBank, listRequestedNotes, finishDecoding } = await openSlowSampleBank();
+    const { transport, player, advance } = createPlayback(parseVoice('C4:2 A5', ALLEGRO), 1, {}, sampleBank);
+    player.setSemitones(12);
+    transport.play();
+    await advance(100);
+    expect([transport.store.getState().status, listRequestedNotes()]).toEqual(['starting', [72]]);
+
+    finishDecoding(72);
+    await advance(0);
+    expect(transport.store.getState().status).toBe('playing');
+});
+
+test('plays a note whose sample is still decoding at its pitch and on time', async () => {
+    const { sampleBank, finishDecoding } = await openSlowSampleBank();
+    const playback = createPlayback(parseVoice('C4:8 r r:4 A4:8 r G5 r', ALLEGRO), 3, {}, sampleBank);
+    playback.transport.play();
+    finishDecoding(60);
+
+    const { onsets, listNotes } = await playback.render();
+
+    expect(listNotes()).toEqual([60, 69, 79]);
+    expectOnsets(onsets, [0, 1, 1.5]);
+});
+
+test('starts at the latest seek when the samples of an earlier one arrive last', async () => {
+    const { sampleBank, finishDecoding } = await openSlowSampleBank();
+    const playback = createPlayback(parseVoice('C4:8 r r:2. | C5:8 r r:2.', ALLEGRO), 1, {}, sampleBank);
+    playback.transport.play();
+    playback.transport.seekToMeasure(2);
+    finishDecoding(72);
+    finishDecoding(60);
+
+    expect((await playback.render()).listNotes()).toEqual([72]);
 });
 
 test('pauses at the start once the score has ended', async () => {

@@ -84,9 +84,15 @@ export class SynthesizerPlayer implements Player {
         this.metronome = new Metronome(graph, score.header);
     }
 
+    /** Waits only for the samples of the notes that `start` schedules at once. */
     async prepare(startMs: number): Promise<void> {
-        this.noteReader.readEvents(findPosition(this.timeline, startMs).entryIndex);
         this.preparedMs = startMs;
+        const endMs = startMs + LOOKAHEAD_SECONDS * 1000;
+        const midiNoteNumbers = listEntryIndicesInRange(this.timeline, { startMs, endMs })
+            .flatMap((entryIndex) => this.noteReader.readEvents(entryIndex))
+            .filter((event) => !event.note.isUnpitched && event.startMs < endMs && event.endMs >= startMs)
+            .map(({ note }) => note.midiNoteNumber + this.semitones);
+        await this.piano.samples.decodeForNotes(midiNoteNumbers);
     }
 
     start(startTime: number, settings: PlayerSettings, listener: PlayerListener): void {

@@ -2,9 +2,9 @@ import { Asset } from 'expo-asset';
 import { setAudioModeAsync } from 'expo-audio';
 import { AppState, Platform } from 'react-native';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
-import type { AudioServices, PianoSample } from '../../audio';
+import type { AudioGraphBuffer, AudioServices } from '../../audio';
 import { openAudioTrack } from './openAudioTrack';
-import { PIANO_SAMPLE_ASSETS, type PianoSampleAsset } from './pianoSampleAssets';
+import { PIANO_SAMPLE_ASSETS } from './pianoSampleAssets';
 import { watchAndroidHeadphones } from './watchAndroidHeadphones';
 
 function subscribeToSystemInterruptions(listener: () => void): () => void {
@@ -46,9 +46,9 @@ export function createNativeAudio(): AudioServices {
     }
 
     // Given an asset id, an Android release build would pass the file through base64 on the JavaScript thread.
-    async function decodePianoSample({ midiNoteNumber, assetId }: PianoSampleAsset): Promise<PianoSample> {
+    async function decodeAsset(assetId: number): Promise<AudioGraphBuffer> {
         const { localUri, uri } = await Asset.fromModule(assetId).downloadAsync();
-        return { midiNoteNumber, buffer: await getGraph().decodeAudioData(localUri ?? uri) };
+        return getGraph().decodeAudioData(localUri ?? uri);
     }
 
     async function activateSession(): Promise<void> {
@@ -95,7 +95,11 @@ export function createNativeAudio(): AudioServices {
 
     return {
         getGraph,
-        decodePianoSamples: () => Promise.all(PIANO_SAMPLE_ASSETS.map(decodePianoSample)),
+        listPianoSamples: () =>
+            PIANO_SAMPLE_ASSETS.map(({ midiNoteNumber, assetId }) => ({
+                midiNoteNumber,
+                decode: () => decodeAsset(assetId),
+            })),
         openTrack: openAudioTrack,
         activateSession: () => enqueueSessionChange(activateSession),
         deactivateSession: () => enqueueSessionChange(deactivateSession),

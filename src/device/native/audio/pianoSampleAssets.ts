@@ -1,4 +1,4 @@
-export interface PianoSampleAsset {
+interface PianoSampleAsset {
     readonly midiNoteNumber: number;
     readonly assetId: number;
 }
