@@ -1,5 +1,6 @@
-import type { Score } from '../../notation/model';
+import type { PartMeasure, Score } from '../../notation/model';
 import { convertOnsetToMs, type Timeline } from '../timeline/timeline';
+import { listMeasureStartTimes, PartDynamics } from './PartDynamics';
 import { listMeasureNotes, type MeasureNote } from './measureNotes';
 import { getChannelId } from './mixer';
 
@@ -22,11 +23,15 @@ export interface NoteEvent {
 /** Reads the notes of one timeline entry at a time, so that the cost of starting does not grow with the score. */
 export class NoteReader {
     private readonly cachedEvents = new Map<number, readonly NoteEvent[]>();
+    private readonly partDynamics: readonly PartDynamics[];
 
     constructor(
         private readonly score: Score,
         private readonly timeline: Timeline,
-    ) {}
+    ) {
+        const measureStartTimes = listMeasureStartTimes(score);
+        this.partDynamics = score.header.parts.map((_, index) => new PartDynamics(score, index, measureStartTimes));
+    }
 
     /** Sorted by start time. */
     readEvents(entryIndex: number): readonly NoteEvent[] {
@@ -44,8 +49,8 @@ export class NoteReader {
     }
 
     private readNotes(partIndex: number, entryIndex: number): MeasureNote[] {
-        const { position, durationQuarters } = this.timeline.entries[entryIndex];
-        return listMeasureNotes(this.score.getPartMeasure(partIndex, position), position, durationQuarters);
+        const getMeasure = (position: number): PartMeasure => this.score.getPartMeasure(partIndex, position);
+        return listMeasureNotes(this.timeline.entries[entryIndex], getMeasure, this.partDynamics[partIndex]);
     }
 
     private readPartEvents(partIndex: number, entryIndex: number): NoteEvent[] {

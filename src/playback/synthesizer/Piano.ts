@@ -10,7 +10,7 @@ import { MAX_VELOCITY } from './measureNotes';
 const EXCERPT_SECONDS = [0.5, 1, 2, 4];
 const PERCUSSION_GAIN = 0.5;
 
-interface Strike {
+interface PianoNote {
     /** For an unpitched note, a relative height around 0. */
     readonly midiNoteNumber: number;
     readonly isUnpitched: boolean;
@@ -41,7 +41,7 @@ export class Piano {
         this.clickBuffer = createClickBuffer(graph);
     }
 
-    createSound({ midiNoteNumber, isUnpitched, velocity, startTime, endTime }: Strike): Sound {
+    createSound({ midiNoteNumber, isUnpitched, velocity, startTime, endTime }: PianoNote): Sound {
         const gain = convertVelocityToGain(velocity);
         if (isUnpitched) {
             const clickRate = convertSemitonesToRate(midiNoteNumber - SEMITONES_PER_OCTAVE);
