@@ -4,6 +4,7 @@ import { createFakeTrack, createTestAudio, SAMPLE_RATE } from '../../test/playba
 import { DEFAULT_TRANSPORT_SETTINGS, Transport, type TransportSettings } from './Transport';
 import { RecordingPlayer } from './recording/RecordingPlayer';
 import { buildRecordingTimeline } from './recording/recordingTimeline';
+import { buildTimeline } from './timeline/timeline';
 
 // Ten measures of one second each.
 const { header } = parseVoice(Array(10).fill('C4:2').join(' | '), {
@@ -171,6 +172,88 @@ test('reports a refused audio session and asks for it again on the next play', a
     transport.play();
     await advance(100);
     expect(track.isPlaying).toBe(true);
+});
+
+test('asks for the audio session again when it was refused after a pause', async () => {
+    const { transport, advance, track, services, listener } = createPlayback();
+    services.activateSession.mockRejectedValueOnce(new Error('call in progress'));
+    transport.play();
+    transport.pause();
+    await advance(100);
+    transport.play();
+    await advance(100);
+
+    expect(listener.onError).not.toHaveBeenCalled();
+    expect(track.isPlaying).toBe(true);
+});
+
+test('ignores a failed loop turn of a recording that has since been replaced', async () => {
+    const { transport, advance, track, timeline, graph, listener } = createPlayback({ loop: LOOP });
+    transport.play();
+    await advance(100);
+    let rejectSeek = (_: Error): void => undefined;
+    track.seek = () => new Promise((_, reject) => (rejectSeek = reject));
+    await advance(4000);
+    const newTrack = createFakeTrack(12_000);
+    transport.setSource(timeline, new RecordingPlayer(graph, newTrack, header));
+    rejectSeek(new Error('track closed'));
+    await advance(100);
+
+    expect(listener.onError).not.toHaveBeenCalled();
+    expect(newTrack.isPlaying).toBe(true);
+});
+
+test('does not turn a loop that is cleared just before its end', async () => {
+    const { transport, advance, track } = createPlayback({ loop: LOOP });
+    transport.play();
+    await advance(3990);
+    transport.setSettings(DEFAULT_TRANSPORT_SETTINGS);
+    await advance(200);
+
+    expect(track.seeks).toHaveLength(1);
+});
+
+test('counts in again after a seek during the count-in', async () => {
+    const { transport, advance, track } = createPlayback({ hasCountIn: true });
+    transport.play();
+    await advance(700);
+    transport.seekToMeasure(3);
+    await advance(200);
+
+    expect([transport.getCountInBeatNumber(), track.isPlaying]).toEqual([1, false]);
+});
+
+test('does not count in after a seek during the music', async () => {
+    const { transport, advance, track } = createPlayback({ hasCountIn: true });
+    transport.play();
+    await advance(1200);
+    transport.seekToMeasure(3);
+    await advance(200);
+
+    expect([transport.getCountInBeatNumber(), track.isPlaying]).toEqual([null, true]);
+});
+
+test('stays silent after a call during the count-in', async () => {
+    const { transport, advance, track, render } = createPlayback({ hasCountIn: true });
+    transport.play();
+    await advance(300);
+    transport.release();
+    await advance(1500);
+
+    expect(track.isPlaying).toBe(false);
+    expect(detectOnsets(await render(), SAMPLE_RATE)).toHaveLength(1);
+});
+
+test('keeps a loop that leaves a repeat on its pass when a measure inside it is tapped', () => {
+    // Playback order: 1 2 1 2 3. The loop is the last two entries.
+    const repeatHeader = parseVoice('C4:1 | D4 :| E4').header;
+    const listener = { onTempoChange: jest.fn(), onError: jest.fn() };
+    const transport = new Transport(createTestAudio(1).services, repeatHeader, buildTimeline(repeatHeader), listener);
+    transport.seekToMeasure(3);
+    transport.setSettings({ ...DEFAULT_TRANSPORT_SETTINGS, loop: { startMeasure: 2, endMeasure: 3 } });
+    transport.seekToMeasure(2);
+
+    expect(transport.getPosition().entryIndex).toBe(3);
 });
 
 test('gives the audio session back on release and keeps its position', async () => {

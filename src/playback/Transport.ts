@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { AudioServices } from '../device/audio';
 import type { ScoreHeader } from '../notation/model';
 import type { Player, PlayerSettings } from './Player';
-import { isIndexInSpan, resolveLoopSpan, type Loop, type LoopSpan } from './loop';
+import { findSeekEntryIndex, isIndexInSpan, resolveLoopSpan, type Loop, type LoopSpan } from './loop';
 import { listCountInBeats, type Beat } from './meter';
 import { findMeasureEntryIndex, findPosition, getEntryEndMs, type PlaybackPosition } from './position';
 import { Metronome } from './sound/Metronome';
@@ -155,11 +155,7 @@ export class Transport {
     /** Pauses and gives the audio output back to other apps. */
     release(): void {
         this.pause();
-        if (this.sessionActivation) {
-            this.sessionActivation = null;
-            // The system has already taken the session during a call, and the next activation does not depend on this.
-            this.audio.deactivateSession().catch(() => undefined);
-        }
+        this.deactivateSession();
     }
 
     seek(timeMs: number): void {
@@ -169,10 +165,10 @@ export class Transport {
 
     /** A measure outside the loop suspends the loop until it is set again. */
     seekToMeasure(measure: number): void {
-        const entryIndex = findMeasureEntryIndex(this.timeline, measure, this.getPosition().entryIndex);
-        this.resolveLoop(entryIndex);
-        if (this.loopSpan && !isIndexInSpan(this.loopSpan, entryIndex)) {
-            this.loopSpan = null;
+        const entryIndex = findSeekEntryIndex(this.timeline, this.loopSpan, measure, this.getPosition().entryIndex);
+        if (!this.isIndexInLoop(entryIndex)) {
+            this.resolveLoop(entryIndex);
+            this.loopSpan = this.isIndexInLoop(entryIndex) ? this.loopSpan : null;
         }
         this.seek(this.timeline.entries[entryIndex].startMs);
     }
@@ -194,6 +190,10 @@ export class Transport {
         this.loopSpan = this.settings.loop && resolveLoopSpan(this.timeline, this.settings.loop, entryIndex);
     }
 
+    private isIndexInLoop(entryIndex: number): boolean {
+        return this.loopSpan !== null && isIndexInSpan(this.loopSpan, entryIndex);
+    }
+
     private getPlayerSettings(): PlayerSettings {
         const { tempoPct, trainer, isMetronomeOn } = this.settings;
         const { entries } = this.timeline;
@@ -206,6 +206,8 @@ export class Transport {
 
     private stopSound(): void {
         this.startId++;
+        // A restart that interrupts the count-in counts in again.
+        this.isCountInPending ||= this.getCountInBeatNumber() !== null;
         this.player?.stop();
         this.countInMetronome?.stop();
         this.countIn = [];
@@ -227,8 +229,10 @@ export class Transport {
             return;
         }
         const handleError = (error: unknown): void => {
-            this.release();
-            this.listener.onError(error);
+            if (startId === this.startId) {
+                this.release();
+                this.listener.onError(error);
+            }
         };
         try {
             await Promise.all([this.activateSession(), player.prepare(this.getTimeMs())]);
@@ -245,15 +249,30 @@ export class Transport {
             });
             this.store.setState({ status: 'playing' });
         } catch (error) {
-            if (startId === this.startId) {
-                handleError(error);
-            }
+            handleError(error);
         }
     }
 
     private activateSession(): Promise<void> {
-        this.sessionActivation ??= this.audio.activateSession();
+        if (!this.sessionActivation) {
+            const activation = this.audio.activateSession();
+            this.sessionActivation = activation;
+            // A refusal must not be reused, also when the start that waited for it has been cancelled.
+            activation.catch(() => {
+                if (this.sessionActivation === activation) {
+                    this.deactivateSession();
+                }
+            });
+        }
         return this.sessionActivation;
+    }
+
+    private deactivateSession(): void {
+        if (this.sessionActivation) {
+            this.sessionActivation = null;
+            // The system has already taken the session during a call, and the next activation does not depend on this.
+            this.audio.deactivateSession().catch(() => undefined);
+        }
     }
 
     /** Returns the audio clock time at which the music starts. */

@@ -1,3 +1,4 @@
+import { findMeasureEntryIndex } from './position';
 import type { Timeline } from './timeline/timeline';
 
 /** Inclusive 1-based measure positions. */
@@ -20,6 +21,23 @@ export function isMeasureInLoop(loop: Loop, measure: number): boolean {
 
 export function isIndexInSpan(span: LoopSpan, entryIndex: number): boolean {
     return entryIndex >= span.firstIndex && entryIndex <= span.lastIndex;
+}
+
+/** Like `findMeasureEntryIndex`, but an occurrence inside `span` comes first, since a loop may cover several passes. */
+export function findSeekEntryIndex(
+    timeline: Timeline,
+    span: LoopSpan | null,
+    measure: number,
+    fromIndex: number,
+): number {
+    const entryIndex = findMeasureEntryIndex(timeline, measure, fromIndex);
+    if (!span || isIndexInSpan(span, entryIndex)) {
+        return entryIndex;
+    }
+    const indexInSpan = timeline.entries.findIndex(
+        ({ position }, index) => position === measure && isIndexInSpan(span, index),
+    );
+    return indexInSpan < 0 ? entryIndex : indexInSpan;
 }
 
 export function getEdgeMeasure(loop: Loop, edge: LoopEdge): number {

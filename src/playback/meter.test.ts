@@ -1,4 +1,4 @@
-import { parseMeasures, writeNote } from '../../test/fixtures/scores';
+import { parseMeasures, parseVoice, writeNote } from '../../test/fixtures/scores';
 import type { TimeFraction } from '../notation/model';
 import { listMeasureBeats } from './meter';
 
@@ -18,4 +18,10 @@ test.each([
     ['an unreadable meter', [{ beats: 'x', beatType: 0 }], 4, [0, 1, 2, 3]],
 ])('finds the beats of %s', (_, fractions, duration, expected) => {
     expect(listBeatOnsets(fractions, duration)).toEqual(expected);
+});
+
+test('continues the count in the second half of a measure that a repeat sign splits', () => {
+    const { header } = parseVoice('C4:1 | C4:2. :| C4:4 | C4:1');
+
+    expect(listMeasureBeats(header, 3)).toEqual([{ onset: 0, number: 4 }]);
 });

@@ -33,6 +33,13 @@ function listBeatDurations({ beats, beatType }: TimeFraction): number[] {
     return Array.from({ length: Math.min(unitCount / groupSize, MAX_BEAT_COUNT) }, () => groupSize * unitDuration);
 }
 
+/** A repeat sign in the middle of a measure is usually written as two short measures. */
+function completesPreviousMeasure({ measures }: ScoreHeader, position: number, meterDuration: number): boolean {
+    const [previous, measure] = [measures[position - 2], measures[position - 1]];
+    const isSplit = position > 1 && (previous.repeatCount !== undefined || measure.startsRepeat === true);
+    return isSplit && Math.abs(previous.duration + measure.duration - meterDuration) < ONSET_TOLERANCE;
+}
+
 /** Music without a meter is counted in common time. */
 function getMeasureMeter(header: ScoreHeader, position: number): MeasureMeter {
     const time = header.measures.findLast((measure, index) => index < position && measure.time)?.time;
@@ -41,7 +48,9 @@ function getMeasureMeter(header: ScoreHeader, position: number): MeasureMeter {
     const duration = beatDurations.reduce((sum, beatDuration) => sum + beatDuration, 0);
 
     const measure = header.measures[position - 1];
-    const isPickup = measure.duration < duration && (position === 1 || measure.isImplicit);
+    const isPickup =
+        measure.duration < duration &&
+        (position === 1 || measure.isImplicit || completesPreviousMeasure(header, position, duration));
     let nextOnset = isPickup ? measure.duration - duration : 0;
     const beats = beatDurations.map((beatDuration, index) => {
         const onset = nextOnset;

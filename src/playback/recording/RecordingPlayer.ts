@@ -1,7 +1,14 @@
 import type { AudioGraph, AudioTrack } from '../../device/audio';
 import { clamp } from '../../notation/anchors/geometry';
 import type { ScoreHeader } from '../../notation/model';
-import { limitToLoop, type Player, type PlayerListener, type PlayerSettings, type TimeRange } from '../Player';
+import {
+    areRangesEqual,
+    limitToLoop,
+    type Player,
+    type PlayerListener,
+    type PlayerSettings,
+    type TimeRange,
+} from '../Player';
 import { Metronome } from '../sound/Metronome';
 import { computeNextPassTempo, convertTempoToRate } from '../tempo';
 
@@ -73,7 +80,13 @@ export class RecordingPlayer implements Player {
         if (settings.tempoPct !== playback.settings.tempoPct) {
             this.track.setRate(convertTempoToRate(settings.tempoPct));
         }
+        const hasLoopChanged = !areRangesEqual(settings.loopRange, playback.settings.loopRange);
         playback.settings = settings;
+        // The pending timer may be a turn of the previous loop.
+        if (hasLoopChanged && playback.polledAt !== null) {
+            clearTimeout(playback.timer);
+            this.poll(playback);
+        }
     }
 
     stop(): void {

@@ -201,3 +201,14 @@ test('keeps its measure across a reflow', () => {
     expect(getMeasure()).toBe(9);
     expect(getOffset()).toBeCloseTo(2 * SYSTEM_HEIGHT);
 });
+
+test('drags back within a loop that leaves a repeat, without returning to its start', () => {
+    // Playback order: 1 2 3 4 1 2 3 4 5 6. The loop covers the second pass from measure 3, and then 5 and 6.
+    const { scroller, dragBy, getMeasure } = startScrolling({}, 'C4:1 | C4 | C4 | C4 :| C4 | C4');
+    jest.advanceTimersByTime(19_000);
+    scroller.setSettings({ tempoPct: 100, loop: { startMeasure: 3, endMeasure: 6 }, trainer: null });
+    scroller.pause();
+    dragBy(-SYSTEM_HEIGHT);
+
+    expect(getMeasure()).toBe(4);
+});

@@ -1,6 +1,5 @@
 import { clamp } from '../../notation/anchors/geometry';
-import { isIndexInSpan, resolveLoopSpan, type Loop, type LoopSpan } from '../loop';
-import { findMeasureEntryIndex } from '../position';
+import { findSeekEntryIndex, isIndexInSpan, resolveLoopSpan, type Loop, type LoopSpan } from '../loop';
 import { convertTempoToRate, WRITTEN_TEMPO_PCT } from '../tempo';
 import type { Timeline } from '../timeline/timeline';
 import { blendPace, type PaceObservations } from './pace';
@@ -140,7 +139,7 @@ export class ScrollRun {
 
     /** Moves without treating the distance as pace: to reread, to skip, or while paused. */
     jumpTo({ measure, fraction }: MeasurePoint): void {
-        const entryIndex = findMeasureEntryIndex(this.timeline, measure, this.getEntryIndex());
+        const entryIndex = findSeekEntryIndex(this.timeline, this.loopSpan, measure, this.getEntryIndex());
         if (this.loopSpan && !isIndexInSpan(this.loopSpan, entryIndex)) {
             this.jumpToStart();
         } else {

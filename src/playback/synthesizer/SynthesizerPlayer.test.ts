@@ -30,7 +30,8 @@ function createPlayback(
 ) {
     const audio = createTestAudio(durationSeconds);
     const timeline = buildTimeline(score.header);
-    const player = new SynthesizerPlayer(audio.graph, new Piano(audio.graph, sampleBank), score, timeline);
+    const piano = new Piano(audio.graph, sampleBank);
+    const player = new SynthesizerPlayer(audio.graph, piano, score, timeline);
     const listener = { onTempoChange: jest.fn(), onError: jest.fn() };
     const transport = new Transport(audio.services, score.header, timeline, listener);
     const settings = { ...DEFAULT_TRANSPORT_SETTINGS, ...initialSettings };
@@ -53,7 +54,7 @@ function createPlayback(
                 measureAmplitude(getExcerpt(START_SECONDS + seconds), SAMPLE_RATE, convertMidiToHz(midiNoteNumber)),
         };
     }
-    return { ...audio, player, transport, listener, settings, render };
+    return { ...audio, piano, player, transport, listener, settings, render };
 }
 
 function renderScore(score: Score, durationSeconds: number, settings?: Partial<TransportSettings>) {
@@ -123,6 +124,40 @@ test('strikes a tied note when playback starts after its beginning', async () =>
     playback.transport.play();
 
     expect((await playback.render()).listNotes()).toEqual([72]);
+});
+
+test('strikes the middle of a tie when the tempo changes during the count-in', async () => {
+    const score = parseVoice('C5:4~ | C5~ | C5', { ...ALLEGRO, time: '1/4' });
+    const playback = createPlayback(score, 2, { hasCountIn: true });
+    playback.transport.seekToMeasure(2);
+    playback.transport.play();
+    await playback.advance(200);
+    playback.transport.setSettings({ ...playback.settings, tempoPct: 90 });
+
+    expect((await playback.render()).getLevel(72, 0.52)).toBeGreaterThan(0.02);
+});
+
+test('sounds the rest of a tie that crosses the end of a loop once the loop is cleared', async () => {
+    const score = parseVoice('C5:2~ | C5', { ...ALLEGRO, time: '2/4' });
+    const playback = createPlayback(score, 2, { loop: { startMeasure: 1, endMeasure: 1 } });
+    playback.transport.play();
+    await playback.advance(200);
+    playback.transport.setSettings({ ...playback.settings, loop: null });
+
+    expect((await playback.render()).getLevel(72, 1.4)).toBeGreaterThan(0.002);
+});
+
+test('does not repeat a grace note when a setting changes between it and its beat', async () => {
+    const grace = '<note><grace/><pitch><step>D</step><octave>5</octave></pitch></note>';
+    const score = parseMeasures(`<sound tempo="120"/>${writeNote('rest', 12)}${grace}${writeNote('C5', 12)}`);
+    const playback = createPlayback(score, 1);
+    const createSound = jest.spyOn(playback.piano, 'createSound');
+    playback.transport.play();
+    await playback.advance(480);
+    createSound.mockClear();
+    playback.transport.setSettings({ ...playback.settings, isMetronomeOn: true });
+
+    expect(createSound.mock.calls.map(([note]) => note.midiNoteNumber)).toEqual([72]);
 });
 
 test('plays forte louder than piano', async () => {

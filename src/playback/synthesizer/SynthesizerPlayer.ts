@@ -36,8 +36,10 @@ interface Segment {
     readonly startTime: number;
     readonly startMs: number;
     readonly tempoPct: number;
-    /** The end of the latest note of each tie key. */
-    readonly heldUntilMs: Map<string, number>;
+    /** True after a change of settings. The sounds that start before `startTime` were then scheduled earlier. */
+    readonly isRestart?: true;
+    /** When the latest tied note of each tie key sounds. */
+    readonly tiedRanges: Map<string, TimeRange>;
 }
 
 interface Playback {
@@ -60,6 +62,12 @@ function convertToTimelineMs(segment: Segment, time: number): number {
 
 function findSegment({ segments }: Playback, time: number): Segment {
     return segments.findLast((segment) => segment.startTime <= time) ?? segments[0];
+}
+
+/** A range that starts with `event` is its own, from a strike that a restart has cancelled. */
+function isHeldByEarlierNote({ tiedRanges }: Segment, { tieKey, startMs }: NoteEvent): boolean {
+    const range = tiedRanges.get(tieKey);
+    return range !== undefined && range.startMs !== startMs && range.endMs > startMs + TIME_TOLERANCE_MS;
 }
 
 /** Plays the score on the sampled piano. Timers only decide when to schedule; every onset is on the audio clock. */
@@ -97,7 +105,7 @@ export class SynthesizerPlayer implements Player {
 
     start(startTime: number, settings: PlayerSettings, listener: PlayerListener): void {
         const startMs = this.preparedMs;
-        const segment = { startTime, startMs, tempoPct: settings.tempoPct, heldUntilMs: new Map() };
+        const segment = { startTime, startMs, tempoPct: settings.tempoPct, tiedRanges: new Map() };
         const timer = setInterval(() => this.handleTick(playback), TICK_INTERVAL_MS);
         const playback: Playback = { listener, timer, settings, segments: [segment], scheduledUntilMs: startMs };
         this.playback = playback;
@@ -131,7 +139,7 @@ export class SynthesizerPlayer implements Player {
         if (playback && hasChanged) {
             this.voices.stopAll();
             const segment = this.restartSegment(playback);
-            segment.heldUntilMs.clear();
+            segment.tiedRanges.clear();
             this.resumeHeldNotes(playback, segment);
             this.scheduleAhead(playback);
         }
@@ -185,7 +193,8 @@ export class SynthesizerPlayer implements Player {
         const startTime = Math.max(this.graph.currentTime + RESCHEDULE_DELAY_SECONDS, playback.segments[0].startTime);
         const previous = findSegment(playback, startTime);
         const startMs = convertToTimelineMs(previous, startTime);
-        const segment = { ...previous, startTime, startMs, tempoPct: playback.settings.tempoPct };
+        const { tempoPct } = playback.settings;
+        const segment: Segment = { ...previous, startTime, startMs, tempoPct, isRestart: true };
         this.voices.cancelFrom(startTime);
         this.metronome.cancelFrom(startTime);
         playback.segments = [segment];
@@ -209,7 +218,7 @@ export class SynthesizerPlayer implements Player {
                 startTime: convertToAudioTime(segment, Math.max(passEndMs, segment.startMs)),
                 startMs: loopRange.startMs,
                 tempoPct: computeNextPassTempo(segment.tempoPct, trainer),
-                heldUntilMs: new Map(),
+                tiedRanges: new Map(),
             };
             playback.segments.push(segment);
             playback.scheduledUntilMs = loopRange.startMs;
@@ -241,21 +250,21 @@ export class SynthesizerPlayer implements Player {
 
     private scheduleNote(playback: Playback, segment: Segment, event: NoteEvent): void {
         const { note, tieKey, startMs, endMs } = event;
-        const heldUntilMs = segment.heldUntilMs.get(tieKey) ?? 0;
-        if (note.isTiedFromPrevious && heldUntilMs > startMs + TIME_TOLERANCE_MS) {
+        if (note.isTiedFromPrevious && isHeldByEarlierNote(segment, event)) {
             return;
         }
+        const releaseMs = Math.min(endMs, playback.settings.loopRange?.endMs ?? endMs);
         if (note.isTiedToNext) {
-            segment.heldUntilMs.set(tieKey, endMs);
+            segment.tiedRanges.set(tieKey, { startMs, endMs: releaseMs });
         }
 
         const now = this.graph.currentTime;
         const beatTime = convertToAudioTime(segment, startMs);
-        if (beatTime < now - MAX_LATENESS_SECONDS) {
+        const strikeTime = beatTime - note.graceDistance * GRACE_NOTE_SECONDS;
+        if (beatTime < now - MAX_LATENESS_SECONDS || (segment.isRestart && strikeTime < segment.startTime)) {
             return;
         }
-        const startTime = Math.max(now, beatTime - note.graceDistance * GRACE_NOTE_SECONDS);
-        const releaseMs = Math.min(endMs, playback.settings.loopRange?.endMs ?? endMs);
+        const startTime = Math.max(now, strikeTime);
         const sound = this.piano.createSound({
             midiNoteNumber: note.midiNoteNumber + (note.isUnpitched ? 0 : this.semitones),
             isUnpitched: note.isUnpitched,

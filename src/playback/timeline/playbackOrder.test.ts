@@ -13,6 +13,7 @@ test.each([
     ['no repeats', 'R | R', [1, 2]],
     ['a repeat from the start', 'R | R :| R', [1, 2, 1, 2, 3]],
     ['a second repeat without an opening sign', 'R :| R :|', [1, 1, 2, 2]],
+    ['a repeat that splits a measure in two', 'C4:4 | C4:2. :| C4:4 | C4:1', [1, 2, 1, 2, 3, 4]],
     ['nested repeats', 'R |: R |: R :| R :|', [1, 2, 3, 3, 4, 2, 3, 3, 4]],
     ['two endings', 'R | [1 R :| [2 R | R', [1, 2, 1, 3, 4]],
     ['a first ending alone', 'R | [1 R :| R', [1, 2, 1, 3]],
