@@ -19,6 +19,7 @@ test.each([
     ['a hairpin without a goal as one step, which holds', '!p !< C4:2 C4 !| | C4:1 | C4', [49, 57, 65, 65]],
     ['a swell that returns to its level', '!p !< C4:2 C4 !| | !> C4 C4 !| | !f C4:1', [49, 57, 65, 57, 96]],
     ['a run of diminuendos without fading away', '!p !> C4:2 C4 !| | !> C4 C4 !|', [49, 41, 49, 41]],
+    ['a diminuendo from pianissimo as a smaller step', '!pp !> C4:1 !| | C4', [33, 22]],
     ['a crescendo into a subito piano', '!mf !< C4:2 C4 !| | !p C4:1', [80, 88, 49]],
     ['a hairpin from a dynamic just inside it', '!< C4:4 !p C4 C4 C4 !| | !mf C4:1', [80, 49, 59, 70, 80]],
     ['"cresc." up to the next dynamic', '!mp "cresc." C4:1 | C4 | C4 | C4 | !f C4', [64, 72, 80, 88, 96]],

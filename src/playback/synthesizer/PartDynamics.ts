@@ -2,9 +2,10 @@ import type { Direction, PartMeasure, Score } from '../../notation/model';
 
 /** Mezzo-forte, for music before the first dynamic. */
 const DEFAULT_VELOCITY = 80;
-const MIN_VELOCITY = 8;
 /** The distance between neighbouring dynamics, such as p and mp. */
 const VELOCITY_STEP = 16;
+/** Below piano, a whole step down would be close to silence. */
+const MAX_DECREASE_RATIO = 1 / 3;
 /** A hairpin leads to a dynamic that follows its end within this many quarter notes. */
 const HAIRPIN_REACH_QUARTERS = 4;
 const WORDS_REACH_QUARTERS = 24;
@@ -64,8 +65,8 @@ function computeStepVelocities(velocity: number, markedVelocity: number, sign: n
     if (displacement < 0) {
         return [velocity, markedVelocity];
     }
-    const endVelocity = Math.max(markedVelocity + sign * VELOCITY_STEP, MIN_VELOCITY);
-    return [displacement < VELOCITY_STEP ? velocity : markedVelocity, endVelocity];
+    const step = sign > 0 ? VELOCITY_STEP : Math.min(VELOCITY_STEP, Math.round(markedVelocity * MAX_DECREASE_RATIO));
+    return [displacement < step ? velocity : markedVelocity, markedVelocity + sign * step];
 }
 
 /** The start time of each measure, and then the end time of the last. */
