@@ -2,6 +2,7 @@ import type { Score } from '../model';
 import { listLyricWords } from '../model/lyrics';
 import { scaleProgress } from '../slicedTask';
 import type { SlicedTask } from '../slicedTask';
+import { MeasureParser } from './MeasureParser';
 import { createPartDraft } from './reading/drafts';
 import type { PartDraft } from './reading/drafts';
 import { readCredits } from './reading/readCredits';
@@ -9,7 +10,7 @@ import { readMeasure } from './reading/readMeasure';
 import { readPartList } from './reading/readPartList';
 import { resolveScore } from './resolving/resolveScore';
 import type { FileHeader } from './resolving/resolveScore';
-import { parseMeasures, readScoreDocument } from './scoreDocument';
+import { readScoreDocument } from './scoreDocument';
 import type { UnparsedMeasure } from './scoreDocument';
 import { findChild, listChildren } from './xml';
 import type { XmlElement } from './xml';
@@ -49,6 +50,7 @@ function readFileHeader(root: XmlElement, partList: FileHeader['partList'], file
 
 /** Parses the measures of every part in batches and passes each to `onMeasure`. */
 function* parseParts(
+    parser: MeasureParser,
     parts: readonly (readonly UnparsedMeasure[])[],
     onMeasure: (element: XmlElement, partIndex: number) => void,
 ): SlicedTask<void> {
@@ -57,17 +59,22 @@ function* parseParts(
             for (let length = 0; end < measures.length && length < BATCH_LENGTH; end++) {
                 length += measures[end].xml.length + MEASURE_OVERHEAD_LENGTH;
             }
-            parseMeasures(measures.slice(start, end)).forEach((element) => onMeasure(element, partIndex));
+            parser.parse(measures.slice(start, end)).forEach((element) => onMeasure(element, partIndex));
             yield (partIndex + end / measures.length) / parts.length;
         }
     }
 }
 
 /** Reads the first measures into `drafts` and, when `onPreview` is given, into a score of their own. */
-function* readOpening(file: FileHeader, drafts: PartDraft[], onPreview: ImportOptions['onPreview']): SlicedTask<void> {
+function* readOpening(
+    parser: MeasureParser,
+    file: FileHeader,
+    drafts: PartDraft[],
+    onPreview: ImportOptions['onPreview'],
+): SlicedTask<void> {
     const previewDrafts = onPreview && drafts.map(createPartDraft);
     const openings = file.partList.parts.map((part) => part.source.measures.slice(0, PREVIEW_MEASURE_COUNT));
-    yield* parseParts(openings, (element, partIndex) => {
+    yield* parseParts(parser, openings, (element, partIndex) => {
         readMeasure(element, drafts[partIndex]);
         if (previewDrafts) {
             readMeasure(element, previewDrafts[partIndex]);
@@ -92,11 +99,12 @@ export function* importScore(bytes: Uint8Array, options: ImportOptions): SlicedT
     const { root, parts } = yield* scaleProgress(readScoreDocument(bytes), 0, DOCUMENT_PROGRESS);
     const file = readFileHeader(root, readPartList(root, parts), options.fileName ?? '');
     const drafts = file.partList.parts.map(createPartDraft);
+    const parser = new MeasureParser();
     yield DOCUMENT_PROGRESS;
-    yield* scaleProgress(readOpening(file, drafts, options.onPreview), DOCUMENT_PROGRESS, PREVIEW_PROGRESS);
+    yield* scaleProgress(readOpening(parser, file, drafts, options.onPreview), DOCUMENT_PROGRESS, PREVIEW_PROGRESS);
 
     const remainders = file.partList.parts.map((part) => part.source.measures.slice(PREVIEW_MEASURE_COUNT));
-    const task = parseParts(remainders, (element, partIndex) => readMeasure(element, drafts[partIndex]));
+    const task = parseParts(parser, remainders, (element, partIndex) => readMeasure(element, drafts[partIndex]));
     yield* scaleProgress(task, PREVIEW_PROGRESS, MEASURES_PROGRESS);
 
     const score = yield* scaleProgress(resolveScore(file, drafts), MEASURES_PROGRESS, 1);

@@ -1,4 +1,4 @@
-import { scaleProgress } from '../slicedTask';
+import { END_OF_SLICE, scaleProgress } from '../slicedTask';
 import type { SlicedTask } from '../slicedTask';
 import { UnreadableScoreError } from './UnreadableScoreError';
 import { extractScore } from './archive';
@@ -11,7 +11,7 @@ import {
     MAX_PART_COUNT,
     MAX_PART_MEASURE_COUNT,
 } from './limits';
-import { createXmlParser, listChildren, parseXml } from './xml';
+import { createXmlParser, END_MARKER, listChildren, parseXml } from './xml';
 import type { XmlElement } from './xml';
 
 export interface UnparsedMeasure {
@@ -38,12 +38,14 @@ const ROOT_NAMES = ['score-partwise', 'score-timewise'];
 const UNZIP_PROGRESS = 0.7;
 // Indentation is half of a typical file, and the parser builds a node for each run of it.
 const INDENTATION = />[\r\n]\s*</g;
-// Most attributes in a file are page coordinates of notes, which reflow has no use for.
-const NOTE_COORDINATES = /<note(?: default-[xy]="[^"<>]*")+/g;
-const END_MARKER = '<end/>';
+// Most attributes in a file are page coordinates of notes and their children, which reflow has no use for.
+const NOTE_TAG_START = /<(?:note|accidental|dot|stem|tied|slur|staccato|accent|lyric)(?: [a-z]+="[^"<>]*")*/;
+const COORDINATE_ATTRIBUTE = / (?:default|relative|bezier)-[xy]2?="[^"<>]*"/;
+const NOTE_COORDINATES = new RegExp(`(${NOTE_TAG_START.source})(?:${COORDINATE_ATTRIBUTE.source})+`, 'g');
+// Characters of XML that the parser splits into measures in about 30 ms without a JIT.
+const MAX_SHORT_DOCUMENT_LENGTH = 256 * 1024;
 
 const documentParser = createXmlParser(['score-partwise.part.measure', 'score-timewise.measure.part']);
-const measureParser = createXmlParser();
 
 function hasSignature(bytes: Uint8Array, signature: string): boolean {
     return String.fromCharCode(...bytes.subarray(0, signature.length)) === signature;
@@ -72,14 +74,14 @@ export function* readScoreText(bytes: Uint8Array): SlicedTask<string[]> {
 /** Shortens the parser's input. A match that straddles two pieces is missed, which does no harm. */
 function* compactXml(pieces: string[]): SlicedTask<string> {
     for (const [index, piece] of pieces.entries()) {
-        pieces[index] = piece.replace(INDENTATION, '><').replace(NOTE_COORDINATES, '<note');
+        pieces[index] = piece.replace(INDENTATION, '><').replace(NOTE_COORDINATES, '$1');
         yield 1;
     }
     return pieces.join('');
 }
 
 /** The parser accepts plain text and unclosed elements, so those are refused before it runs. */
-function parseRoot(text: string): XmlElement {
+function assertCompleteMusicXml(text: string): void {
     const rootName = ROOT_NAMES.find((name) => text.includes(`<${name}`));
     if (!rootName) {
         throw new UnreadableScoreError(text.includes('<museScore') ? 'museScore' : 'notMusicXml');
@@ -90,6 +92,10 @@ function parseRoot(text: string): XmlElement {
     if (text.lastIndexOf(`</${rootName}`) < 0) {
         throw new UnreadableScoreError('cutOff');
     }
+}
+
+/** Splits the file into measures, in one parser call that cannot be interrupted. */
+function parseRoot(text: string): XmlElement {
     const elements = parseXml(documentParser, text + END_MARKER);
     if (!ROOT_NAMES.includes(elements[0]?.name)) {
         throw new UnreadableScoreError('notMusicXml');
@@ -137,7 +143,13 @@ function assertScoreSize(partCount: number, measureCount: number): void {
 }
 
 export function* readScoreDocument(bytes: Uint8Array): SlicedTask<ScoreDocument> {
-    const root = parseRoot(yield* compactXml(yield* readScoreText(bytes)));
+    const text = yield* compactXml(yield* readScoreText(bytes));
+    assertCompleteMusicXml(text);
+    if (text.length > MAX_SHORT_DOCUMENT_LENGTH) {
+        yield END_OF_SLICE;
+    }
+    const root = parseRoot(text);
+    yield 1;
     const allParts = root.name === 'score-partwise' ? listPartwiseParts(root) : listTimewiseParts(root);
     const parts = allParts.filter((part) => part.measures.length > 0);
     const measureCount = parts.reduce((count, part) => Math.max(count, part.measures.length), 0);
@@ -146,15 +158,4 @@ export function* readScoreDocument(bytes: Uint8Array): SlicedTask<ScoreDocument>
         part.measures.forEach((measure) => assertWithinLimit(measure.xml.length, MAX_MEASURE_LENGTH));
     }
     return { root, parts };
-}
-
-/** Parses several measures in one call, since the parser has a fixed cost per call. */
-export function parseMeasures(measures: readonly UnparsedMeasure[]): XmlElement[] {
-    const xml = measures.map((measure) => `<measure>${measure.xml}</measure>`).join('');
-    const elements = parseXml(measureParser, xml + END_MARKER);
-    // An unbalanced tag would silently hide the notes after it.
-    if (elements.length !== measures.length + 1) {
-        throw new UnreadableScoreError('malformed');
-    }
-    return measures.map((measure, index) => ({ ...elements[index], attributes: measure.attributes }));
 }

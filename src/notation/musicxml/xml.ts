@@ -13,6 +13,9 @@ export interface XmlElement {
 /** fast-xml-parser's `preserveOrder` form: one key is the element name or `#text`, and another may hold attributes. */
 type OrderedNode = Readonly<Record<string, unknown>>;
 
+/** Appended to the parser's input. It is the last top-level element only when the tags before it are balanced. */
+export const END_MARKER = '<end/>';
+
 const TEXT_KEY = '#text';
 const ATTRIBUTES_KEY = ':@';
 const NO_ATTRIBUTES: XmlElement['attributes'] = {};
