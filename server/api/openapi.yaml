@@ -658,6 +658,7 @@ components:
         - folder_cycle
         - member_limit
         - owner_cannot_leave
+        - record_quota_exceeded
         - rate_limited
     OpResult:
       type: object
@@ -689,11 +690,17 @@ components:
       description: A position in the user's change log. Fixed width, so cursors compare as strings.
     PullResponse:
       type: object
-      required: [changes, nextCursor, hasMore, serverTime]
+      required: [changes, nextCursor, hasMore, dataGeneration, serverTime]
       properties:
         changes: { type: array, items: { $ref: '#/components/schemas/Change' } }
         nextCursor: { $ref: '#/components/schemas/Cursor' }
         hasMore: { type: boolean }
+        dataGeneration:
+          type: string
+          format: uuid
+          description: >-
+            Changes when the database is restored from a backup. A cursor from another generation is invalid: the
+            client pulls from the start, and pushes the records that the server lacks.
         serverTime: { $ref: '#/components/schemas/Timestamp' }
 
     AuthMessage:

@@ -28,6 +28,9 @@ UPDATE users SET display_name = $2 WHERE id = $1 RETURNING *;
 -- name: UpdatePasswordHash :exec
 UPDATE users SET password_hash = $2 WHERE id = $1;
 
+-- name: AddRecordBytes :exec
+UPDATE users SET record_bytes = greatest(record_bytes + @added_bytes::bigint, 0) WHERE id = @id;
+
 -- name: DeleteUser :exec
 DELETE FROM users WHERE id = $1;
 

@@ -1,3 +1,6 @@
+-- name: GetDataGeneration :one
+SELECT data_generation FROM deployment;
+
 -- name: CreateSyncCursor :exec
 INSERT INTO sync_cursors (user_id) VALUES ($1);
 

@@ -47,7 +47,7 @@ export class SyncEngine {
     ) {
         this.status = createSyncStatusStore(context.db);
         this.models = new ModelCache(context);
-        this.records = new RecordSync(context, this.status, () => this.reconciliation.flush());
+        this.records = new RecordSync(context, this.status, () => this.handleCompletedPull());
         this.transfers = new TransferQueue(context, this.status, (direction) =>
             direction === 'upload' ? this.requestExchange() : this.models.prepareDownloadedFiles(),
         );
@@ -164,6 +164,12 @@ export class SyncEngine {
             this.network = network;
             this.refreshConnection();
         }
+    }
+
+    private handleCompletedPull(): void {
+        this.reconciliation.flush();
+        // A pull follows every push, whose results may have queued an upload again.
+        this.transfers.startDueTransfers();
     }
 
     private handleChanges(changes: ChangeSet): void {

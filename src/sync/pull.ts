@@ -4,8 +4,11 @@ import type { SyncContext } from './SyncContext';
 import { insertLocalFile } from './files/localFiles';
 import { downloadReplacedFiles } from './files/replacedFiles';
 import { applyRemoteChanges } from './remoteChanges';
+import { comparePage } from './restore/comparison';
+import { beginRestoreRecovery, replayLostRecords, updateRestoreRecovery } from './restore/replay';
 
 const PULL_CURSOR = definePreference('sync.pullCursor', '');
+const DATA_GENERATION = definePreference<string | null>('sync.dataGeneration', null);
 
 const MIN_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 1000;
@@ -23,6 +26,15 @@ export function computeNextPageSize(pageSize: number, durationMs: number): numbe
     return Math.min(Math.max(Math.round(pageSize * factor), MIN_PAGE_SIZE), MAX_PAGE_SIZE);
 }
 
+/** The server may have lost records that it had accepted, so the device starts over and compares what it holds. */
+function adoptDataGeneration(context: SyncContext, dataGeneration: string): void {
+    context.runTransaction(() => {
+        beginRestoreRecovery(context);
+        setPreference(context, PULL_CURSOR, '');
+        setPreference(context, DATA_GENERATION, dataGeneration);
+    });
+}
+
 /** Returns a function that pulls and stores one page, and resolves with whether more pages follow. */
 export function createPagePuller(context: SyncContext): (signal: AbortSignal) => Promise<boolean> {
     let pageSize = INITIAL_PAGE_SIZE;
@@ -31,16 +43,27 @@ export function createPagePuller(context: SyncContext): (signal: AbortSignal) =>
         const cursor = getPullCursor(context.db);
         const page = await context.api.pullChanges(cursor, pageSize, signal);
         context.clock.observeServerTime(page.serverTime);
-        const replacedFiles = await downloadReplacedFiles(context, page.changes, signal);
+        if (page.dataGeneration !== getPreference(context.db, DATA_GENERATION)) {
+            adoptDataGeneration(context, page.dataGeneration);
+            if (cursor !== '') {
+                return true;
+            }
+        }
+        const comparison = comparePage(context.db, page.changes);
+        const replacedFiles = await downloadReplacedFiles(context, comparison.currentChanges, signal);
         const startMs = performance.now();
         if (page.nextCursor !== cursor) {
             context.runTransaction(() => {
-                applyRemoteChanges(context, page.changes);
+                applyRemoteChanges(context, comparison.currentChanges);
+                updateRestoreRecovery(context, comparison);
                 replacedFiles.forEach((file) => insertLocalFile(context, { ...file, state: 'ready' }));
                 setPreference(context, PULL_CURSOR, page.nextCursor);
             });
         }
         pageSize = page.hasMore ? computeNextPageSize(pageSize, performance.now() - startMs) : INITIAL_PAGE_SIZE;
+        if (!page.hasMore) {
+            replayLostRecords(context);
+        }
         return page.hasMore;
     };
 }

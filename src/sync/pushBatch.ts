@@ -10,7 +10,7 @@ import { isAttemptDue } from './retryPolicy';
 const MAX_BATCH_OPS = 100;
 
 /** Names a share link by its natural key, which is how a shared annotation refers to it. */
-function getShareKey(workspaceId: string | null, scoreId: string): string {
+export function getShareKey(workspaceId: string | null, scoreId: string): string {
     return `${workspaceId}/${scoreId}`;
 }
 

@@ -10,6 +10,7 @@ type DeviceErrorCode =
     | 'score_missing'
     | 'unsupported_audio'
     | 'audio_too_large'
+    | 'server_restored'
     | 'unexpected_error';
 
 export type SyncErrorCode = ApiErrorCode | ApiSchemas['OpErrorCode'] | DeviceErrorCode;

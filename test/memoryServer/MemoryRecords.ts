@@ -38,7 +38,11 @@ export class MemoryRecords {
         return results;
     }
 
-    pull(userId: string, since: string, limit: number): Omit<ApiSchemas['PullResponse'], 'serverTime'> {
+    pull(
+        userId: string,
+        since: string,
+        limit: number,
+    ): Omit<ApiSchemas['PullResponse'], 'dataGeneration' | 'serverTime'> {
         const loggedChanges = [...this.getChangeLog(userId).values()].filter(({ cursor }) => cursor > since);
         const page = loggedChanges.slice(0, limit);
         const nextCursor = page.at(-1)?.cursor ?? since;

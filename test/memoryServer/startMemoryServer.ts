@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { buffer as readStream } from 'node:stream/consumers';
 import { WebSocketServer, type WebSocket } from 'ws';
@@ -18,6 +19,9 @@ interface StoredBlob {
 export interface MemoryServer extends TestServer {
     /** By key. A test may delete one, as the server's purge of unreferenced blobs does. */
     readonly blobs: Map<string, StoredBlob>;
+    /** While muted, sockets get no `record:changed`, as when another instance takes the push and Redis is down. */
+    setAnnouncementsMuted(isMuted: boolean): void;
+    sendHeartbeats(): void;
 }
 
 interface Request {
@@ -32,18 +36,24 @@ interface Request {
  * the Go server's behavior. A `TestDevice` reaches it through a proxy that can delay, drop or answer 500.
  */
 export async function startMemoryServer(): Promise<MemoryServer> {
+    const dataGeneration = randomUUID();
     const accounts = new MemoryAccounts();
     const blobs = new Map<string, StoredBlob>();
     const socketUserIds = new Map<WebSocket, string>();
     const records = new MemoryRecords(() => accounts.listUsers(), announceChange);
+    let areAnnouncementsMuted = false;
 
     function sendMessage(socket: WebSocket, message: ApiSchemas['ServerMessage']): void {
         socket.send(JSON.stringify(message));
     }
 
+    function sendCursor(socket: WebSocket, userId: string, type: ApiSchemas['CursorMessage']['type']): void {
+        sendMessage(socket, { type, lastChangedAt: records.pull(userId, '', Infinity).nextCursor });
+    }
+
     function announceChange(userId: string, { entity, entityId }: ApiSchemas['Change']): void {
         for (const [socket, socketUserId] of socketUserIds) {
-            if (socketUserId === userId) {
+            if (socketUserId === userId && !areAnnouncementsMuted) {
                 sendMessage(socket, { type: 'record:changed', room: `user:${userId}`, entity, id: entityId });
             }
         }
@@ -58,7 +68,7 @@ export async function startMemoryServer(): Promise<MemoryServer> {
             return socket.close(UNAUTHORIZED_CLOSE_CODE);
         }
         socketUserIds.set(socket, userId);
-        sendMessage(socket, { type: 'ready', lastChangedAt: records.pull(userId, '', Infinity).nextCursor });
+        sendCursor(socket, userId, 'ready');
     }
 
     function routeBlobRequest({ method, url, body }: Request, userId: string): Buffer | undefined {
@@ -102,7 +112,8 @@ export async function startMemoryServer(): Promise<MemoryServer> {
             }
             case 'GET /sync/pull': {
                 const limit = Number(url.searchParams.get('limit') ?? DEFAULT_PAGE_SIZE);
-                return { ...records.pull(user.id, url.searchParams.get('since') ?? '', limit), serverTime };
+                const page = records.pull(user.id, url.searchParams.get('since') ?? '', limit);
+                return { ...page, dataGeneration, serverTime };
             }
             default:
                 throw new ProblemError(404, 'not_found');
@@ -150,6 +161,8 @@ export async function startMemoryServer(): Promise<MemoryServer> {
     return {
         apiUrl: `http://127.0.0.1:${await listenOnLoopback(server)}`,
         blobs,
+        setAnnouncementsMuted: (isMuted) => void (areAnnouncementsMuted = isMuted),
+        sendHeartbeats: () => socketUserIds.forEach((userId, socket) => sendCursor(socket, userId, 'heartbeat')),
         inbox: { waitForCode: async (address) => accounts.findByEmail(address)?.mailedCode ?? '' },
         async stop() {
             socketServer.clients.forEach((socket) => socket.terminate());

@@ -1,4 +1,4 @@
 import { startBackend } from '../../dev/launcher/backend';
-import { describeServerContract } from './serverContract';
+import { describeServerContract } from './contract/serverContract';
 
 describeServerContract(startBackend);

@@ -4,18 +4,20 @@ import { waitUntil } from '../../dev/launcher/waitUntil';
 import { attachAudio, getPitchedAudioPath } from '../../src/services/account/scoreAudio';
 import { findRecord } from '../../src/storage/records';
 import { saveRecord } from '../../src/sync/edits';
-import { draftAnnotation, draftInvite, draftShareLink, draftWorkspace } from '../recordDrafts';
+import { listSyncItems } from '../../src/sync/syncItems';
+import { draftAnnotation, draftInvite, draftRehearsal, draftShareLink, draftWorkspace } from '../recordDrafts';
 import { createTestUser, TestDevice } from './TestDevice';
 import { importTestScore } from './testScores';
 
 // Longer than any wait in these tests, so that a heartbeat cannot hide a missing announcement.
 const HEARTBEAT_INTERVAL = '10m';
+const RECORD_QUOTA_BYTES = '9000';
 
 const devices = [];
 let backend;
 
 beforeAll(async () => {
-    backend = await startBackend({ HEARTBEAT_INTERVAL });
+    backend = await startBackend({ HEARTBEAT_INTERVAL, RECORD_QUOTA_BYTES });
 }, 600_000);
 
 afterAll(async () => {
@@ -60,6 +62,18 @@ test('signs in with a reset code, which ends the session of the other device', a
     tablet.services.enterForeground();
     await waitUntil('the expiry', () => tablet.session.state.getState().status === 'signedOut');
     expect(tablet.session.state.getState()).toMatchObject({ expiredUser: { id: user.id } });
+});
+
+test('keeps a record that exceeds the quota on the device, as a failed item that names the reason', async () => {
+    const device = await openDevice(await createTestUser(backend));
+    const { account } = device;
+    const notes = 'x'.repeat(Number(RECORD_QUOTA_BYTES));
+    const rehearsal = saveRecord(account, 'rehearsal', draftRehearsal(account.userId, { notes }));
+    await device.sync();
+    expect(listSyncItems(account.db)).toMatchObject([
+        { state: 'failed', errorCode: 'record_quota_exceeded', canDiscard: true },
+    ]);
+    expect(findRecord(account.db, 'rehearsal', rehearsal.id)).toEqual(rehearsal);
 });
 
 test('waits for the upload and the render before it downloads a pitched copy', async () => {

@@ -1,4 +1,4 @@
 import { startMemoryServer } from '../memoryServer/startMemoryServer';
-import { describeServerContract } from './serverContract';
+import { describeServerContract } from './contract/serverContract';
 
 describeServerContract(startMemoryServer);

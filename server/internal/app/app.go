@@ -101,7 +101,9 @@ func serve(ctx context.Context, settings config.Config, listener net.Listener, b
 
 func newHandlers(settings config.Config, backends backends, hub *realtime.Hub, runner *jobs.Runner) *httpapi.Handlers {
 	db, limits := backends.database, ratelimit.NewLimits(settings.RateLimits)
-	records := &recordsync.Service{Database: db, Limits: limits, Publish: hub.Publish, WakeJobs: runner.Wake}
+	records := &recordsync.Service{
+		Database: db, Limits: limits, RecordQuotaBytes: settings.RecordQuotaBytes, Publish: hub.Publish, WakeJobs: runner.Wake,
+	}
 	return &httpapi.Handlers{
 		Database: db,
 		Limits:   limits,

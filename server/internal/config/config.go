@@ -30,6 +30,7 @@ type Config struct {
 	SessionLifetime   time.Duration `env:"SESSION_LIFETIME" envDefault:"2160h"`
 	HeartbeatInterval time.Duration `env:"HEARTBEAT_INTERVAL" envDefault:"15s"`
 	StorageQuotaBytes int64         `env:"STORAGE_QUOTA_BYTES" envDefault:"5000000000"`
+	RecordQuotaBytes  int64         `env:"RECORD_QUOTA_BYTES" envDefault:"500000000"`
 	FFmpegPath        string        `env:"FFMPEG_PATH" envDefault:"ffmpeg"`
 	RenderConcurrency int           `env:"RENDER_CONCURRENCY" envDefault:"2"`
 	RenderTimeout     time.Duration `env:"RENDER_TIMEOUT" envDefault:"20m"`
@@ -61,6 +62,8 @@ func (c Config) validate() error {
 		return fmt.Errorf("BCRYPT_COST=%d is outside %d..%d", c.BcryptCost, bcrypt.MinCost, bcrypt.MaxCost)
 	case c.SessionLifetime <= 0 || c.HeartbeatInterval <= 0 || c.RenderTimeout <= 0 || c.RenderConcurrency <= 0:
 		return errors.New("SESSION_LIFETIME, HEARTBEAT_INTERVAL, RENDER_TIMEOUT and RENDER_CONCURRENCY must be positive")
+	case c.StorageQuotaBytes <= 0 || c.RecordQuotaBytes <= 0:
+		return errors.New("STORAGE_QUOTA_BYTES and RECORD_QUOTA_BYTES must be positive")
 	}
 	return nil
 }

@@ -38,6 +38,7 @@ type operation struct {
 	key recordKey
 	// body is the record type of key.entity, such as api.Score.
 	body       any
+	bodyBytes  int64
 	updatedAt  time.Time
 	isDeleted  bool
 	receivedAt time.Time
@@ -67,7 +68,7 @@ func decodeOperation(data json.RawMessage, receivedAt time.Time) operation {
 	case entityIDError != nil:
 		op.decodeError = errors.New("entityId is not a UUID")
 	default:
-		op.key = recordKey{envelope.Entity, entityID}
+		op.key, op.bodyBytes = recordKey{envelope.Entity, entityID}, int64(len(envelope.Body))
 		op.decodeError = op.decodeBody(envelope.Body)
 		op.isDeleted = op.isDeleted || envelope.Op == api.OpKindDelete
 	}

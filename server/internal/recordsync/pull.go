@@ -37,6 +37,10 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, params api.PullCha
 	if err := s.ActivateInvites(ctx, userID); err != nil {
 		return api.PullResponse{}, err
 	}
+	dataGeneration, err := s.Database.GetDataGeneration(ctx)
+	if err != nil {
+		return api.PullResponse{}, fmt.Errorf("get data generation: %w", err)
+	}
 	entries, err := s.Database.ListUserChanges(ctx, query.ListUserChangesParams{
 		UserID: userID, Since: since, RowLimit: pageSize + 1,
 	})
@@ -51,10 +55,11 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, params api.PullCha
 		since = entries[len(changes)-1].ChangedAt
 	}
 	return api.PullResponse{
-		Changes:    changes,
-		NextCursor: timestamp.FormatCursor(since),
-		HasMore:    len(entries) > len(changes),
-		ServerTime: timestamp.From(time.Now()),
+		Changes:        changes,
+		NextCursor:     timestamp.FormatCursor(since),
+		HasMore:        len(entries) > len(changes),
+		DataGeneration: dataGeneration,
+		ServerTime:     timestamp.From(time.Now()),
 	}, nil
 }
 

@@ -73,6 +73,12 @@ func (tx *Transaction) purgeOwnedRecords(ctx context.Context, deletedBefore *tim
 	if err := tx.collectDeliveries(ctx, scope); err != nil {
 		return err
 	}
+	// An account that is being deleted needs no refund.
+	if deletedBefore != nil {
+		if err := tx.refundRecords(ctx, scope.records); err != nil {
+			return err
+		}
+	}
 	scores, err := tx.Queries.ListScores(ctx, scope.scoreIDs.toSlice())
 	if err != nil {
 		return fmt.Errorf("load purged scores: %w", err)

@@ -71,7 +71,7 @@ func (tx *Transaction) applyBatch(ctx context.Context, ops []operation) ([]api.O
 			results[index] = api.OpResult{ID: op.id, Status: status}
 			continue
 		}
-		if results[index], err = buildResult(op, tx.applyOperation(ctx, op)); err != nil {
+		if results[index], err = buildResult(op, tx.applyWithinQuota(ctx, op)); err != nil {
 			return nil, err
 		}
 		// A rejected op is not remembered, so that the client can send it again.

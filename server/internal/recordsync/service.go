@@ -26,6 +26,8 @@ import (
 type Service struct {
 	Database *database.Database
 	Limits   ratelimit.Limits
+	// RecordQuotaBytes limits the size of the records that one user stores.
+	RecordQuotaBytes int64
 	// Publish announces a committed transaction. It must not block.
 	Publish func(realtime.Notification)
 	// WakeJobs is called after a transaction queued mail.
@@ -38,8 +40,11 @@ type Transaction struct {
 	// User is locked, so one user's transactions run one at a time.
 	User query.User
 
-	limits ratelimit.Limits
-	now    time.Time
+	limits           ratelimit.Limits
+	recordQuotaBytes int64
+	now              time.Time
+	// addedRecordBytes is the change of User.RecordBytes that is not saved yet.
+	addedRecordBytes int64
 	// scope holds the changes of access that are not saved yet.
 	scope                changeScope
 	deliveries           []delivery
@@ -58,7 +63,10 @@ func (s *Service) RunTransaction(ctx context.Context, userID uuid.UUID, work fun
 		if err != nil {
 			return fmt.Errorf("lock user id=%s: %w", userID, err)
 		}
-		tx = &Transaction{store: newStore(queries), User: user, limits: s.Limits, now: time.Now(), scope: newChangeScope()}
+		tx = &Transaction{
+			store: newStore(queries), User: user, limits: s.Limits, recordQuotaBytes: s.RecordQuotaBytes,
+			now: time.Now(), scope: newChangeScope(),
+		}
 		if err := work(tx); err != nil {
 			return err
 		}
@@ -78,6 +86,9 @@ func (s *Service) RunTransaction(ctx context.Context, userID uuid.UUID, work fun
 
 func (tx *Transaction) finish(ctx context.Context) error {
 	if err := tx.saveRecords(ctx); err != nil {
+		return err
+	}
+	if err := tx.saveRecordBytes(ctx); err != nil {
 		return err
 	}
 	if err := tx.announceInvites(ctx); err != nil {

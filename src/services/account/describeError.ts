@@ -12,6 +12,7 @@ const ERROR_MESSAGES: Readonly<Record<SyncErrorCode, string>> = {
     score_missing: 'This score was deleted or is no longer shared with you.',
     unsupported_audio: 'Choose an MP3 or M4A recording.',
     audio_too_large: 'This recording is larger than 200 MB.',
+    server_restored: 'The server was restored from an earlier backup. If the change doesn’t come back, make it again.',
     unexpected_error: 'Something went wrong. Try again.',
     invalid_request: 'The server couldn’t accept this. Check what you entered and try again.',
     unauthorized: 'Your session has ended. Sign in again.',
@@ -35,6 +36,8 @@ const ERROR_MESSAGES: Readonly<Record<SyncErrorCode, string>> = {
     blob_missing: 'Waiting for the file to upload.',
     folder_cycle: 'Another device moved these folders at the same time, and a folder can’t be inside itself.',
     member_limit: 'A workspace can have at most 200 members.',
+    record_quota_exceeded:
+        'Your account is full of marks, setlists and other library items. Deleted ones free their space after 30 days.',
     owner_cannot_leave: 'The owner can’t leave a workspace.',
 };
 

@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import type { EntityName, SyncedRecord } from '../entities';
 
 const retryColumns = {
@@ -40,6 +40,23 @@ export const outboxOps = sqliteTable(
     ],
 );
 
+/** The device's records from before a restore of the server, each until the server holds it again. */
+export const snapshotRecords = sqliteTable(
+    'snapshot_records',
+    {
+        entity: text('entity').$type<EntityName>().notNull(),
+        entityId: text('entity_id').notNull(),
+        body: text('body', { mode: 'json' }).$type<SyncedRecord>().notNull(),
+        /** The server's older version. Null when no pull has brought one. */
+        serverBody: text('server_body', { mode: 'json' }).$type<SyncedRecord>(),
+        /** True while the server hides the record from the user, so that the versions cannot be compared. */
+        isWithdrawn: integer('is_withdrawn', { mode: 'boolean' }).notNull().default(false),
+        /** True once the device shows the server's state instead, because it could not send the record. */
+        isDeferred: integer('is_deferred', { mode: 'boolean' }).notNull().default(false),
+    },
+    (table) => [primaryKey({ columns: [table.entityId, table.entity] })],
+);
+
 /** Score and audio files that are on this device or being fetched. */
 export const localFiles = sqliteTable(
     'local_files',
@@ -53,6 +70,8 @@ export const localFiles = sqliteTable(
          * Null once the server's score record names the key, and for downloads. Only such files may be evicted.
          */
         uploadState: text('upload_state', { enum: ['pending', 'failed', 'uploaded'] }),
+        /** True for a file that the server had and lost. Unlike a new recording, it yields to one that replaced it. */
+        isResent: integer('is_resent', { mode: 'boolean' }).notNull().default(false),
         fileName: text('file_name').notNull(),
         /** When the user added the file on this device. Null for downloads. */
         addedAt: text('added_at'),

@@ -142,7 +142,9 @@ export class TransferQueue {
     private reportProgress(blobKey: string, transferredBytes: number, totalBytes: number): void {
         const transfer = this.activeTransfers.get(blobKey);
         // Whole percents, so that a large file causes at most 100 renders.
-        const fraction = totalBytes > 0 ? Math.floor((100 * transferredBytes) / totalBytes) / 100 : 0;
+        const percent = totalBytes > 0 ? Math.floor((100 * transferredBytes) / totalBytes) : 0;
+        // A proxy that compresses the response declares fewer bytes than the device writes.
+        const fraction = Math.min(percent, 100) / 100;
         if (transfer && fraction !== transfer.progress.fraction) {
             transfer.progress = { ...transfer.progress, fraction };
             this.status.setState({ transfers: this.listProgress() });

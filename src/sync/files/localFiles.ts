@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { LocalStore } from '../../storage/LocalStore';
 import { inList, type Database } from '../../storage/database';
 import type { ScoreRecord } from '../../storage/entities';
@@ -75,6 +75,7 @@ export function cancelUploads(store: LocalStore, scoreId: string, kind: LocalFil
 export function requeueUploads(store: LocalStore, score: ScoreRecord): void {
     const blobKeys = [score.xmlBlobKey, score.audioBlobKey].filter((blobKey) => blobKey !== null);
     const condition = and(inList(localFiles.blobKey, blobKeys), eq(localFiles.state, 'ready'));
+    updateLocalFiles(store, and(condition, isNull(localFiles.uploadState)), { isResent: true });
     updateLocalFiles(store, condition, { ...INITIAL_RETRY_STATE, uploadState: 'pending' });
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { localFiles, scores } from '../../storage/schema';
 import type { SyncContext } from '../SyncContext';
 import { updateRecord } from '../edits';
@@ -16,7 +16,8 @@ const IS_AWAITING_SETTLEMENT = and(
  */
 export function settleUploadedFiles(context: SyncContext): void {
     context.runTransaction(() => {
-        updateLocalFiles(context, and(IS_AWAITING_SETTLEMENT, IS_CURRENT_FILE), { uploadState: null });
+        const isSettled = or(IS_CURRENT_FILE, eq(localFiles.isResent, true));
+        updateLocalFiles(context, and(IS_AWAITING_SETTLEMENT, isSettled), { uploadState: null });
         const unnamedUploads = context.db
             .select({ file: localFiles, score: scores })
             .from(localFiles)

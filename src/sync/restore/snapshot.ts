@@ -1,0 +1,71 @@
+import { and, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import type { LocalStore } from '../../storage/LocalStore';
+import { inList, type Database } from '../../storage/database';
+import { ENTITY_NAMES, ENTITY_TABLES, type EntityName } from '../../storage/entities';
+import { snapshotRecords } from '../../storage/schema';
+
+export type SnapshotRecord = typeof snapshotRecords.$inferSelect;
+
+function buildJsonValue(column: Column): SQL {
+    if (column.dataType === 'boolean') {
+        return sql`json(iif(${column}, 'true', 'false'))`;
+    }
+    return column.dataType === 'json' ? sql`json(${column})` : sql`${column}`;
+}
+
+function matchRecords(entity: EntityName, entityIds: readonly string[]): SQL | undefined {
+    return and(inList(snapshotRecords.entityId, entityIds), eq(snapshotRecords.entity, entity));
+}
+
+/** Copies every record inside SQLite. A copy that still waits from an earlier restore stays if it is the later one. */
+export function createSnapshot({ db }: LocalStore): void {
+    db.update(snapshotRecords).set({ serverBody: null, isWithdrawn: false }).run();
+    for (const entity of ENTITY_NAMES) {
+        const table = ENTITY_TABLES[entity];
+        const fields = Object.entries<Column>(getTableColumns(table)).map(
+            ([field, column]) => sql`${field}, ${buildJsonValue(column)}`,
+        );
+        db.run(sql`
+            insert into snapshot_records (entity, entity_id, body)
+            select ${entity}, id, json_object(${sql.join(fields, sql`, `)}) from ${table} where true
+            on conflict (entity_id, entity) do update set body = excluded.body
+            where excluded.body ->> 'updatedAt' > body ->> 'updatedAt'
+        `);
+    }
+    deleteQueuedSnapshotRecords(db);
+}
+
+/**
+ * A queued op carries the whole record, so it needs no copy. The match is by id alone: the owner's membership has its
+ * workspace's id, and reaches the server with the workspace's op.
+ */
+export function deleteQueuedSnapshotRecords(db: Database): void {
+    db.run(sql`delete from snapshot_records where entity_id in (select entity_id from outbox_ops)`);
+}
+
+export function hasSnapshot(db: Database): boolean {
+    return db.select({ entityId: snapshotRecords.entityId }).from(snapshotRecords).limit(1).get() !== undefined;
+}
+
+export function findSnapshotRecords(db: Database, entityIds: readonly string[]): SnapshotRecord[] {
+    return db.select().from(snapshotRecords).where(inList(snapshotRecords.entityId, entityIds)).all();
+}
+
+/** The copies that the server lacks, or holds in an older version. */
+export function listLostRecords(db: Database, entity: EntityName): SnapshotRecord[] {
+    const condition = and(eq(snapshotRecords.entity, entity), eq(snapshotRecords.isWithdrawn, false));
+    return db.select().from(snapshotRecords).where(condition).all();
+}
+
+export function updateSnapshotRecords(
+    db: Database,
+    entity: EntityName,
+    entityIds: readonly string[],
+    patch: Partial<SnapshotRecord>,
+): void {
+    db.update(snapshotRecords).set(patch).where(matchRecords(entity, entityIds)).run();
+}
+
+export function deleteSnapshotRecords(db: Database, entity: EntityName, entityIds: readonly string[]): void {
+    db.delete(snapshotRecords).where(matchRecords(entity, entityIds)).run();
+}
