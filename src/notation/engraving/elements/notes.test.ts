@@ -6,7 +6,7 @@ import {
     listStems,
     listTexts,
 } from '../../../../test/engraving';
-import { parseMeasures, parseVoice, writeNote } from '../../../../test/fixtures/scores';
+import { parseMeasures, parseSource, parseVoice, writeNote } from '../../../../test/fixtures/scores';
 
 test('puts each pitch on its line or space', () => {
     const heads = listElements(engraveFirst(parseVoice('F5:4 B4 A4 C4')), 'notehead');
@@ -32,6 +32,14 @@ test('draws a ledger line for each line between the staff and the note', () => {
 
 test('extends the stem of a far note to the middle line', () => {
     expect(listStems(engraveFirst(parseVoice('E3:2')))[0].y).toBeCloseTo(2, 1);
+});
+
+test('keeps a whole-measure rest clear of a clef inside the measure', () => {
+    const staves = [{ clef: 'F', voices: ['r:2 clef=G C5', 'R'] }];
+    const system = engraveFirst(parseSource({ parts: [{ name: 'Cello', staves }] }));
+    const [, innerClef] = listElements(system, 'clef');
+    expect(listGlyphs(system, 'restWhole')).toHaveLength(1);
+    expect(Math.max(...listElements(system, 'rest').map(({ right }) => right))).toBeLessThan(innerClef.x);
 });
 
 test('draws the notehead shape that the file names', () => {

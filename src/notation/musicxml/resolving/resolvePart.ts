@@ -52,6 +52,7 @@ function createMeasure(
             beaming: facts.hasBeams ? undefined : { time, pickupOffset },
             hasTupletMarks: part.hasTupletMarks,
             hasSlashNoteheads: staffTracker.hasSlashNoteheads,
+            changes,
         }),
         directions: sortByOnset(draft.directions, duration),
         chordSymbols: sortByOnset(draft.chordSymbols, duration),

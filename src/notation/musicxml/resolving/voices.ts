@@ -1,4 +1,4 @@
-import type { Chord, Voice } from '../../model';
+import type { Chord, StaffChange, Voice } from '../../model';
 import type { Draft } from '../../model/draft';
 import { omitIfEmpty } from '../../model/draft';
 import type { VoiceDraft } from '../reading/drafts';
@@ -14,6 +14,7 @@ export interface VoiceOptions {
     readonly hasTupletMarks: boolean;
     /** By staff index. */
     readonly hasSlashNoteheads: readonly boolean[];
+    readonly changes: readonly StaffChange[] | undefined;
 }
 
 const WHOLE_VALUE = 1;
@@ -23,6 +24,17 @@ export function isWholeMeasureRest({ chordDrafts }: VoiceDraft): boolean {
     const { rest, onset, value, dotCount } = chordDrafts[0].chord;
     const isWholeValue = value === WHOLE_VALUE && !dotCount;
     return chordDrafts.length === 1 && onset === 0 && rest !== undefined && (rest.isWholeMeasure ?? isWholeValue);
+}
+
+function hasInnerSign(staffIndex: number, { changes = [], duration }: VoiceOptions): boolean {
+    return changes.some((change) => change.staffIndex === staffIndex && change.onset > 0 && change.onset < duration);
+}
+
+/** A centred whole-measure rest could fall on a clef or signature inside its measure. */
+function moveRestToFirstBeat(chord: Draft<Chord>): void {
+    chord.rest &&= { ...chord.rest, isWholeMeasure: undefined };
+    chord.value = Math.min(chord.value, WHOLE_VALUE);
+    chord.dotCount = undefined;
 }
 
 function findMainStaff(chords: readonly Chord[]): number {
@@ -55,6 +67,9 @@ function resolveVoice(draft: VoiceDraft, options: VoiceOptions): Draft<Voice> {
         if (chord.rest) {
             chord.rest.isWholeMeasure = isWholeMeasure || undefined;
             chord.duration = isWholeMeasure ? options.duration : chord.duration;
+        }
+        if (isWholeMeasure && hasInnerSign(chord.staffIndex, options)) {
+            moveRestToFirstBeat(chord);
         }
         if (options.hasSlashNoteheads[chord.staffIndex]) {
             chord.notes.forEach((note) => (note.notehead ??= { shape: 'slash' }));
