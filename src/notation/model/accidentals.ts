@@ -1,6 +1,6 @@
 import type { KeySignature } from './attributes';
 import type { Draft } from './draft';
-import type { Chord, Note } from './notes';
+import type { Accidental, Chord, Note } from './notes';
 import { getDiatonicNumber, STEPS_PER_OCTAVE } from './pitch';
 import type { Pitch, Step } from './pitch';
 import type { PartMeasure } from './score';
@@ -25,8 +25,11 @@ const ACCIDENTAL_NAMES = new Map([
 
 interface StaffAccidentals {
     readonly key: KeySignature;
-    /** The alteration last written on each diatonic number in this measure. */
-    readonly alters: Map<number, number>;
+    /**
+     * The alteration last written on each diatonic number in this measure. After an altered note that is tied over the
+     * barline it is ambiguous, so the next note there gets a sign whatever its pitch.
+     */
+    readonly alters: Map<number, number | 'ambiguous'>;
 }
 
 /** The MusicXML accidental value for `alter`, rounded to the nearest sign. */
@@ -54,7 +57,19 @@ function applyAccidental(note: Draft<Note>, pitch: Pitch, staff: StaffAccidental
     }
     if (note.accidental) {
         staff.alters.set(diatonicNumber, pitch.alter);
+    } else if (impliedAlter !== pitch.alter) {
+        staff.alters.set(diatonicNumber, 'ambiguous');
     }
+}
+
+/** The sign that a note tied over the barline repeats when its measure starts a system, if the key does not imply it. */
+export function findTiedAccidental(measure: PartMeasure, chord: Chord, note: Note): Accidental | undefined {
+    const { pitch } = note;
+    if (!note.isTiedFromPrevious || chord.onset > 0 || !pitch) {
+        return undefined;
+    }
+    const key = getKeyAt(measure, note.staffIndex ?? chord.staffIndex, chord.onset);
+    return getKeyAlter(key, pitch.step) === pitch.alter ? undefined : { name: getAccidentalName(pitch.alter) };
 }
 
 function applyChord(measure: PartMeasure, staves: StaffAccidentals[], chord: Draft<Chord>, hasSign: boolean): void {

@@ -22,6 +22,10 @@ describe('accidentals', () => {
         expect(listSigns(parseVoice('F#4:1~ | F#4:2 F#4'))).toEqual(['sharp', null, 'sharp']);
     });
 
+    test('cancels the alteration of a note tied over the barline', () => {
+        expect(listSigns(parseVoice('F#4:1~ | F#4:2 F4:4 F4'))).toEqual(['sharp', null, 'natural', null]);
+    });
+
     test('applies a sign to later notes of another voice on the staff', () => {
         const score = parseSource({ parts: [{ name: 'Piano', staves: [{ voices: ['r:2 F4', 'F#4:1'] }] }] });
         expect(listSigns(score)).toEqual(['natural', 'sharp']);

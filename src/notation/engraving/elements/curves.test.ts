@@ -33,6 +33,32 @@ describe('ties', () => {
     });
 });
 
+describe('a note tied over the barline', () => {
+    const countAccidentals = (systems) => systems.map((system) => listElements(system, 'accidental').length);
+
+    test.each([
+        ['a sharp', 'C5:4 C5 C5 F#4~ | F#4 C5 C5 C5', 0, [1, 1]],
+        ['a natural', 'C5:4 C5 C5 F4~ | F4 C5 C5 C5', 1, [1, 1]],
+        ['each sign of a chord', 'C5:4 C5 C5 Eb4+F#4~ | Eb4+F#4 C5 C5 C5', 0, [2, 2]],
+        ['no sign that the key implies', 'C5:4 C5 C5 F#4~ | F#4 C5 C5 C5', 1, [0, 0]],
+    ])('repeats %s on a new system', (_, voice, fifths, expected) => {
+        expect(countAccidentals(engraveAll(parseVoice(voice, { fifths }), NARROW))).toEqual(expected);
+    });
+
+    test('has the repeated sign between the tie and the notehead', () => {
+        const [, system] = engraveAll(parseVoice('C5:4 C5 C5 F#4~ | F#4 C5 C5 C5'), NARROW);
+        const [accidental] = listElements(system, 'accidental');
+        expect(listCurves(system)[0].right).toBeLessThan(accidental.x);
+        expect(accidental.right).toBeLessThan(listElements(system, 'notehead')[0].x);
+    });
+
+    test('has no sign inside a system, where the tie reaches its notehead', () => {
+        const system = engraveFirst(parseVoice('F#4:1~ | F#4'));
+        expect(countAccidentals([system])).toEqual([1]);
+        expect(listCurves(system)[0].right).toBeGreaterThan(listElements(system, 'notehead')[1].x);
+    });
+});
+
 describe('slurs', () => {
     test('go below only when every stem is up', () => {
         expect(listSides('E4:4( F4 G4 A4) | E4( D5 G4 A4)')).toEqual(['below', 'above']);

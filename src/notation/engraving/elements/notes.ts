@@ -68,9 +68,26 @@ function drawFret(chord: PlacedChord, { note, x: offsetX, y, width }: HeadLayout
     recordNote(chord, 'notehead', note.noteIndex, x, y, { right: width, top: -halfHeight, bottom: halfHeight });
 }
 
+export function drawAccidental(chord: PlacedChord, { note, y, accidental, accidentalX }: HeadLayout): void {
+    if (!accidental) {
+        return;
+    }
+    const { width, top, bottom } = accidental;
+    chord.staff.drawGlyphGroup(accidental, chord.x + accidentalX, y);
+    chord.staff.elements.push({
+        kind: 'accidental',
+        measure: chord.measure.firstMeasure,
+        noteIndex: note.noteIndex,
+        x: chord.x + accidentalX,
+        y: y + top,
+        width,
+        height: bottom - top,
+    });
+}
+
 function drawHead(chord: PlacedChord, head: HeadLayout): void {
     const { staff, layout } = chord;
-    const { note, glyph, y, accidental } = head;
+    const { note, glyph, y } = head;
     const x = chord.x + head.x;
     if (glyph) {
         staff.drawGlyph(glyph, x, y);
@@ -82,18 +99,8 @@ function drawHead(chord: PlacedChord, head: HeadLayout): void {
         staff.drawGlyph(opening, x - opening.right - PARENTHESIS_GAP, y);
         staff.drawGlyph(closing, x + head.width - closing.left + PARENTHESIS_GAP, y);
     }
-    if (accidental) {
-        const { width, top, bottom } = accidental;
-        staff.drawGlyphGroup(accidental, chord.x + head.accidentalX, y);
-        staff.elements.push({
-            kind: 'accidental',
-            measure: chord.measure.firstMeasure,
-            noteIndex: note.noteIndex,
-            x: chord.x + head.accidentalX,
-            y: y + top,
-            width,
-            height: bottom - top,
-        });
+    if (note.accidental) {
+        drawAccidental(chord, head);
     }
     if (head.dotY !== undefined) {
         drawDots(chord, head.dotY);

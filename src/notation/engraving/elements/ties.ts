@@ -15,6 +15,7 @@ import {
     type SystemContext,
 } from '../systemContext';
 import { drawCurve } from './curves';
+import { drawAccidental } from './notes';
 
 const HEAD_GAP = 0.15;
 // A tie leaves an outer notehead from above or below it, and an inner one from its side.
@@ -31,6 +32,8 @@ const OPEN_TIE_LENGTH = 1.5;
 interface TieEnd {
     readonly chord: PlacedChord;
     readonly head: HeadLayout;
+    /** The tie comes from the previous system, so the note repeats its accidental. */
+    readonly isResumed?: true;
 }
 
 function findTieSide({ chord, head }: TieEnd): Side {
@@ -61,10 +64,11 @@ function findStartX(end: TieEnd, side: Side, isOuter: boolean): number {
     return isOuter && !isBlockedByStem ? right - OUTER_INSET : right + HEAD_GAP;
 }
 
-function findEndX({ chord, head }: TieEnd, side: Side, isOuter: boolean): number {
+function findEndX({ chord, head, isResumed }: TieEnd, side: Side, isOuter: boolean): number {
+    const hasAccidental = head.accidental !== undefined && (isResumed || head.note.accidental !== undefined);
     const isBlockedByStem = chord.layout.hasStem && chord.layout.stemSide === BELOW && side === BELOW;
-    const left = chord.x + (head.accidental ? head.accidentalX : Math.min(head.x, isOuter ? Infinity : 0));
-    return isOuter && !isBlockedByStem && !head.accidental ? left + OUTER_INSET : left - HEAD_GAP;
+    const left = chord.x + (hasAccidental ? head.accidentalX : Math.min(head.x, isOuter ? Infinity : 0));
+    return isOuter && !isBlockedByStem && !hasAccidental ? left + OUTER_INSET : left - HEAD_GAP;
 }
 
 /** Keeps the crest of the curve off the staff lines. */
@@ -109,6 +113,14 @@ function drawOpenTie(note: TieEnd, direction: 'before' | 'after'): void {
     }
 }
 
+function drawResumedTie(context: SystemContext, end: TieEnd, side: Side, lineStyle: LineStyle | undefined): void {
+    if (!end.head.note.accidental) {
+        drawAccidental(end.chord, end.head);
+    }
+    const left = Math.min(getResumeX(context), findEndX(end, side, false) - MIN_RESUMED_LENGTH);
+    drawTie(end, left, end, side, lineStyle);
+}
+
 function drawTieSpanner(context: SystemContext, part: PlacedPart, tie: SpannerOfKind<'tie'>): void {
     const [start, end] = [tie.start, tie.end].map((point): TieEnd | undefined => {
         const chord = findChord(part, point);
@@ -128,13 +140,7 @@ function drawTieSpanner(context: SystemContext, part: PlacedPart, tie: SpannerOf
     } else if (start && tie.end.position > context.lastMeasure) {
         drawTie(start, start, getBreakX(context), side, tie.lineStyle);
     } else if (end && tie.start.position < context.firstMeasure) {
-        drawTie(
-            end,
-            Math.min(getResumeX(context), findEndX(end, side, false) - MIN_RESUMED_LENGTH),
-            end,
-            side,
-            tie.lineStyle,
-        );
+        drawResumedTie(context, { ...end, isResumed: true }, side, tie.lineStyle);
     }
 }
 

@@ -66,7 +66,10 @@ export function stackAccidentals(chords: readonly ChordLayout[]): number {
     }
     const maxRight = left - HEAD_GAP;
     const placed: StackEntry[] = [];
-    for (const entry of orderFromOutside(entries)) {
+    // Tied accidentals are drawn only at the start of a system, so they go where their absence leaves no gap.
+    const written = orderFromOutside(entries.filter(({ head }) => head.note.accidental));
+    const tied = written.length < entries.length ? entries.filter(({ head }) => !head.note.accidental) : [];
+    for (const entry of written.concat(orderFromOutside(tied))) {
         const twin = placed.find(({ head, sign }) => head.y === entry.head.y && sign === entry.sign);
         entry.left = twin ? twin.left : findFreeLeft(entry, placed, maxRight);
         entry.head.accidentalX = entry.left - entry.chord.offsetX;

@@ -1,6 +1,7 @@
 import { getGlyph } from '../../fonts/glyphs';
 import { measureText } from '../../fonts/textMetrics';
 import type { Chord, Note, PartMeasure, Voice } from '../../model';
+import { findTiedAccidental } from '../../model/accidentals';
 import { type Columns, findColumn } from '../columns';
 import type { ChordLayout, HeadLayout, VoiceLayout } from '../measureLayout';
 import { ABOVE, getStaffGeometry, type StaffGeometry } from '../staffGeometry';
@@ -33,8 +34,16 @@ export function formatFret(note: Note): string {
     return note.notehead?.hasParentheses ? `(${text})` : text;
 }
 
-function createHead(note: Note, chord: Chord, geometry: StaffGeometry, scale: number): HeadLayout {
+function createHead(
+    note: Note,
+    chord: Chord,
+    measure: PartMeasure,
+    geometry: StaffGeometry,
+    scale: number,
+): HeadLayout {
     const isFret = note.fret !== undefined;
+    // A tied accidental always has its room, so that the spacing holds wherever the systems break.
+    const accidental = note.accidental ?? (note.isTiedFromPrevious && findTiedAccidental(measure, chord, note));
     const isOrdinary = chord.value > 2 && scale === 1 && !note.notehead;
     const glyph =
         isFret || note.isHidden
@@ -49,7 +58,7 @@ function createHead(note: Note, chord: Chord, geometry: StaffGeometry, scale: nu
         width: isFret ? measureText(formatFret(note), FRET_FONT, FRET_FONT_SIZE * scale) : glyphWidth,
         y: (note.staffPosition / 2) * geometry.lineSpacing,
         x: 0,
-        accidental: note.accidental && !isFret && !note.isHidden ? layOutAccidental(note.accidental, scale) : undefined,
+        accidental: accidental && !isFret && !note.isHidden ? layOutAccidental(accidental, scale) : undefined,
         accidentalX: 0,
         dotY: undefined,
     };
@@ -77,7 +86,7 @@ function createChord(
     for (const note of chord.notes) {
         const isShown = !note.isHidden || context.notesOnSharedHeads?.has(note);
         if (!isReplaced && isShown && (note.staffIndex ?? chord.staffIndex) === staffIndex) {
-            const head = createHead(note, chord, geometry, scale);
+            const head = createHead(note, chord, context.measure, geometry, scale);
             heads.push(head);
             width = Math.max(width, head.width);
         }

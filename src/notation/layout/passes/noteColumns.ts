@@ -96,7 +96,7 @@ function isPlainColumn(chords: readonly ChordLayout[]): boolean {
     }
     const note = heads[0]?.note;
     return (
-        !note?.accidental &&
+        !heads[0]?.accidental &&
         !note?.notehead &&
         !note?.openTie &&
         !chord.arpeggio &&
