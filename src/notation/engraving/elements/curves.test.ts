@@ -26,6 +26,13 @@ describe('ties', () => {
         expect(listCurves(system)[0].x).toBeGreaterThan(listElements(system, 'notehead')[0].right);
     });
 
+    test('start after the displaced notehead of a second', () => {
+        const system = engraveFirst(parseVoice('C4+E4+G4+B4+C5:2~ C4+E4+G4+B4+C5'));
+        const displacedHead = listElements(system, 'notehead').find(({ noteIndex }) => noteIndex === 4);
+        const tieOfLowerNote = listCurves(system)[3];
+        expect(tieOfLowerNote.x).toBeGreaterThan(displacedHead.right);
+    });
+
     test('continue on the next system', () => {
         const [first, second] = engraveAll(parseVoice('C5:4 C5 C5 G4~ | G4 C5 C5 C5'), NARROW);
         expect(listCurves(first)[0].right).toBeCloseTo(first.bounds.measures[0].right, 0);
@@ -109,6 +116,22 @@ describe('slurs between two staves', () => {
         const system = engraveFirst(parseMeasures(TWO_STAVES + notes));
         const lowHead = listElements(system, 'notehead').find(({ staffIndex }) => staffIndex === 1);
         expect(lowHead.y - listCurves(system)[0].y).toBeLessThan(1.5);
+    });
+
+    test('pass between the staves when another voice is in the way', () => {
+        const writeSlurredNote = (pitch, staff, stem, slur) =>
+            writeNote(pitch, 24, `<voice>1</voice><stem>${stem}</stem><staff>${staff}</staff>${slur}`);
+        const slurred =
+            writeSlurredNote('A5', 2, 'up', writeSlur('start').replace('above', 'below')) +
+            writeSlurredNote('G4', 1, 'down', writeSlur('stop'));
+        const otherVoice = ['A5', 'F5', 'F5', 'E5'].map((pitch) =>
+            writeNote(pitch, 6, '<voice>2</voice><stem>down</stem><staff>2</staff>'),
+        );
+        const backup = '<backup><duration>48</duration></backup>';
+        const system = engraveFirst(parseMeasures(TWO_STAVES + slurred + backup + otherVoice.join('')));
+        const [slur] = listCurves(system);
+        const passedHead = listElements(system, 'notehead').find(({ noteIndex }) => noteIndex === 3);
+        expect(Math.max(slur.y, slur.middleY)).toBeLessThan(passedHead.y);
     });
 
     test('resume on the staff where they began', () => {

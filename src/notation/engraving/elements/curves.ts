@@ -9,6 +9,9 @@ const MIDDLE_THICKNESS = 0.21;
 const MAX_THICKENING = 2;
 // The control points' distance from the ends, as a fraction of the length. Less than a third gives fuller shoulders.
 const SHOULDER = 0.24;
+// A skew moves one control point towards its end, and the other away from its end by this multiple of that distance.
+const FAR_SHOULDER_RATIO = 1.3;
+const PARAMETER_TOLERANCE = 0.003;
 // A cubic Bézier curve reaches this fraction of its control points' height.
 const PEAK_RATIO = 0.75;
 const SKYLINE_STEP = 1.2;
@@ -26,37 +29,60 @@ export interface Curve {
     readonly skew?: number;
 }
 
-function getBulgeAtParameter(t: number, skew: number): number {
-    return 4 * t * (1 - t) * (1 + skew * (1 - 2 * t));
+/** The x of the first control point, as a fraction of the length. That of the second is `1 - getShoulder(-skew)`. */
+function getShoulder(skew: number): number {
+    return SHOULDER * (1 - skew * (skew > 0 ? 1 : FAR_SHOULDER_RATIO));
+}
+
+function getProgress(t: number, nearX: number, farX: number): number {
+    return 3 * (1 - t) * t * ((1 - t) * nearX + t * farX) + t * t * t;
 }
 
 function getCurvePoint({ from, to, side, height, skew = 0 }: Curve, t: number): Point {
-    const progress = 3 * (1 - t) * t * ((1 - t) * SHOULDER + t * (1 - SHOULDER)) + t * t * t;
+    const progress =
+        skew === 0 ? getProgress(t, SHOULDER, 1 - SHOULDER) : getProgress(t, getShoulder(skew), 1 - getShoulder(-skew));
     return {
         x: from.x + (to.x - from.x) * progress,
-        y: from.y + (to.y - from.y) * progress + side * height * getBulgeAtParameter(t, skew),
+        y: from.y + (to.y - from.y) * progress + side * height * 4 * t * (1 - t),
     };
+}
+
+/** The inverse of `getProgress` for a skewed curve, by bisection. */
+function findSkewedParameter(progress: number, skew: number): number {
+    const nearX = getShoulder(skew);
+    const farX = 1 - getShoulder(-skew);
+    let t = 0.5;
+    for (let step = 0.25; step > PARAMETER_TOLERANCE; step /= 2) {
+        t += getProgress(t, nearX, farX) < progress ? step : -step;
+    }
+    return t;
 }
 
 /** The bulge, as a fraction of the curve's height, at a fraction of its horizontal length. */
 export function getBulge(progress: number, skew: number): number {
-    // Close to the inverse of the progress polynomial above.
-    const t = progress + (1 - 3 * SHOULDER) * progress * (1 - progress) * (1 - 2 * progress);
-    return getBulgeAtParameter(t, skew);
+    // For a symmetric curve, this polynomial is close to the inverse of `getProgress`.
+    const t =
+        skew === 0
+            ? progress + (1 - 3 * SHOULDER) * progress * (1 - progress) * (1 - 2 * progress)
+            : findSkewedParameter(progress, skew);
+    return 4 * t * (1 - t);
 }
 
 function drawTaperedCurve(canvas: Canvas, { from, to, side, height, skew = 0 }: Curve): void {
     const [width, rise] = [toDisplayUnits(to.x - from.x), toDisplayUnits(to.y - from.y)];
-    const [nearX, nearY] = [Math.round(width * SHOULDER), Math.round(rise * SHOULDER)];
-    const [farX, farY] = [width - nearX, rise - nearY];
+    const [near, far] = [getShoulder(skew), 1 - getShoulder(-skew)];
+    const [nearX, nearY] = [Math.round(width * near), Math.round(rise * near)];
+    const [farX, farY] = [Math.round(width * far), Math.round(rise * far)];
     // The two edges are offset vertically, which would leave a steep curve thin.
-    const slope = (Math.abs(to.y - from.y) + Math.abs(skew) * height) / (to.x - from.x);
+    const slope = (to.y - from.y) / (to.x - from.x);
     const swell = (MIDDLE_THICKNESS * Math.min(MAX_THICKENING, Math.hypot(1, slope)) - END_THICKNESS) / 2;
     const lower = toDisplayUnits((side * height + swell) / PEAK_RATIO);
     const upper = toDisplayUnits((side * height - swell) / PEAK_RATIO);
-    const lean = toDisplayUnits((side * height * skew) / PEAK_RATIO);
-    const lowerEdge = `c${nearX} ${nearY + lower + lean} ${farX} ${farY + lower - lean} ${width} ${rise}`;
-    const upperEdge = `c${-nearX} ${upper - lean - nearY} ${-farX} ${upper + lean - farY} ${-width} ${-rise}`;
+    // The steep end of a skewed curve gets its thickness from a sideways offset.
+    const spread = toDisplayUnits(side * skew * MIDDLE_THICKNESS);
+    const [lowerNearX, lowerFarX] = skew > 0 ? [nearX - spread, farX] : [nearX, farX - spread];
+    const lowerEdge = `c${lowerNearX} ${nearY + lower} ${lowerFarX} ${farY + lower} ${width} ${rise}`;
+    const upperEdge = `c${farX - width} ${farY + upper - rise} ${nearX - width} ${nearY + upper - rise} ${-width} ${-rise}`;
     canvas.drawOutline(
         `${lowerEdge}v${-toDisplayUnits(END_THICKNESS)}${upperEdge}z`,
         from.x,

@@ -7,11 +7,11 @@ const HEIGHT_PER_LENGTH = 0.085;
 const MAX_NATURAL_HEIGHT = 1.7;
 // To clear notes, a slur bulges up to these limits before its ends leave their notes.
 const MAX_HEIGHT_PER_LENGTH = 0.2;
-const MAX_HEIGHT = 3;
+const MAX_HEIGHT = 4;
 // Obstacles nearer to an end than this fraction of the length would demand absurd heights, so they lift the end.
 const END_ZONE = 0.08;
 // A skewed slur has to end this much nearer to its notes than a symmetric one, for a skew of 1.
-const SKEW_COST = 0.6;
+const SKEW_COST = 0.5;
 
 export interface SlurStyle {
     readonly maxSlope: number;
@@ -21,8 +21,8 @@ export interface SlurStyle {
     readonly skews: readonly number[];
 }
 
-export const STAFF_SLUR: SlurStyle = { maxSlope: 0.9, heightPerRise: 0, skews: [-0.4, 0.4] };
-export const CROSS_STAFF_SLUR: SlurStyle = { maxSlope: 2.5, heightPerRise: 0.45, skews: [-0.8, -0.4, 0.4, 0.8] };
+export const STAFF_SLUR: SlurStyle = { maxSlope: 0.9, heightPerRise: 0, skews: [-0.6, 0.6] };
+export const CROSS_STAFF_SLUR: SlurStyle = { maxSlope: 2.5, heightPerRise: 0.45, skews: [-1, -0.5, 0.5, 1] };
 
 export interface SlurRequest {
     readonly from: Point;

@@ -33,8 +33,8 @@ export interface SlurSegment extends SlurSpan {
     readonly side: Side;
     /** The chords between the ends that the slur has to clear. */
     readonly spanned: readonly PlacedChord[];
-    /** Between two staves: the rests of other voices, which the slur clears only if it would run through them. */
-    readonly nearbyRests: readonly PlacedChord[];
+    /** Between two staves: the chords of other voices, which the slur avoids only if it would run through them. */
+    readonly nearbyChords: readonly PlacedChord[];
     readonly lineStyle: LineStyle | undefined;
 }
 
@@ -99,9 +99,9 @@ function createSegment(
         }
         return staff === startStaff && (isOwnVoice || (layout.voiceSide ?? likelySide) === likelySide);
     });
-    const nearbyRests = startStaff === endStaff ? [] : between.filter(({ layout }) => layout.rest);
+    const nearbyChords = startStaff === endStaff ? [] : between.filter((chord) => !spanned.includes(chord));
     const side = fixedSide ?? findSideFromStems(span, spanned);
-    return { start, end, left, right, startStaff, endStaff, side, spanned, nearbyRests, lineStyle: slur.lineStyle };
+    return { start, end, left, right, startStaff, endStaff, side, spanned, nearbyChords, lineStyle: slur.lineStyle };
 }
 
 /** Shortest first, since an outer slur has to clear the inner ones. */

@@ -24,6 +24,9 @@ const END_INSET = 0.12;
 // At an unbeamed stem, a slur may start this far down from the tip.
 const STEM_SIDE_DROP = 1;
 const STEM_SIDE_GAP = 0.35;
+// The distances from the notehead at which a slur between two staves may end beside a stem, nearest first.
+const STEM_INSETS = [0.75, 1.5, 2.25];
+const CORNER_CLEARANCE = 0.25;
 const GRACE_END_OFFSET = 0.6;
 // Two curves that end on one chord may end this far apart.
 const SHARED_END_REACH = 1;
@@ -56,6 +59,13 @@ function findEndPoint(chord: PlacedChord, side: Side, direction: number, otherEn
     const y = getOutermost(getOppositeSide(side), levelY, edgeY);
     const isStemInside = (side === ABOVE) === direction > 0;
     return { x: (isStemInside ? chord.stemX : getChordCenterX(chord)) + direction * STEM_SIDE_GAP, y };
+}
+
+function findPointOnStem(chord: PlacedChord, side: Side, direction: number, inset?: number): Point | undefined {
+    const { layout, stemX } = chord;
+    return inset !== undefined && layout.hasStem && layout.stemSide !== side
+        ? { x: stemX + direction * STEM_SIDE_GAP, y: getStemBaseY(layout) - side * inset }
+        : undefined;
 }
 
 /** Of the `end` chord, only the accidental is in the way. */
@@ -102,7 +112,7 @@ function listCorners(chords: readonly PlacedChord[], side: Side, getStaffY: Staf
     return chords
         .filter(({ layout }) => !layout.hasStem || layout.stemSide !== side)
         .flatMap((chord) => {
-            const y = getChordEdgeY(chord, side) + getStaffY(chord.staff);
+            const y = getChordEdgeY(chord, side) + getStaffY(chord.staff) + side * CORNER_CLEARANCE;
             return [
                 { x: chord.x - END_INSET, y },
                 { x: chord.x + chord.layout.width + END_INSET, y },
@@ -123,11 +133,12 @@ function findBrokenEndY(
     return otherY === undefined ? noteY : getOutermost(side, nearest ? noteY : otherY, otherY + side * END_GAP);
 }
 
-function fitSegment(segment: SlurSegment, getStaffY: StaffLocator): Curve {
+/** With `stemInset`, an end whose stem points away from `side` moves that far along the stem from the notehead. */
+function fitSegment(segment: SlurSegment, getStaffY: StaffLocator, stemInset?: number): Curve {
     const { start, end, startStaff, endStaff, side, spanned } = segment;
     const isOnOneStaff = startStaff === endStaff;
-    const startPoint = start && findEndPoint(start, side, 1, end);
-    const endPoint = end && findEndPoint(end, side, -1, start);
+    const startPoint = start && (findPointOnStem(start, side, 1, stemInset) ?? findEndPoint(start, side, 1, end));
+    const endPoint = end && (findPointOnStem(end, side, -1, stemInset) ?? findEndPoint(end, side, -1, start));
     const firstChord = spanned.find(({ staff }) => staff === startStaff);
     const from = startPoint ?? {
         x: segment.left,
@@ -144,15 +155,29 @@ function fitSegment(segment: SlurSegment, getStaffY: StaffLocator): Curve {
     });
 }
 
-function fitCrossStaffSegment(segment: SlurSegment, getStaffY: StaffLocator): Curve {
-    const curve = fitSegment(segment, getStaffY);
-    const crossedRests = segment.nearbyRests.filter(({ staff, x, layout, top, bottom }) => {
-        const ys = [x, x + layout.width].map((edgeX) => getSlurY(curve, edgeX) - getStaffY(staff));
-        return Math.max(...ys) > top && Math.min(...ys) < bottom;
-    });
+function crossesChord(curve: Curve, { staff, x, layout, top, bottom }: PlacedChord, getStaffY: StaffLocator): boolean {
+    const ys = [x, x + layout.width].map((edgeX) => getSlurY(curve, edgeX) - getStaffY(staff));
+    return Math.max(...ys) > top - CORNER_CLEARANCE && Math.min(...ys) < bottom + CORNER_CLEARANCE;
+}
+
+function fitAroundRests(segment: SlurSegment, getStaffY: StaffLocator, stemInset?: number): Curve {
+    const curve = fitSegment(segment, getStaffY, stemInset);
+    const crossedRests = segment.nearbyChords.filter(
+        (chord) => chord.layout.rest && crossesChord(curve, chord, getStaffY),
+    );
     return crossedRests.length > 0
-        ? fitSegment({ ...segment, spanned: [...segment.spanned, ...crossedRests] }, getStaffY)
+        ? fitSegment({ ...segment, spanned: [...segment.spanned, ...crossedRests] }, getStaffY, stemInset)
         : curve;
+}
+
+/** A slur that would run through the notes of another voice moves along its stems, into the gap between the staves. */
+function fitCrossStaffSegment(segment: SlurSegment, getStaffY: StaffLocator): Curve {
+    const isClear = (curve: Curve): boolean =>
+        segment.nearbyChords.every((chord) => chord.layout.rest || !crossesChord(curve, chord, getStaffY));
+    const curve = fitAroundRests(segment, getStaffY);
+    return isClear(curve)
+        ? curve
+        : (STEM_INSETS.map((inset) => fitAroundRests(segment, getStaffY, inset)).find(isClear) ?? curve);
 }
 
 function drawStaffSlur(segment: SlurSegment): void {

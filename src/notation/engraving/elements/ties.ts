@@ -22,6 +22,7 @@ const HEAD_GAP = 0.15;
 const OUTER_OFFSET_Y = 0.62;
 const INNER_OFFSET_Y = 0.28;
 const OUTER_INSET = 0.25;
+const SECOND_DISTANCE = 0.5;
 const MIN_HEIGHT = 0.3;
 const MAX_HEIGHT = 0.95;
 const HEIGHT_PER_LENGTH = 0.075;
@@ -36,10 +37,12 @@ interface TieEnd {
     readonly isResumed?: true;
 }
 
-function findTieSide({ chord, head }: TieEnd): Side {
-    const { heads, voiceSide, stemSide } = chord.layout;
+/** `end` is the tie's other note. A chord that is tied into another voice has no side of its own to keep to. */
+function findTieSide({ chord, head }: TieEnd, end?: TieEnd): Side {
+    const { heads, voiceSide, stemSide, voice } = chord.layout;
     const offsetFromMiddle = heads.indexOf(head) - (heads.length - 1) / 2;
-    if (voiceSide || offsetFromMiddle === 0) {
+    const changesVoice = end !== undefined && end.chord.layout.voice.id !== voice.id;
+    if ((voiceSide && !changesVoice) || offsetFromMiddle === 0) {
         return voiceSide ?? getOppositeSide(stemSide);
     }
     return offsetFromMiddle < 0 ? ABOVE : BELOW;
@@ -52,23 +55,37 @@ function isOuterHead({ chord, head }: TieEnd, side: Side): boolean {
     return !hasArticulation && head === heads[side === ABOVE ? 0 : heads.length - 1];
 }
 
-function findStartX(end: TieEnd, side: Side, isOuter: boolean): number {
-    const { chord, head } = end;
-    const { hasStem, stemSide, dotX } = chord.layout;
-    const { dotCount } = chord.layout.chord;
-    if (dotCount && head.dotY !== undefined && !isOuter && side * (head.dotY - head.y) >= 0) {
-        return chord.x + dotX + dotCount * DOT_SPACING;
-    }
-    const isBlockedByStem = hasStem && stemSide === ABOVE && side === ABOVE;
-    const right = chord.x + Math.max(head.x + head.width, isOuter ? 0 : chord.layout.width);
-    return isOuter && !isBlockedByStem ? right - OUTER_INSET : right + HEAD_GAP;
+/** The head itself, and any head of its chord that is a second away towards `side` and so lies in the tie's path. */
+function listHeadsInPath({ chord, head }: TieEnd, side: Side): HeadLayout[] {
+    return chord.layout.heads.filter((other) => other === head || side * (other.y - head.y) === SECOND_DISTANCE);
 }
 
-function findEndX({ chord, head, isResumed }: TieEnd, side: Side, isOuter: boolean): number {
-    const hasAccidental = head.accidental !== undefined && (isResumed || head.note.accidental !== undefined);
-    const isBlockedByStem = chord.layout.hasStem && chord.layout.stemSide === BELOW && side === BELOW;
-    const left = chord.x + (hasAccidental ? head.accidentalX : Math.min(head.x, isOuter ? Infinity : 0));
-    return isOuter && !isBlockedByStem && !hasAccidental ? left + OUTER_INSET : left - HEAD_GAP;
+function findStartX(end: TieEnd, side: Side, isOuter: boolean): number {
+    const { chord, head } = end;
+    const { hasStem, stemSide, dotX, heads, width } = chord.layout;
+    if (isOuter) {
+        const isBlockedByStem = hasStem && stemSide === ABOVE && side === ABOVE;
+        return chord.x + head.x + head.width + (isBlockedByStem ? HEAD_GAP : -OUTER_INSET);
+    }
+    const { dotCount } = chord.layout.chord;
+    const isDotInPath = ({ dotY }: HeadLayout): boolean =>
+        dotY !== undefined && side * (dotY - head.y) >= 0 && side * (dotY - head.y) <= MAX_HEIGHT + INNER_OFFSET_Y;
+    if (dotCount && heads.some(isDotInPath)) {
+        return chord.x + dotX + dotCount * DOT_SPACING;
+    }
+    return chord.x + Math.max(width, ...listHeadsInPath(end, side).map((other) => other.x + other.width)) + HEAD_GAP;
+}
+
+function findEndX(end: TieEnd, side: Side, isOuter: boolean): number {
+    const { chord, head, isResumed } = end;
+    if (head.accidental && (isResumed || head.note.accidental)) {
+        return chord.x + head.accidentalX - HEAD_GAP;
+    }
+    if (isOuter) {
+        const isBlockedByStem = chord.layout.hasStem && chord.layout.stemSide === BELOW && side === BELOW;
+        return chord.x + head.x + (isBlockedByStem ? -HEAD_GAP : OUTER_INSET);
+    }
+    return chord.x + Math.min(0, ...listHeadsInPath(end, side).map((other) => other.x)) - HEAD_GAP;
 }
 
 /** Keeps the crest of the curve off the staff lines. */
@@ -131,7 +148,7 @@ function drawTieSpanner(context: SystemContext, part: PlacedPart, tie: SpannerOf
     if (!note) {
         return;
     }
-    const side = toSide(tie.placement) ?? findTieSide(note);
+    const side = toSide(tie.placement) ?? findTieSide(note, end);
     if (start && end && start.chord.staff !== end.chord.staff) {
         drawOpenTie(start, 'after');
         drawOpenTie(end, 'before');
