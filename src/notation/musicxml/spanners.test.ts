@@ -48,6 +48,13 @@ describe('slurs and lines', () => {
         expect(listSpanners(score, 2, 'hairpin')).toMatchObject([{ end: { position: 2 } }]);
     });
 
+    test.each([
+        ['hairpin', '!> !| C4:1 | D4 | E4 !|'],
+        ['pedal', '!ped !up C4:1 | D4 | E4 !up'],
+    ])('ends a %s that stops where it starts at the barline, not at a distant stop', (kind, voice) => {
+        expect(listSpanners(parseVoice(voice), 1, kind)).toMatchObject([{ end: { position: 1, onset: 4 } }]);
+    });
+
     test('closes a trill line that starts and stops on one note', () => {
         const lines = '<wavy-line type="start"/><wavy-line type="stop"/>';
         const trill = writeNote('C4', 48, `<notations><ornaments>${lines}</ornaments></notations>`);
@@ -56,6 +63,16 @@ describe('slurs and lines', () => {
 
     test('keeps a pedal sign that is never released', () => {
         expect(parseVoice('!ped C4:1').getPartMeasure(0, 1).directions).toMatchObject([{ items: [{ kind: 'pedal' }] }]);
+    });
+
+    test('pairs pedal marks by time when the file writes them in different voices', () => {
+        const writePedal = (type) =>
+            `<direction><direction-type><pedal type="${type}" line="yes"/></direction-type></direction>`;
+        const firstVoice = writePedal('start') + writeNote('C4', 48) + writePedal('stop');
+        const lowNote = writeNote('C3', 24, '<voice>2</voice>');
+        const secondVoice = lowNote + writePedal('stop') + writePedal('start') + lowNote;
+        const pedals = listSpanners(parseMeasures(firstVoice + BACKUP + secondVoice), 1, 'pedal');
+        expect(pedals.map(({ start, end }) => `${start.onset}-${end.onset}`)).toEqual(['0-2', '2-4']);
     });
 
     test('carries the dynamic level into later measures', () => {
@@ -68,6 +85,24 @@ describe('ties', () => {
     test('ties each note of a chord to its own pitch', () => {
         const ties = listSpanners(parseVoice('C4+E4:1~ | E4+C4'), 2, 'tie');
         expect(ties.map(({ start, end }) => `${start.noteIndex}-${end.noteIndex}`)).toEqual(['1-0', '0-1']);
+    });
+
+    describe('from a hidden note', () => {
+        const writeMeasure = (visiblePitch) =>
+            writeNote(visiblePitch, 24, '<voice>1</voice>') +
+            '<backup><duration>24</duration></backup>' +
+            writeNote('F4', 24, '<tie type="start"/><voice>2</voice>').replace('<note', '<note print-object="no"') +
+            writeNote('F4', 24, '<tie type="stop"/><voice>2</voice>');
+
+        test('start at the visible note of that pitch in another voice', () => {
+            expect(listSpanners(parseMeasures(writeMeasure('F4')), 1, 'tie')).toMatchObject([
+                { start: { noteIndex: 0 }, end: { noteIndex: 2 } },
+            ]);
+        });
+
+        test('are not drawn when no visible note has that pitch', () => {
+            expect(listSpanners(parseMeasures(writeMeasure('A4')), 1, 'tie')).toEqual([]);
+        });
     });
 
     test('leaves a tie open, and the next note sounding, when the pitches differ', () => {

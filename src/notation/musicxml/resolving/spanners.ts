@@ -66,6 +66,11 @@ function addPair(tracker: SpannerTracker, start: LocatedMark, stop: LocatedMark)
     }
 }
 
+function addUntilBarline(tracker: SpannerTracker, start: LocatedMark): void {
+    const measureEnd = { ...start.point, onset: tracker.summaries[start.point.position - 1].duration };
+    addPair(tracker, start, { mark: start.mark, point: measureEnd });
+}
+
 /** A pedal sign, a trill line and a hairpin mean something without a stop. Other unpaired marks are dropped. */
 function addUnpaired(tracker: SpannerTracker, { mark, point }: LocatedMark): void {
     const { shape } = mark;
@@ -75,8 +80,7 @@ function addUnpaired(tracker: SpannerTracker, { mark, point }: LocatedMark): voi
     if (shape.kind === 'trillLine' && mark.type === 'start') {
         addSpanner(tracker.list, shape, point, point, mark.placement);
     } else if (shape.kind === 'hairpin' && mark.type === 'start') {
-        const measureEnd = { ...point, onset: tracker.summaries[point.position - 1].duration };
-        addPair(tracker, { mark, point }, { mark, point: measureEnd });
+        addUntilBarline(tracker, { mark, point });
     } else if (shape.kind === 'pedal' && (mark.type === 'start' || !shape.hasLine)) {
         (tracker.list.measures[point.position - 1].directions ??= []).push({
             onset: point.onset,
@@ -110,6 +114,22 @@ function closeSpanner(tracker: SpannerTracker, stop: LocatedMark): boolean {
     return true;
 }
 
+/** Returns whether `stop` ends a line that has no length. Left open, its start would take a later stop. */
+function closeEmptyLine(tracker: SpannerTracker, stop: LocatedMark): boolean {
+    const starts = tracker.openStarts.get(stop.mark.key) ?? [];
+    const index = starts.findLastIndex(
+        ({ point }) => point.staffIndex === stop.point.staffIndex && compareTimes(point, stop.point) === 0,
+    );
+    if (index < 0 || stop.point.noteIndex !== undefined) {
+        return false;
+    }
+    const [start] = starts.splice(index, 1);
+    if (start.mark.shape.kind === 'hairpin' || start.mark.shape.kind === 'pedal') {
+        addUntilBarline(tracker, start);
+    }
+    return true;
+}
+
 /** MuseScore writes the stop of a line that has no length just before its start. Left open, it would take a later stop. */
 function followsOwnStop(tracker: SpannerTracker, { mark, point }: LocatedMark): boolean {
     const stop = tracker.unpairedStops.get(mark.key);
@@ -130,15 +150,25 @@ function openSpanner(tracker: SpannerTracker, start: LocatedMark): void {
     tracker.openStarts.set(start.mark.key, starts);
 }
 
+/** A part has one sustain pedal, so its marks follow each other in time whichever voice the file writes them in. */
+function orderMarks(marks: readonly SpannerMark[]): readonly SpannerMark[] {
+    const pedalMarks = marks.filter(({ shape }) => shape.kind === 'pedal');
+    if (pedalMarks.length < 2) {
+        return marks;
+    }
+    pedalMarks.sort((first, second) => first.onset - second.onset);
+    return marks.filter(({ shape }) => shape.kind !== 'pedal').concat(pedalMarks);
+}
+
 /** Pairs the marks of one measure. A stop may precede its start in the file when they are in different voices. */
 export function pairSpannerMarks(tracker: SpannerTracker, marks: readonly SpannerMark[], position: number): void {
     const { duration } = tracker.summaries[position - 1];
     const earlyStops: LocatedMark[] = [];
-    for (const mark of marks) {
+    for (const mark of orderMarks(marks)) {
         const { staffIndex, noteIndex } = mark;
         const located = { mark, point: { position, onset: Math.min(mark.onset, duration), staffIndex, noteIndex } };
         if (mark.type === 'stop') {
-            if (!closeSpanner(tracker, located)) {
+            if (!closeSpanner(tracker, located) && !closeEmptyLine(tracker, located)) {
                 tracker.unpairedStops.set(mark.key, located.point);
                 earlyStops.push(located);
                 earlyStops

@@ -8,7 +8,9 @@ import type { SpannerList } from './spannerList';
 interface OpenTie {
     readonly noteDraft: NoteDraft;
     readonly chordDraft: ChordDraft;
-    readonly point: SpannerPoint;
+    readonly position: number;
+    /** Absent when no notehead is drawn for the note. */
+    readonly point: SpannerPoint | undefined;
     /** Quarter notes from the start of the score. */
     readonly endTime: number;
 }
@@ -46,11 +48,37 @@ function findOpenTie(tracker: TieTracker, chordDraft: ChordDraft, noteDraft: Not
     return nextInVoice ?? adjacentTies[0] ?? earlierInVoice ?? candidates.at(-1);
 }
 
-function connectNote(tracker: TieTracker, chordDraft: ChordDraft, noteDraft: NoteDraft, position: number): void {
+/**
+ * The notehead that a tie is drawn to. Notation programs tie two voices with a hidden note, which stands in for a
+ * visible one of the same pitch.
+ */
+function findTiePoint(
+    measure: MeasureDraft,
+    position: number,
+    { chord }: ChordDraft,
+    noteDraft: NoteDraft,
+): SpannerPoint | undefined {
+    const staffIndex = noteDraft.note.staffIndex ?? chord.staffIndex;
+    const visible = noteDraft.note.isHidden
+        ? measure.voices
+              .flatMap((voice) => voice.chordDrafts)
+              .filter((other) => compareChords(other.chord, chord) === 0 && other.chord.staffIndex === staffIndex)
+              .flatMap((other) => other.noteDrafts)
+              .find((other) => !other.note.isHidden && isSamePitch(other, noteDraft))
+        : noteDraft;
+    return visible && { position, onset: chord.onset, staffIndex, noteIndex: visible.note.noteIndex };
+}
+
+function connectNote(
+    tracker: TieTracker,
+    measure: MeasureDraft,
+    position: number,
+    chordDraft: ChordDraft,
+    noteDraft: NoteDraft,
+): void {
     const { chord } = chordDraft;
     const { note } = noteDraft;
-    const staffIndex = note.staffIndex ?? chord.staffIndex;
-    const point = { position, onset: chord.onset, staffIndex, noteIndex: note.noteIndex };
+    const point = findTiePoint(measure, position, chordDraft, noteDraft);
     const tie = findOpenTie(tracker, chordDraft, noteDraft);
     if (tie) {
         const { note: firstNote, isTieDashed, tiePlacement } = tie.noteDraft;
@@ -58,7 +86,8 @@ function connectNote(tracker: TieTracker, chordDraft: ChordDraft, noteDraft: Not
         firstNote.isTiedToNext = true;
         firstNote.openTie = firstNote.openTie === 'before' ? 'before' : undefined;
         note.isTiedFromPrevious = true;
-        if (!firstNote.isHidden && !note.isHidden) {
+        // A hidden voice that only doubles a visible one has its ties hidden too.
+        if (tie.point && point && !(firstNote.isHidden && note.isHidden)) {
             const lineStyle = isTieDashed ? 'dashed' : undefined;
             addSpanner(tracker.list, { kind: 'tie', lineStyle }, tie.point, point, tiePlacement);
         }
@@ -69,7 +98,7 @@ function connectNote(tracker: TieTracker, chordDraft: ChordDraft, noteDraft: Not
         // Stays open unless a later note takes the tie.
         note.openTie ??= 'after';
         const endTime = tracker.measureTime + chord.onset + (note.duration ?? chord.duration);
-        tracker.openTies.push({ noteDraft, chordDraft, point, endTime });
+        tracker.openTies.push({ noteDraft, chordDraft, position, point, endTime });
         tracker.openTies.splice(0, tracker.openTies.length - MAX_OPEN_TIE_COUNT);
     }
 }
@@ -86,11 +115,11 @@ export function connectTies(tracker: TieTracker, measure: MeasureDraft, position
         for (const chordDraft of chordDrafts) {
             for (const noteDraft of chordDraft.noteDrafts) {
                 if (noteDraft.startsTie || noteDraft.stopsTie || tracker.openTies.length > 0) {
-                    connectNote(tracker, chordDraft, noteDraft, position);
+                    connectNote(tracker, measure, position, chordDraft, noteDraft);
                 }
             }
         }
-        tracker.openTies = tracker.openTies.filter((tie) => tie.point.position === position);
+        tracker.openTies = tracker.openTies.filter((tie) => tie.position === position);
     }
     tracker.measureTime += duration;
 }
