@@ -1,6 +1,7 @@
 import { toDisplayUnits } from '../../fonts/glyphs';
 import { measureText } from '../../fonts/textMetrics';
-import { ABOVE, BELOW, type Side, SIDES, toSide } from '../../layout/staffGeometry';
+import type { HeadLayout } from '../../layout/measureLayout';
+import { ABOVE, BELOW, type Side, toSide } from '../../layout/staffGeometry';
 import type { Fingering } from '../../model';
 import type { Canvas } from '../canvas';
 import { clampLeft, getChordCenterX, type PlacedChord, type PlacedPart, type SystemContext } from '../systemContext';
@@ -12,6 +13,13 @@ const CIRCLE_RADIUS = 0.85;
 const CIRCLE_THICKNESS = 0.1;
 const MAX_TEXT_LENGTH = 12;
 
+interface PlacedFingering {
+    readonly chord: PlacedChord;
+    readonly head: HeadLayout;
+    readonly fingering: Fingering;
+    readonly side: Side;
+}
+
 function drawRing(canvas: Canvas, centerX: number, centerY: number): void {
     const formatCircle = (radius: number, sweep: number): string =>
         `a${radius} ${radius} 0 1 ${sweep} ${2 * radius} 0a${radius} ${radius} 0 1 ${sweep} ${-2 * radius} 0z`;
@@ -20,14 +28,9 @@ function drawRing(canvas: Canvas, centerX: number, centerY: number): void {
     canvas.drawOutline(formatCircle(toDisplayUnits(innerRadius), 1), centerX - innerRadius, centerY);
 }
 
-function drawFingering(
-    context: SystemContext,
-    chord: PlacedChord,
-    fingering: Fingering,
-    noteIndex: number,
-    side: Side,
-): void {
+function drawFingering(context: SystemContext, { chord, head, fingering, side }: PlacedFingering): void {
     const { staff } = chord;
+    const { noteIndex } = head.note;
     const text = fingering.text.slice(0, MAX_TEXT_LENGTH);
     const font = fingering.kind === 'pluck' ? 'serifItalic' : 'serifBold';
     const textWidth = measureText(text, font, FONT_SIZE);
@@ -72,27 +75,33 @@ function findDefaultSide({ layout }: PlacedChord, chords: readonly PlacedChord[]
     return balance === 0 ? layout.voiceSide : balance < 0 ? ABOVE : BELOW;
 }
 
-/** The numbers of a chord are stacked in the order of its notes. */
-function drawChordFingerings(context: SystemContext, chord: PlacedChord, defaultSide: Side): void {
-    const { heads } = chord.layout;
-    for (const side of SIDES) {
-        for (const { note } of side === ABOVE ? [...heads].reverse() : heads) {
-            for (const fingering of note.fingerings ?? []) {
-                if ((toSide(fingering.placement) ?? defaultSide) === side) {
-                    drawFingering(context, chord, fingering, note.noteIndex, side);
-                }
-            }
-        }
-    }
+function listFingerings(chords: readonly PlacedChord[]): PlacedFingering[] {
+    // On tablature, a finger number would read as a fret.
+    return chords
+        .filter(({ layout }) => !layout.geometry.isTablature && layout.heads.some((head) => head.note.fingerings))
+        .flatMap((chord) => {
+            const defaultSide = findDefaultSide(chord, chords);
+            return chord.layout.heads.flatMap((head) =>
+                (head.note.fingerings ?? []).map((fingering) => {
+                    return { chord, head, fingering, side: toSide(fingering.placement) ?? defaultSide };
+                }),
+            );
+        });
+}
+
+/** From the staff outwards, so that the numbers of simultaneous notes stand in the order of their pitches. */
+function compareFingerings(first: PlacedFingering, second: PlacedFingering): number {
+    return (
+        first.chord.layout.column - second.chord.layout.column ||
+        first.side - second.side ||
+        first.side * (first.head.y - second.head.y)
+    );
 }
 
 export function drawFingerings(context: SystemContext, part: PlacedPart): void {
     for (const { chords } of part.measures) {
-        for (const chord of chords) {
-            // On tablature, a finger number would read as a fret.
-            if (!chord.layout.geometry.isTablature && chord.layout.heads.some((head) => head.note.fingerings)) {
-                drawChordFingerings(context, chord, findDefaultSide(chord, chords));
-            }
+        for (const fingering of listFingerings(chords).sort(compareFingerings)) {
+            drawFingering(context, fingering);
         }
     }
 }

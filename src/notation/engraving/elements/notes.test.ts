@@ -42,6 +42,25 @@ test('keeps a whole-measure rest clear of a clef inside the measure', () => {
     expect(Math.max(...listElements(system, 'rest').map(({ right }) => right))).toBeLessThan(innerClef.x);
 });
 
+test('keeps a dot beside its note when a distant voice has a second', () => {
+    const staves = [{ voices: ['D5+E5:2.', 'D4:2.'] }];
+    const system = engraveFirst(parseSource({ parts: [{ name: 'Piano', staves }] }));
+    const lowerHead = listElements(system, 'notehead').at(-1);
+    expect(listGlyphs(system, 'augmentationDot').at(-1).x - lowerHead.right).toBeLessThan(0.5);
+});
+
+test('stacks the fingerings of two voices in the order of their pitches', () => {
+    const writeFingeredNote = (pitch, voice) =>
+        writeNote(
+            pitch,
+            48,
+            `<voice>${voice}</voice><notations><technical><fingering placement="above">1</fingering></technical></notations>`,
+        );
+    const measure = `${writeFingeredNote('E5', 1)}<backup><duration>48</duration></backup>${writeFingeredNote('A4', 2)}`;
+    const fingerings = listElements(engraveFirst(parseMeasures(measure)), 'fingering');
+    expect(fingerings.sort((first, second) => first.y - second.y).map(({ noteIndex }) => noteIndex)).toEqual([0, 1]);
+});
+
 test('draws the notehead shape that the file names', () => {
     const system = engraveFirst(parseMeasures(writeNote('C5', 12, '<notehead>x</notehead>')));
     expect(listGlyphs(system, 'noteheadXBlack')).toHaveLength(1);

@@ -1,8 +1,7 @@
 import type { ChordLayout, HeadLayout } from '../measureLayout';
 import type { GlyphGroup } from '../symbols/glyphGroup';
-import { getHeadsLeft, getLedgerLineOverhang } from './noteCollisions';
+import { getHeadsLeft, getLedgerLineOverhang, PARENTHESIS_WIDTH } from './noteCollisions';
 
-export const PARENTHESIS_WIDTH = 0.55;
 const HEAD_GAP = 0.2;
 
 const ACCIDENTAL_GAP = 0.12;

@@ -2,6 +2,7 @@ import type { ChordLayout } from '../measureLayout';
 import { ABOVE, BELOW } from '../staffGeometry';
 
 export const STEM_THICKNESS = 0.12;
+export const PARENTHESIS_WIDTH = 0.55;
 // Heads less than a third apart touch.
 const TOUCHING_DISTANCE = 0.75;
 const CROSSED_VOICE_SHIFT = 0.35;
@@ -52,12 +53,18 @@ export function getHeadsLeft(chord: ChordLayout): number {
 }
 
 /** From the column. */
-export function getHeadsRight(chord: ChordLayout): number {
+function getHeadsRight(chord: ChordLayout): number {
     let right = chord.width;
     for (const head of chord.heads) {
         right = Math.max(right, head.x + head.width);
     }
     return chord.offsetX + right;
+}
+
+/** The right edge of the noteheads and their parentheses, from the column. */
+export function getChordRight(chord: ChordLayout): number {
+    const hasParentheses = chord.heads.some(({ note, glyph }) => glyph && note.notehead?.hasParentheses);
+    return getHeadsRight(chord) + (hasParentheses ? PARENTHESIS_WIDTH : 0);
 }
 
 /** The room to leave on each side of a chord for its ledger lines. */

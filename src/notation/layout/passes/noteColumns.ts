@@ -2,11 +2,11 @@ import type { NoteMark } from '../../model';
 import { type Lane, occupyLane } from '../lanes';
 import type { ChordLayout } from '../measureLayout';
 import { ABOVE } from '../staffGeometry';
-import { PARENTHESIS_WIDTH, stackAccidentals } from './accidentalStacks';
+import { stackAccidentals } from './accidentalStacks';
 import { isVisible, NOTEHEAD_WIDTH } from './chords';
 import { positionDots } from './dots';
 import { measureWidestSyllable } from './lyrics';
-import { alignHeads, FRET_GAP, getHeadsRight, getLedgerLineOverhang, separateVoices } from './noteCollisions';
+import { alignHeads, FRET_GAP, getChordRight, getLedgerLineOverhang, separateVoices } from './noteCollisions';
 
 export const ARPEGGIO_WIDTH = 1.1;
 const FLAG_WIDTH = 0.9;
@@ -60,8 +60,7 @@ function arrangeChords(chords: readonly ChordLayout[]): Extent {
     let right = 0;
     let leadingRoom = 0;
     for (const layout of chords) {
-        const hasParentheses = layout.heads.some(({ note, glyph }) => glyph && note.notehead?.hasParentheses);
-        const chordRight = getHeadsRight(layout) + (hasParentheses ? PARENTHESIS_WIDTH : 0);
+        const chordRight = getChordRight(layout);
         headsRight = Math.max(headsRight, chordRight);
         right = Math.max(right, chordRight + measureTrailingRoom(layout));
         leadingRoom = Math.max(leadingRoom, measureLeadingRoom(layout));
