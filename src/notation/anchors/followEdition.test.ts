@@ -46,3 +46,24 @@ test('a range that loses its last measure ends at the barline before it', () => 
         payload: { lastMeasure: 5, range: { startTime: 0.5, endTime: 1 } },
     });
 });
+
+describe.each([
+    ['fingering', { text: '3' }],
+    ['highlight', { time: 0.5 }],
+    ['ink', { segments: createSegments(1) }],
+])('%s on a note', (type, payload) => {
+    const mappings = [{ fromVersion: 1, measures: [1], notes: [{ part: 'P1', measure: 1, noteIndices: [2, null] }] }];
+
+    function followNote(noteIndex) {
+        const anchor = { part: 'P1', measure: 1, noteIndex, scoreVersion: 1 };
+        return followEdition(parseAnnotation({ id: 'a', type, anchor, payload }), mappings).anchor.noteIndex;
+    }
+
+    test('follows the note to its new index', () => {
+        expect(followNote(0)).toBe(2);
+    });
+
+    test('stays on its beat when the note was removed', () => {
+        expect(followNote(1)).toBeNull();
+    });
+});

@@ -1,10 +1,12 @@
-import { mapMeasure, mapPartId, type MeasureMapping } from '../editions/measureMappings';
+import { mapMeasure, mapNoteIndex, mapPartId, type MeasureMapping } from '../editions/measureMappings';
 import type { StaffReference } from '../engraving/engravedSystem';
-import type { Annotation, AnnotationOfType } from './annotation';
+import type { Annotation, AnnotationAnchor, AnnotationOfType } from './annotation';
 
 interface EditionMapper {
     mapMeasure(measure: number): number | null;
     mapStaff<Staff extends StaffReference>(staff: Staff): Staff;
+    /** Maps the part and the note. The caller sets the measure. */
+    mapAnchor(anchor: AnnotationAnchor): AnnotationAnchor;
 }
 
 function followInk(ink: AnnotationOfType<'ink'>, mapper: EditionMapper): Annotation | null {
@@ -26,7 +28,7 @@ function followInk(ink: AnnotationOfType<'ink'>, mapper: EditionMapper): Annotat
     const measures = segments.map((segment) => segment.measure);
     return {
         ...ink,
-        anchor: { ...mapper.mapStaff(ink.anchor), measure: Math.min(...measures) },
+        anchor: { ...mapper.mapAnchor(ink.anchor), measure: Math.min(...measures) },
         payload: { ...ink.payload, segments, lastMeasure: Math.max(...measures) },
     };
 }
@@ -46,7 +48,7 @@ function followRange(highlight: AnnotationOfType<'highlight'>, mapper: EditionMa
     };
     return {
         ...highlight,
-        anchor: { ...mapper.mapStaff(anchor), measure: keptMeasures[0] },
+        anchor: { ...mapper.mapAnchor(anchor), measure: keptMeasures[0] },
         payload: { ...payload, range, lastMeasure: keptMeasures[keptMeasures.length - 1] },
     };
 }
@@ -60,6 +62,10 @@ export function followEdition(annotation: Annotation, mappings: readonly Measure
     const mapper: EditionMapper = {
         mapMeasure: (measure) => mapMeasure(mappings, scoreVersion, measure),
         mapStaff: (staff) => ({ ...staff, part: mapPartId(mappings, scoreVersion, staff.part) }),
+        mapAnchor: (anchor) => ({
+            ...mapper.mapStaff(anchor),
+            noteIndex: mapNoteIndex(mappings, scoreVersion, anchor),
+        }),
     };
     if (annotation.type === 'ink') {
         return followInk(annotation, mapper);
@@ -68,5 +74,5 @@ export function followEdition(annotation: Annotation, mappings: readonly Measure
         return followRange(annotation, mapper);
     }
     const measure = mapper.mapMeasure(annotation.anchor.measure);
-    return measure === null ? null : { ...annotation, anchor: { ...mapper.mapStaff(annotation.anchor), measure } };
+    return measure === null ? null : { ...annotation, anchor: { ...mapper.mapAnchor(annotation.anchor), measure } };
 }

@@ -3,13 +3,17 @@ import { getMidiNoteNumber, SEMITONES_PER_OCTAVE, STEPS_PER_OCTAVE } from '../mo
 import type { Score } from '../model';
 import { runInSlices } from '../slicedTask';
 import type { SlicedTask } from '../slicedTask';
-import { alignParts, listChangedPartIds } from './alignParts';
+import { alignNotes } from './alignNotes';
+import { alignParts, listChangedPartIds, type PartPair } from './alignParts';
+import type { NoteMapping } from './measureMappings';
 
 export interface EditionAlignment {
     /** The new position of each old measure; null when it was removed. */
     readonly measures: (number | null)[];
     /** New part ids by old id, for the ids that changed. */
     readonly parts: Record<string, string>;
+    /** The measures in which a note's index changed. */
+    readonly notes: NoteMapping[];
 }
 
 interface MeasureContent {
@@ -31,6 +35,9 @@ type MeasureComparator = (oldMeasure: MeasureContent, newMeasure: MeasureContent
 // The diff's cost grows with the square of the number of differences.
 const MAX_EDIT_LENGTH = 500;
 const MAX_SIMILARITY_COMPARISONS = 2500;
+// The mappings are part of the score's record, which has to stay small enough to sync.
+const MAX_NOTE_MAPPING_COUNT = 2000;
+const TRITONE_SEMITONES = 6;
 /** The share of notes that a corrected measure keeps, strictest first. */
 const SIMILARITY_THRESHOLDS = [0.7, 0.4];
 
@@ -62,10 +69,10 @@ function* listContents(
     return contents;
 }
 
-/** The semitones, from 0 to 11, by which the key signature moved. */
+/** The semitones, from -6 to 5, by which the key signature moved. */
 function getKeyShift(oldScore: Score, newScore: Score): number {
-    const shift = ((newScore.header.key.fifths - oldScore.header.key.fifths) * STEPS_PER_OCTAVE) % SEMITONES_PER_OCTAVE;
-    return shift < 0 ? shift + SEMITONES_PER_OCTAVE : shift;
+    const shift = (newScore.header.key.fifths - oldScore.header.key.fifths) * STEPS_PER_OCTAVE;
+    return shift - Math.floor((shift + TRITONE_SEMITONES) / SEMITONES_PER_OCTAVE) * SEMITONES_PER_OCTAVE;
 }
 
 /** The share of notes that two measures have in common, from 0 to 1. */
@@ -131,6 +138,30 @@ function* alignMeasures(whole: Gap): SlicedTask<(number | null)[]> {
     return targets;
 }
 
+function* listNoteMappings(
+    oldScore: Score,
+    newScore: Score,
+    pairs: readonly PartPair[],
+    measures: readonly (number | null)[],
+    shiftSemitones: number,
+): SlicedTask<NoteMapping[]> {
+    const mappings: NoteMapping[] = [];
+    for (const [index, newPosition] of measures.entries()) {
+        if (newPosition === null || mappings.length >= MAX_NOTE_MAPPING_COUNT) {
+            continue;
+        }
+        for (const { oldIndex, newIndex } of pairs) {
+            const oldMeasure = oldScore.getPartMeasure(oldIndex, index + 1);
+            const noteIndices = alignNotes(oldMeasure, newScore.getPartMeasure(newIndex, newPosition), shiftSemitones);
+            if (noteIndices.some((target, noteIndex) => target !== noteIndex)) {
+                mappings.push({ part: oldScore.header.parts[oldIndex].id, measure: index + 1, noteIndices });
+            }
+        }
+        yield 1;
+    }
+    return mappings;
+}
+
 function* computeAlignment(oldScore: Score, newScore: Score): SlicedTask<EditionAlignment> {
     const pairs = alignParts(oldScore.header.parts, newScore.header.parts);
     const contentIds = new Map<string, number>();
@@ -141,20 +172,21 @@ function* computeAlignment(oldScore: Score, newScore: Score): SlicedTask<Edition
     const countMatches = (measures: readonly MeasureContent[]): number =>
         measures.filter((measure) => measure.contentId < oldContentCount).length;
 
-    let newMeasures = yield* listContents(newScore, newIndices, 0, contentIds);
+    const unshiftedMeasures = yield* listContents(newScore, newIndices, 0, contentIds);
     // Another key signature means either a transposed edition or a corrected signature.
     const keyShift = getKeyShift(oldScore, newScore);
-    if (keyShift !== 0) {
-        const shiftedMeasures = yield* listContents(newScore, newIndices, keyShift, contentIds);
-        newMeasures = countMatches(shiftedMeasures) > countMatches(newMeasures) ? shiftedMeasures : newMeasures;
-    }
+    const shiftedMeasures = keyShift === 0 ? [] : yield* listContents(newScore, newIndices, keyShift, contentIds);
+    const isTransposed = countMatches(shiftedMeasures) > countMatches(unshiftedMeasures);
+    const newMeasures = isTransposed ? shiftedMeasures : unshiftedMeasures;
+    const measures = yield* alignMeasures({ oldMeasures, newMeasures });
     return {
-        measures: yield* alignMeasures({ oldMeasures, newMeasures }),
+        measures,
+        notes: yield* listNoteMappings(oldScore, newScore, pairs, measures, isTransposed ? keyShift : 0),
         parts: listChangedPartIds(oldScore.header.parts, newScore.header.parts, pairs),
     };
 }
 
-/** Finds where each measure and part of `oldScore` is in its corrected edition `newScore`. */
+/** Finds where each measure, part and note of `oldScore` is in its corrected edition `newScore`. */
 export function alignEditions(oldScore: Score, newScore: Score): Promise<EditionAlignment> {
     return runInSlices(computeAlignment(oldScore, newScore));
 }

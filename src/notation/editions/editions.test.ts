@@ -1,6 +1,6 @@
 import { parseSource, parseVoice } from '../../../test/fixtures/scores';
 import { alignEditions } from './alignEditions';
-import { mapMeasure, mapMeasureOrNearest, mapPartId } from './measureMappings';
+import { mapMeasure, mapMeasureOrNearest, mapNoteIndex, mapPartId } from './measureMappings';
 
 const [A, B, C, D] = ['C4:4 D4 E4 F4', 'G4:2 A4', 'B4:4 A4 G4 D4', 'C5:1'];
 const INSERTED = 'F5:2. E5:4';
@@ -37,6 +37,35 @@ describe('alignEditions', () => {
     });
 });
 
+describe('notes of a corrected measure', () => {
+    async function listNoteMappings(oldMeasure, newMeasure) {
+        return (await alignEditions(parseEdition([D, oldMeasure]), parseEdition([D, newMeasure]))).notes;
+    }
+
+    test.each([
+        ['a passing note', A, 'C4:8 B3 D4:4 E4 F4', [0, 2, 3, 4]],
+        ['a note that moves the later ones', 'C4:4 D4 E4', 'C4:4 G4 D4 E4', [0, 2, 3]],
+        ['a note under a chord', 'E4+G4:2 D4', 'C4+E4+G4:2 D4', [1, 2, 3]],
+        ['an octave doubling', 'C5:2 D5', 'C4+C5:2 D5', [1, 2]],
+        ['a repeated note', 'C4:2 C4', 'C4:4 C4 C4:2', [0, 2]],
+        ['a removed note', A, 'C4:2 E4:4 F4', [0, null, 1, 2]],
+        ['a corrected pitch after an added note', 'C4:2 D4', 'C4:4 G4 E4:2', [0, 2]],
+        ['a rest after an added note', 'C4:2 r', 'C4:4 D4 r:2', [0, 2]],
+    ])('follow %s', async (_, oldMeasure, newMeasure, noteIndices) => {
+        expect(await listNoteMappings(oldMeasure, newMeasure)).toEqual([{ part: 'P1', measure: 2, noteIndices }]);
+    });
+
+    test('need no mapping when their indices stay', async () => {
+        expect(await listNoteMappings(A, A.replace('D4', 'G4'))).toEqual([]);
+    });
+
+    test('follow an added note in an edition in a lower key', async () => {
+        const transposed = parseEdition(['Bb4:1', 'Bb2+Bb3+Bb4:1'], -2);
+        const { notes } = await alignEditions(parseEdition([D, 'C4+C5:1']), transposed);
+        expect(notes).toEqual([{ part: 'P1', measure: 2, noteIndices: [1, 2] }]);
+    });
+});
+
 describe('measure mappings', () => {
     const mappings = [
         { fromVersion: 2, measures: [1, 2, null, 3], parts: { P2: 'P3' } },
@@ -53,6 +82,14 @@ describe('measure mappings', () => {
 
     test('falls back to the next measure that remains, or the last', () => {
         expect([mapMeasureOrNearest(mappings, 1, 2), mapMeasureOrNearest(mappings, 1, 4)]).toEqual([3, 3]);
+    });
+
+    test('follows a note through versions that move its part and measure', () => {
+        const noteMappings = [
+            { ...mappings[0], notes: [{ part: 'P2', measure: 2, noteIndices: [1, 2] }] },
+            { ...mappings[1], notes: [{ part: 'P1', measure: 1, noteIndices: [1] }] },
+        ];
+        expect(mapNoteIndex(noteMappings, 1, { part: 'P1', measure: 1, noteIndex: 0 })).toBe(2);
     });
 
     test('follows a part id through several versions', () => {

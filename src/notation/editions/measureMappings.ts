@@ -1,3 +1,17 @@
+/** How the notes of one part's measure correspond to the next edition's. `part` and `measure` are the old ones. */
+export interface NoteMapping {
+    readonly part: string;
+    readonly measure: number;
+    /** The new `noteIndex` of each old note; null when it was removed. */
+    readonly noteIndices: (number | null)[];
+}
+
+export interface NoteReference {
+    readonly part: string;
+    readonly measure: number;
+    readonly noteIndex: number | null;
+}
+
 /** How one edition of a score corresponds to the next, version `fromVersion + 1`. */
 export interface MeasureMapping {
     readonly fromVersion: number;
@@ -5,6 +19,8 @@ export interface MeasureMapping {
     readonly measures: readonly (number | null)[];
     /** New part ids by old id. A part that is absent kept its id. */
     readonly parts?: Readonly<Record<string, string>> | null;
+    /** In a measure that is absent, every note kept its index. */
+    readonly notes?: readonly NoteMapping[] | null;
 }
 
 type MeasureMappings = readonly MeasureMapping[] | null | undefined;
@@ -34,10 +50,27 @@ export function mapMeasureOrNearest(mappings: MeasureMappings, fromVersion: numb
     );
 }
 
+function getNextPartId(partId: string, { parts }: MeasureMapping): string {
+    return parts && Object.hasOwn(parts, partId) ? parts[partId] : partId;
+}
+
 /** The current id of the part that had `partId` in `fromVersion`. */
 export function mapPartId(mappings: MeasureMappings, fromVersion: number, partId: string): string {
-    return listMappingsFrom(mappings, fromVersion).reduce(
-        (current, { parts }) => (parts && Object.hasOwn(parts, current) ? parts[current] : current),
-        partId,
-    );
+    return listMappingsFrom(mappings, fromVersion).reduce(getNextPartId, partId);
+}
+
+/** The current `noteIndex` of a note of `fromVersion`; null when it is gone. */
+export function mapNoteIndex(mappings: MeasureMappings, fromVersion: number, note: NoteReference): number | null {
+    let { part, measure, noteIndex } = note;
+    for (const mapping of listMappingsFrom(mappings, fromVersion)) {
+        const nextMeasure = mapping.measures[measure - 1] ?? null;
+        if (noteIndex === null || nextMeasure === null) {
+            return null;
+        }
+        const changed = mapping.notes?.find((candidate) => candidate.measure === measure && candidate.part === part);
+        noteIndex = changed ? (changed.noteIndices[noteIndex] ?? null) : noteIndex;
+        part = getNextPartId(part, mapping);
+        measure = nextMeasure;
+    }
+    return noteIndex;
 }
