@@ -24,6 +24,8 @@ export interface PlayerListener {
 
 /** A source of accompaniment. Times are on its timeline, which does not depend on the tempo setting. */
 export interface Player {
+    /** Called while paused at `startMs`, to begin the work that `prepare` would otherwise wait for. */
+    preload?(startMs: number): void;
     /** Does the slow part of starting at `startMs`, so that `start` is on time. */
     prepare(startMs: number): Promise<void>;
     /** Plays from the prepared position when the audio clock reaches `startTime`, in seconds. */

@@ -217,6 +217,7 @@ export class Transport {
     private cue(cueMs: number): void {
         if (this.store.getState().status === 'paused') {
             this.store.setState({ cueMs });
+            this.player?.preload?.(cueMs);
         } else {
             this.store.setState({ status: 'starting', cueMs });
             void this.startPlayer();

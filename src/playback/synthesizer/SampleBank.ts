@@ -41,6 +41,9 @@ function findNearest<Sample extends Pick<PianoSample, 'midiNoteNumber'>>(
     return samples.reduce((nearest, sample) => (getDistance(sample) < getDistance(nearest) ? sample : nearest));
 }
 
+/** A neighbour stands in for a failed sample, and `decodeForNotes` retries it and reports the error. */
+const ignorePreloadError = (): void => undefined;
+
 /** Decodes the piano's samples on demand. At least one is always decoded, so every note can sound on time. */
 export class SampleBank {
     private readonly decodings = new Map<PianoSample, Promise<void>>();
@@ -60,12 +63,15 @@ export class SampleBank {
         await Promise.all(samples.map((sample) => this.decodeSample(sample)));
     }
 
+    preloadForNotes(midiNoteNumbers: readonly number[]): void {
+        this.decodeForNotes(midiNoteNumbers).catch(ignorePreloadError);
+    }
+
     /** One sample at a time, so that `decodeForNotes` finds the decoder threads free, and from middle C outwards. */
     async decodeRemaining(): Promise<void> {
         const getDistance = (sample: PianoSample): number => Math.abs(sample.midiNoteNumber - MIDDLE_C);
         for (const sample of [...this.samples].sort((first, second) => getDistance(first) - getDistance(second))) {
-            // A neighbour stands in for a failed sample, and `decodeForNotes` retries it and reports the error.
-            await this.decodeSample(sample).catch(() => undefined);
+            await this.decodeSample(sample).catch(ignorePreloadError);
         }
     }
 

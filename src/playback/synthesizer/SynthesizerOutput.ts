@@ -3,9 +3,9 @@ import type { Part } from '../../notation/model';
 import { DEFAULT_VOLUME_PCT, getChannelVolume, listChannelIds, type ChannelVolumes } from './mixer';
 
 const VOLUME_TIME_CONSTANT = 0.02;
-const SOLO_GAIN = 1.6;
+const SOLO_GAIN = 1.3;
 /** Independent staves add with the exponent 0.5 and unisons with 1. This one keeps an orchestral tutti from clipping. */
-const STAFF_COUNT_EXPONENT = 0.73;
+const STAFF_COUNT_EXPONENT = 0.7;
 
 /** One gain node per mixer channel. */
 export class SynthesizerOutput {

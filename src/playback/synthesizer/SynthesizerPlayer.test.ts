@@ -293,17 +293,25 @@ async function openSlowSampleBank() {
     };
 }
 
-test('waits only for the samples of the first notes, at their transposed pitch', async () => {
+test('waits only for the samples of the first notes', async () => {
     const { sampleBank, listRequestedNotes, finishDecoding } = await openSlowSampleBank();
-    const { transport, player, advance } = createPlayback(parseVoice('C4:2 A5', ALLEGRO), 1, {}, sampleBank);
-    player.setSemitones(12);
+    const { transport, advance } = createPlayback(parseVoice('C5:8 A4 r:2.', ALLEGRO), 1, {}, sampleBank);
     transport.play();
     await advance(100);
     expect([transport.store.getState().status, listRequestedNotes()]).toEqual(['starting', [72]]);
 
     finishDecoding(72);
     await advance(0);
-    expect(transport.store.getState().status).toBe('playing');
+    expect([transport.store.getState().status, listRequestedNotes()]).toEqual(['playing', [72, 69]]);
+});
+
+test('requests the samples of the cued measure before play, at their transposed pitch', async () => {
+    const { sampleBank, listRequestedNotes } = await openSlowSampleBank();
+    const { transport, player } = createPlayback(parseVoice('R | C4:1', ALLEGRO), 1, {}, sampleBank);
+    player.setSemitones(12);
+    transport.seekToMeasure(2);
+
+    expect(listRequestedNotes()).toEqual([72]);
 });
 
 test('plays a note whose sample is still decoding at its pitch and on time', async () => {

@@ -25,6 +25,8 @@ const LOOKAHEAD_SECONDS = 0.75;
 const RESCHEDULE_DELAY_SECONDS = 0.03;
 /** After a longer stall, a note is dropped rather than played in a burst with the others. */
 const MAX_LATENESS_SECONDS = 0.08;
+/** A start waits for the samples of the notes in this much of the timeline. */
+const FIRST_NOTES_MS = 100;
 const GRACE_NOTE_SECONDS = 0.06;
 /** A note that began before the start position is struck there when this much of it remains. */
 const MIN_RESUMED_NOTE_MS = 120;
@@ -92,15 +94,14 @@ export class SynthesizerPlayer implements Player {
         this.metronome = new Metronome(graph, score.header);
     }
 
-    /** Waits only for the samples of the notes that `start` schedules at once. */
+    preload(startMs: number): void {
+        // `prepare` repeats this work and reports its errors.
+        this.decodeSamples(startMs).catch(() => undefined);
+    }
+
     async prepare(startMs: number): Promise<void> {
         this.preparedMs = startMs;
-        const endMs = startMs + LOOKAHEAD_SECONDS * 1000;
-        const midiNoteNumbers = listEntryIndicesInRange(this.timeline, { startMs, endMs })
-            .flatMap((entryIndex) => this.noteReader.readEvents(entryIndex))
-            .filter((event) => !event.note.isUnpitched && event.startMs < endMs && event.endMs >= startMs)
-            .map(({ note }) => note.midiNoteNumber + this.semitones);
-        await this.piano.samples.decodeForNotes(midiNoteNumbers);
+        await this.decodeSamples(startMs);
     }
 
     start(startTime: number, settings: PlayerSettings, listener: PlayerListener): void {
@@ -167,6 +168,21 @@ export class SynthesizerPlayer implements Player {
         return playback
             ? limitToLoop(convertToTimelineMs(findSegment(playback, now), now), playback.settings)
             : this.preparedMs;
+    }
+
+    /** Resolves once the first notes have their samples. Those of the notes that follow are requested next. */
+    private async decodeSamples(startMs: number): Promise<void> {
+        const { samples } = this.piano;
+        await samples.decodeForNotes(this.listNoteNumbers({ startMs, endMs: startMs + FIRST_NOTES_MS }));
+        samples.preloadForNotes(this.listNoteNumbers({ startMs, endMs: startMs + LOOKAHEAD_SECONDS * 1000 }));
+    }
+
+    /** The transposed pitches that sound within `range`. */
+    private listNoteNumbers(range: TimeRange): number[] {
+        return listEntryIndicesInRange(this.timeline, range)
+            .flatMap((entryIndex) => this.noteReader.readEvents(entryIndex))
+            .filter(({ note, startMs, endMs }) => !note.isUnpitched && startMs < range.endMs && endMs >= range.startMs)
+            .map(({ note }) => note.midiNoteNumber + this.semitones);
     }
 
     private handleTick(playback: Playback): void {
