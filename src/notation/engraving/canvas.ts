@@ -15,14 +15,20 @@ const SLOPE_STEP = 1.5;
  * Every outline runs counterclockwise like the font's, so that overlapping shapes of one path never cancel out.
  */
 export class Canvas {
-    readonly outlines: string[] = [];
+    // Joined by move commands. The empty first item puts one before the first outline too.
+    private readonly outlines: string[] = [''];
     readonly spans: TextSpan[] = [];
 
     constructor(readonly skyline: Skyline) {}
 
+    /** All outlines as one SVG path, in display units. */
+    buildPathData(): string {
+        return this.outlines.join('M');
+    }
+
     /** `outline` holds relative path commands in display units. The caller records its extent. */
     drawOutline(outline: string, x: number, y: number): void {
-        this.outlines.push('M' + round(x * UNITS) + ' ' + round(y * UNITS) + outline);
+        this.outlines.push(round(x * UNITS) + ' ' + round(y * UNITS) + outline);
     }
 
     drawGlyph(glyph: Glyph, x: number, y: number): void {
@@ -51,7 +57,11 @@ export class Canvas {
 
     /** `left` is the line's left edge; the two ends may come in either order. */
     drawVerticalLine(left: number, fromY: number, toY: number, thickness: number): void {
-        this.drawRectangle(left, Math.min(fromY, toY), thickness, Math.abs(toY - fromY));
+        if (fromY < toY) {
+            this.drawRectangle(left, fromY, thickness, toY - fromY);
+        } else {
+            this.drawRectangle(left, toY, thickness, fromY - toY);
+        }
     }
 
     /** A sloped line with upright ends, such as a beam. The y coordinates are on its centre line. */

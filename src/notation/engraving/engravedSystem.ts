@@ -124,7 +124,7 @@ export interface EngravedSystem extends MeasureRange, Drawing {
     readonly staffSpacePx: number;
     readonly width: number;
     readonly height: number;
-    /** The placed box of each attachment, by id. */
+    /** The placed box of each attachment, by id. Computed on first use. */
     readonly attachmentBoxes: ReadonlyMap<string, Box>;
     /** Computed on first use. */
     readonly bounds: BoundsIndex;

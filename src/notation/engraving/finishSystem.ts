@@ -25,13 +25,13 @@ export interface Viewport {
     readonly width: number;
 }
 
-function createPath(role: DisplayPath['role'], { outlines, skyline }: Canvas, offsetY: number): DisplayPath {
+function createPath(role: DisplayPath['role'], canvas: Canvas, offsetY: number): DisplayPath {
     return {
         role,
-        data: outlines.join(''),
+        data: canvas.buildPathData(),
         offsetY: toDisplayUnits(offsetY),
-        top: toDisplayUnits(offsetY + skyline.top),
-        bottom: toDisplayUnits(offsetY + skyline.bottom),
+        top: toDisplayUnits(offsetY + canvas.skyline.top),
+        bottom: toDisplayUnits(offsetY + canvas.skyline.bottom),
     };
 }
 
@@ -71,15 +71,19 @@ function collectAttachmentBoxes(staves: readonly StaffRecord[]): Map<string, Box
 
 /** A function of its own, so that the getters keep only these arguments alive and not the whole working state. */
 function addLazyIndexes(
-    system: Omit<EngravedSystem, 'bounds' | 'elements'>,
+    system: Omit<EngravedSystem, 'attachmentBoxes' | 'bounds' | 'elements'>,
     staves: readonly StaffRecord[],
     measures: readonly MeasureBounds[],
     header: ScoreHeader,
 ): EngravedSystem {
+    let attachmentBoxes: ReadonlyMap<string, Box> | undefined;
     let bounds: BoundsIndex | undefined;
     let elements: readonly ElementBox[] | undefined;
     return {
         ...system,
+        get attachmentBoxes() {
+            return (attachmentBoxes ??= collectAttachmentBoxes(staves));
+        },
         get bounds() {
             return (bounds ??= createBoundsIndex(staves, measures, (measure) => header.measures[measure - 1].duration));
         },
@@ -115,7 +119,6 @@ export function finishSystem(context: SystemContext, canvases: SystemCanvases, v
         staffSpacePx,
         width,
         height,
-        attachmentBoxes: collectAttachmentBoxes(records),
     };
     const measures = context.measures.map((measure, index) => createMeasureBounds(measure, index === 0));
     return addLazyIndexes(system, records, measures, context.selection.score.header);

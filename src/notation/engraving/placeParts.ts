@@ -42,19 +42,26 @@ function listVisibleParts(
 }
 
 function placeChord(layout: ChordLayout, measure: PlacedMeasure, staff: StaffCanvas): PlacedChord {
-    const { heads, rest, width, restY, geometry } = layout;
+    const { heads, rest, width, geometry } = layout;
     const x = layout.chord.rest?.isWholeMeasure
         ? (measure.signsRight + measure.columnXs[measure.columnXs.length - 1] - width) / 2
         : measure.columnXs[layout.column] + layout.offsetX;
     const edgeStemX = layout.stemSide === ABOVE ? x + width - STEM_THICKNESS : x;
     const stemX = geometry.isTablature ? x + (width - STEM_THICKNESS) / 2 : edgeStemX;
-    // A hidden note can still be the end of a slur.
-    const hiddenY = ((layout.chord.notes[0]?.staffPosition ?? 0) / 2) * geometry.lineSpacing;
-    let top = rest ? restY + rest.top : hiddenY - HEAD_HALF_HEIGHT;
-    let bottom = rest ? restY + rest.bottom : hiddenY + HEAD_HALF_HEIGHT;
+    let top: number;
+    let bottom: number;
     if (heads.length > 0) {
-        top = heads[0].y - HEAD_HALF_HEIGHT * layout.scale;
-        bottom = heads[heads.length - 1].y + HEAD_HALF_HEIGHT * layout.scale;
+        const halfHeight = HEAD_HALF_HEIGHT * layout.scale;
+        top = heads[0].y - halfHeight;
+        bottom = heads[heads.length - 1].y + halfHeight;
+    } else if (rest) {
+        top = layout.restY + rest.top;
+        bottom = layout.restY + rest.bottom;
+    } else {
+        // A hidden note can still be the end of a slur.
+        const y = ((layout.chord.notes[0]?.staffPosition ?? 0) / 2) * geometry.lineSpacing;
+        top = y - HEAD_HALF_HEIGHT;
+        bottom = y + HEAD_HALF_HEIGHT;
     }
     return { layout, measure, staff, x, stemX, stemTipY: top, top, bottom };
 }

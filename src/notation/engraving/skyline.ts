@@ -7,6 +7,8 @@ export class Skyline {
     private readonly tops: Float32Array;
     private readonly bottoms: Float32Array;
     private readonly lastBin: number;
+    /** The x at which the last bin starts. */
+    private readonly right: number;
     top: number;
     bottom: number;
 
@@ -17,6 +19,7 @@ export class Skyline {
     ) {
         const binCount = Math.ceil(width * BINS_PER_SPACE) + 1;
         this.lastBin = binCount - 1;
+        this.right = this.lastBin / BINS_PER_SPACE;
         this.tops = new Float32Array(binCount).fill(staffTop);
         this.bottoms = new Float32Array(binCount).fill(staffBottom);
         this.top = staffTop;
@@ -24,27 +27,34 @@ export class Skyline {
     }
 
     add(left: number, right: number, top: number, bottom: number): void {
-        if (top >= this.staffTop && bottom <= this.staffBottom) {
+        const isAbove = top < this.staffTop;
+        const isBelow = bottom > this.staffBottom;
+        if (!isAbove && !isBelow) {
             return;
         }
-        const { tops, bottoms } = this;
-        const lastBin = Math.min(this.lastBin, right * BINS_PER_SPACE) | 0;
         const firstBin = left > 0 ? (left * BINS_PER_SPACE) | 0 : 0;
-        if (top < this.staffTop) {
+        const lastBin = right < this.right ? (right * BINS_PER_SPACE) | 0 : this.lastBin;
+        if (isAbove) {
+            const { tops } = this;
             for (let bin = firstBin; bin <= lastBin; bin++) {
                 if (top < tops[bin]) {
                     tops[bin] = top;
                 }
             }
-            this.top = top < this.top ? top : this.top;
+            if (top < this.top) {
+                this.top = top;
+            }
         }
-        if (bottom > this.staffBottom) {
+        if (isBelow) {
+            const { bottoms } = this;
             for (let bin = firstBin; bin <= lastBin; bin++) {
                 if (bottom > bottoms[bin]) {
                     bottoms[bin] = bottom;
                 }
             }
-            this.bottom = bottom > this.bottom ? bottom : this.bottom;
+            if (bottom > this.bottom) {
+                this.bottom = bottom;
+            }
         }
     }
 
@@ -54,25 +64,33 @@ export class Skyline {
 
     /** The y of the outermost ink on `side` between two x coordinates. */
     findEdge(side: Side, left: number, right: number): number {
+        const firstBin = left > 0 ? (left * BINS_PER_SPACE) | 0 : 0;
+        const lastBin = right < this.right ? (right * BINS_PER_SPACE) | 0 : this.lastBin;
         const edges = side === ABOVE ? this.tops : this.bottoms;
-        const lastBin = Math.min(this.lastBin, right * BINS_PER_SPACE) | 0;
-        let edge = this.getStaffEdge(side);
-        for (let bin = left > 0 ? (left * BINS_PER_SPACE) | 0 : 0; bin <= lastBin; bin++) {
-            if (side * edges[bin] > side * edge) {
-                edge = edges[bin];
+        // The distance outwards, so that one comparison serves both sides.
+        let reach = side * this.getStaffEdge(side);
+        for (let bin = firstBin; bin <= lastBin; bin++) {
+            if (side * edges[bin] > reach) {
+                reach = side * edges[bin];
             }
         }
-        return edge;
+        return side * reach;
     }
 
     /** The distance, `minDistance` or more, between two staves' origins at which their ink would just touch. */
     findTouchingDistance(lower: Skyline, minDistance: number): number {
-        const { bottoms } = this;
+        const { bottoms, lastBin } = this;
         const { tops, top: highestTop } = lower;
         let distance = minDistance;
-        for (let bin = 1; bin < this.lastBin && this.bottom - highestTop > distance; bin++) {
-            if (bottoms[bin] - highestTop > distance) {
+        // Ink that ends above this y cannot increase the distance.
+        let minBottom = distance + highestTop;
+        if (this.bottom <= minBottom) {
+            return distance;
+        }
+        for (let bin = 1; bin < lastBin; bin++) {
+            if (bottoms[bin] > minBottom) {
                 distance = Math.max(distance, bottoms[bin] - Math.min(tops[bin - 1], tops[bin], tops[bin + 1]));
+                minBottom = distance + highestTop;
             }
         }
         return distance;

@@ -1,5 +1,5 @@
 import { toDisplayUnits } from '../fonts/glyphs';
-import { getAdvance, getBundledAdvance } from '../fonts/textMetrics';
+import { getBundledAdvances, getFallbackAdvance } from '../fonts/textMetrics';
 import type { TextSpan } from '../layout/symbols/inlineText';
 import type { TextRun } from './displayList';
 
@@ -7,11 +7,13 @@ import type { TextRun } from './displayList';
 const UNJOINED_SCRIPT = /[\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff\uac00-\ud7a3]/;
 // Phones shape a run before they position it, so a final "f" would form a ligature with the next word's first letter.
 const WORD_FINAL_F = /f( |$)/;
+const SPACE_CODE_UNIT = 0x20;
 
 /** Scripts that join or reorder their letters must be shaped as a whole by the platform. */
 function canPositionCharacters({ text, font }: TextSpan): boolean {
+    const advances = getBundledAdvances(font);
     for (let index = 0; index < text.length; index++) {
-        if (getBundledAdvance(text.charCodeAt(index), font) === 0 && !UNJOINED_SCRIPT.test(text[index])) {
+        if (!advances[text.charCodeAt(index)] && !UNJOINED_SCRIPT.test(text[index])) {
             return false;
         }
     }
@@ -26,40 +28,52 @@ function createRun({ font, fontSize, y }: TextSpan, text: string, x: number[], o
     return { text, x, y: toDisplayUnits(y + offsetY), font, fontSize: toDisplayUnits(fontSize) };
 }
 
+/** `spans` have the same font and size. */
 function mergeSpans(spans: readonly TextSpan[], offsetY: number): TextRun {
-    let text = '';
+    const first = spans[0];
+    if (spans.length === 1) {
+        return createRun(first, first.text, [toDisplayUnits(first.x)], offsetY);
+    }
+    const { font, fontSize } = first;
+    const advances = getBundledAdvances(font);
+    const text = spans.map((span) => span.text).join('');
     const positions: number[] = [];
     for (const span of spans) {
         let x = span.x;
         for (let index = 0; index < span.text.length; index++) {
-            const character = span.text[index];
-            // SVG collapses spaces, which would shift the positions.
-            if (character !== ' ') {
-                text += character;
+            const codeUnit = span.text.charCodeAt(index);
+            if (codeUnit !== SPACE_CODE_UNIT) {
                 positions.push(toDisplayUnits(x));
             }
-            x += getAdvance(span.text.charCodeAt(index), span.font) * span.fontSize;
+            x += (advances[codeUnit] || getFallbackAdvance(codeUnit)) * fontSize;
         }
     }
-    return createRun(spans[0], text, positions, offsetY);
+    // SVG collapses spaces, which would shift the positions.
+    return createRun(first, text.replaceAll(' ', ''), positions, offsetY);
 }
 
 /** Merges the spans of each baseline and font into one run, since every run costs the view native nodes. */
 export function createTextRuns(spans: readonly TextSpan[], offsetY: number): TextRun[] {
+    if (spans.length === 0) {
+        return [];
+    }
     const separateLines: TextSpan[][] = [];
     const mergeableLines: TextSpan[][] = [];
+    let line: TextSpan[] | undefined;
     for (const span of spans) {
-        const isMergeable = canPositionCharacters(span) && !WORD_FINAL_F.test(span.text);
-        const line = isMergeable ? mergeableLines.findLast((other) => isOnSameLine(other[0], span)) : undefined;
+        if (!canPositionCharacters(span) || WORD_FINAL_F.test(span.text)) {
+            separateLines.push([span]);
+            continue;
+        }
+        // Most spans continue the line of the previous one.
+        if (!line || !isOnSameLine(line[0], span)) {
+            line = mergeableLines.find((other) => isOnSameLine(other[0], span));
+        }
         if (line) {
             line.push(span);
         } else {
-            (isMergeable ? mergeableLines : separateLines).push([span]);
+            mergeableLines.push([span]);
         }
     }
-    return [...mergeableLines, ...separateLines].map((line) =>
-        line.length > 1
-            ? mergeSpans(line, offsetY)
-            : createRun(line[0], line[0].text, [toDisplayUnits(line[0].x)], offsetY),
-    );
+    return mergeableLines.concat(separateLines).map((lineSpans) => mergeSpans(lineSpans, offsetY));
 }

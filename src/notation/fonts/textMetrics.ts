@@ -28,35 +28,45 @@ const WORD_PIECE = /[^-_]*[-_]|[^-_]+/g;
 const FIRST_COMBINING_MARK = 0x0300;
 const LAST_COMBINING_MARK = 0x036f;
 
-/** The advance of a UTF-16 code unit in ems, or 0 when the bundled font lacks it. */
-export function getBundledAdvance(codeUnit: number, font: TextFont): number {
+const advanceTables = new Map<TextFont, Float64Array>();
+
+function createAdvanceTable(font: TextFont): Float64Array {
     const ranges = ADVANCE_RANGES[font];
-    for (let index = 0; index < ranges.length; index++) {
-        const { first, advances } = ranges[index];
-        if (codeUnit >= first && codeUnit < first + advances.length) {
-            return advances[codeUnit - first] / ADVANCE_UNITS_PER_EM;
-        }
+    const table = new Float64Array(Math.max(...ranges.map(({ first, advances }) => first + advances.length)));
+    for (const { first, advances } of ranges) {
+        table.set(
+            advances.map((advance) => advance / ADVANCE_UNITS_PER_EM),
+            first,
+        );
     }
-    return 0;
+    return table;
 }
 
-function getFallbackAdvance(codeUnit: number): number {
+/** The advance in ems of each UTF-16 code unit. It is 0 or absent where the bundled font lacks the character. */
+export function getBundledAdvances(font: TextFont): ArrayLike<number | undefined> {
+    let table = advanceTables.get(font);
+    if (!table) {
+        table = createAdvanceTable(font);
+        advanceTables.set(font, table);
+    }
+    return table;
+}
+
+/** The advance in ems of a UTF-16 code unit that the bundled font lacks. */
+export function getFallbackAdvance(codeUnit: number): number {
     if (codeUnit >= FIRST_COMBINING_MARK && codeUnit <= LAST_COMBINING_MARK) {
         return 0;
     }
     return codeUnit >= FIRST_WIDE_CODE_UNIT ? FALLBACK_WIDE_ADVANCE : FALLBACK_ADVANCE;
 }
 
-/** The advance of a UTF-16 code unit in ems. */
-export function getAdvance(codeUnit: number, font: TextFont): number {
-    return getBundledAdvance(codeUnit, font) || getFallbackAdvance(codeUnit);
-}
-
 /** The width of one line of text, in the unit of `fontSize`. */
 export function measureText(text: string, font: TextFont, fontSize: number): number {
+    const advances = getBundledAdvances(font);
     let width = 0;
     for (let index = 0; index < text.length; index++) {
-        width += getAdvance(text.charCodeAt(index), font);
+        const codeUnit = text.charCodeAt(index);
+        width += advances[codeUnit] || getFallbackAdvance(codeUnit);
     }
     return width * fontSize;
 }
