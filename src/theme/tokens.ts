@@ -28,6 +28,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** How far text follows the device's text size. Bars and the panels over a score leave room for the content. */
+export const maxFontScales = { content: 2, panel: 1.4, bar: 1.2 } as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, page: 20, card: 14, cardGap: 10 } as const;
 
 export const radii = { control: 12, card: 14, group: 16, sheet: 22, pill: 999 } as const;
@@ -39,10 +42,14 @@ export const sizes = {
     border: 1,
     dialogWidth: 400,
     sheetWidth: 560,
+    /** Fills a phone's screen, and about two thirds of a tablet's. */
+    maxSheetListHeight: 720,
     readableWidth: 680,
     listWidth: 1100,
     /** From this window width the tabs become a side rail and lists use two columns. */
     wideBreakpoint: 768,
+    /** Below this window width, divided by the font scale, a row's control moves under its label. */
+    stackedBreakpoint: 260,
 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;

@@ -48,7 +48,7 @@ export function ProgrammeCard(props: ProgrammeCardProps): ReactElement {
                         </Text>
                     </View>
                     {subtitle !== '' && (
-                        <Text variant={score ? 'composer' : 'secondary'} numberOfLines={score ? 1 : 2}>
+                        <Text variant={score ? 'composer' : 'secondary'} numberOfLines={2}>
                             {subtitle}
                         </Text>
                     )}

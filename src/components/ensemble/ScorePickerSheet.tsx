@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScoreOutlines } from '../../hooks/ensemble/useScoreOutlines';
 import type { ScoreOutline } from '../../storage/workspaces/workspaceRepository';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { QueryFallback } from '../app/QueryFallback';
 import { formatCount } from '../app/formatCount';
 import { Button, ChoiceRow, EmptyState, FieldError, SearchField, Sheet } from '../ui';
@@ -73,7 +73,7 @@ export function ScorePickerSheet(props: ScorePickerSheetProps): ReactElement {
     );
 
     return (
-        <Sheet title={title} layout="list" footer={footer} onClose={onClose}>
+        <Sheet title={title} layout="list" listHeight={sizes.maxSheetListHeight} footer={footer} onClose={onClose}>
             <View style={styles.toolbar}>
                 <View style={styles.search}>
                     <SearchField

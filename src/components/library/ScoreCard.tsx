@@ -3,10 +3,13 @@ import { View } from 'react-native';
 import { useScoreCardState } from '../../hooks/library/useScoreCardState';
 import { useScoreBadge } from '../../hooks/useSyncStatus';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { ChoiceIndicator, IconButton, Text, Touchable } from '../ui';
+import { ChoiceIndicator, IconButton, Text, Touchable, useIsStackedLayout } from '../ui';
 import { NewContentDot } from './NewContentDot';
 import { ScoreOpening } from './ScoreOpening';
 import { SyncBadge } from './SyncBadge';
+
+/** Below this window width, divided by the font scale, the title needs the card's whole width. */
+const FULL_WIDTH_TITLE_BREAKPOINT = 220;
 
 interface ScoreCardProps {
     readonly score: { readonly id: string; readonly title: string; readonly composer: string };
@@ -31,6 +34,9 @@ export function ScoreCard({
     const badge = useScoreBadge(score.id).data;
     const { opening = null, isNew = false } = useScoreCardState(score.id).data ?? {};
     const isSelectable = isSelected !== undefined;
+    const isStacked = useIsStackedLayout();
+    const hasAccessoriesBelow = useIsStackedLayout(FULL_WIDTH_TITLE_BREAKPOINT) && !isSelectable;
+    const titlePadding = badge === 'error' && !isSelectable ? styles.besideRetry : styles.besideAccessories;
 
     return (
         <View role="group" aria-label={score.title} style={[styles.card, isSelected && styles.selected]}>
@@ -43,21 +49,25 @@ export function ScoreCard({
                 style={styles.body}
             >
                 <View>
-                    <View style={[styles.titleRow, badge === 'error' && !isSelectable && styles.titleRowBesideRetry]}>
+                    <View style={[styles.titleRow, !hasAccessoriesBelow && titlePadding]}>
                         {isNew && <NewContentDot />}
                         <Text variant="scoreTitle" numberOfLines={2} style={styles.shrinkable}>
                             {score.title}
                         </Text>
                     </View>
-                    <View style={styles.byline}>
+                    <View style={!isStacked && styles.byline}>
                         {score.composer !== '' && (
                             <Text variant="composer" numberOfLines={1} style={styles.shrinkable}>
                                 {score.composer}
                             </Text>
                         )}
                         {Boolean(detail) && (
-                            <Text variant="secondary" numberOfLines={1} style={styles.detail}>
-                                {score.composer === '' ? detail : `· ${detail}`}
+                            <Text
+                                variant="secondary"
+                                numberOfLines={1}
+                                style={[styles.detail, !isStacked && styles.trailingDetail]}
+                            >
+                                {score.composer === '' || isStacked ? detail : `· ${detail}`}
                             </Text>
                         )}
                     </View>
@@ -69,7 +79,13 @@ export function ScoreCard({
                     <ChoiceIndicator kind="checkbox" isSelected={isSelected} />
                 </View>
             ) : (
-                <View style={[styles.accessories, !onMenuPress && styles.accessoriesWithoutMenu]}>
+                <View
+                    style={[
+                        styles.accessories,
+                        !hasAccessoriesBelow && styles.overlaid,
+                        !onMenuPress && styles.accessoriesWithoutMenu,
+                    ]}
+                >
                     {badge && <SyncBadge badge={badge} />}
                     {onMenuPress && (
                         <IconButton
@@ -104,20 +120,21 @@ const useStyles = createThemedStyles(({ colors }) => ({
         paddingBottom: spacing.xs,
     },
 
-    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: 60 },
-    titleRowBesideRetry: { paddingRight: 116 },
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    besideAccessories: { paddingRight: 60 },
+    besideRetry: { paddingRight: 116 },
     byline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, paddingTop: 2 },
     shrinkable: { flexShrink: 1 },
-    detail: { flexShrink: 0, maxWidth: '60%', fontSize: 13 },
+    detail: { fontSize: 13 },
+    trailingDetail: { flexShrink: 0, maxWidth: '60%' },
     accessories: {
-        position: 'absolute',
-        top: 2,
-        right: 2,
         flexDirection: 'row',
+        justifyContent: 'flex-end',
         alignItems: 'center',
         minHeight: sizes.touchTarget,
         pointerEvents: 'box-none',
     },
-    accessoriesWithoutMenu: { right: spacing.card },
+    overlaid: { position: 'absolute', top: 2, right: 2 },
+    accessoriesWithoutMenu: { paddingRight: spacing.md },
     checkbox: { position: 'absolute', top: spacing.md, right: spacing.card, pointerEvents: 'none' },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
+import { createThemedStyles, MaxFontScaleContext, maxFontScales, radii, shadows, sizes, spacing } from '../../theme';
 import { useToastClearance } from '../ui';
 
 const TWO_COLUMN_MIN_WIDTH = 640;
@@ -31,7 +31,9 @@ export function PanelSurface({ label, children }: PanelSurfaceProps): ReactEleme
     };
     return (
         <View role="region" aria-label={label} onLayout={handleLayout} style={[styles.surface, padding]}>
-            <View style={styles.content}>{children}</View>
+            <View style={styles.content}>
+                <MaxFontScaleContext value={maxFontScales.panel}>{children}</MaxFontScaleContext>
+            </View>
         </View>
     );
 }

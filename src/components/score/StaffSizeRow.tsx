@@ -15,7 +15,7 @@ export function StaffSizeRow({ subtitle, icon, percent, onChange }: StaffSizeRow
             title="Staff size"
             subtitle={subtitle}
             icon={icon}
-            trailing={
+            accessory={
                 <Stepper
                     label="staff size"
                     value={percent}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../../theme';
+import { AccessoryLayout } from './AccessoryLayout';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,6 +18,13 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
     const { colors } = useTheme();
     const { background, content } = TONE_COLORS[tone];
     const isError = tone === 'danger';
+    const actionButton = action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="section" color={content} style={styles.actionLabel}>
+                {action.label}
+            </Text>
+        </Touchable>
+    );
     return (
         <View
             role={isError ? 'alert' : 'status'}
@@ -24,16 +32,11 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
             style={[styles.banner, { backgroundColor: colors[background] }]}
         >
             <Icon name={icon ?? (isError ? 'alert-circle' : 'information-circle-outline')} size={18} color={content} />
-            <Text variant="secondary" color={content} style={styles.message}>
-                {message}
-            </Text>
-            {action && (
-                <Touchable onPress={() => action.onPress()} style={styles.action}>
-                    <Text variant="section" color={content} style={styles.actionLabel}>
-                        {action.label}
-                    </Text>
-                </Touchable>
-            )}
+            <AccessoryLayout accessory={actionButton}>
+                <Text variant="secondary" color={content} style={styles.message}>
+                    {message}
+                </Text>
+            </AccessoryLayout>
         </View>
     );
 }
@@ -46,11 +49,10 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.md,
         borderRadius: radii.control,
     },
-    message: { flex: 1, paddingVertical: spacing.cardGap },
+    message: { paddingVertical: spacing.cardGap },
     action: {
         minHeight: sizes.touchTarget,
         minWidth: sizes.touchTarget,
-        alignItems: 'center',
         justifyContent: 'center',
     },
     actionLabel: { fontSize: 14 },

@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import type { InputProps } from '../../device/DeviceServices';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
-import { createThemedStyles, typography, useTheme } from '../../theme';
+import { createThemedStyles, maxFontScales, typography, useTheme } from '../../theme';
 
 export const IsInsideSheetContext = createContext(false);
 
@@ -20,6 +20,7 @@ export function BaseTextInput({ style, ...inputProps }: InputProps): ReactElemen
         <Input
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.primary}
+            maxFontSizeMultiplier={maxFontScales.content}
             keyboardAppearance={isDark ? 'dark' : 'light'}
             style={[styles.input, style]}
             {...inputProps}

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, sizes, spacing, type TextVariant } from '../../theme';
+import { AccessoryLayout } from './AccessoryLayout';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsStackedLayout } from './useIsStackedLayout';
 
 export interface RowContentProps {
     readonly title: string;
@@ -18,7 +20,9 @@ export interface RowContentProps {
 
 interface RowProps extends RowContentProps {
     readonly value?: string;
-    /** May be a button only when the row has no `onPress`. */
+    /** Replaces `value` with a wide element, such as a Stepper. Like `value`, it moves under large text. */
+    readonly accessory?: ReactNode;
+    /** A narrow element that stays at the row's end. It may be a button only when the row has no `onPress`. */
     readonly trailing?: ReactNode;
     readonly hasChevron?: boolean;
     readonly onPress?: () => void;
@@ -36,6 +40,7 @@ export function Row({
     isDestructive = false,
     isDisabled,
     value,
+    accessory,
     trailing,
     hasChevron = false,
     onPress,
@@ -44,20 +49,21 @@ export function Row({
     accessibilityLabel,
 }: RowProps): ReactElement {
     const styles = useStyles();
+    const isStacked = useIsStackedLayout();
+    const valueText = value !== undefined && (
+        <Text variant="secondary" numberOfLines={2} style={!isStacked && styles.trailingValue}>
+            {value}
+        </Text>
+    );
     const content = (
         <>
             {leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />)}
-            <View style={styles.labels}>
+            <AccessoryLayout accessory={accessory ?? valueText}>
                 <Text variant={titleVariant} color={isDestructive ? 'danger' : 'text'} numberOfLines={2}>
                     {title}
                 </Text>
                 {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
-            </View>
-            {value !== undefined && (
-                <Text variant="secondary" align="right" numberOfLines={2} style={styles.value}>
-                    {value}
-                </Text>
-            )}
+            </AccessoryLayout>
             {trailing}
             {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
         </>
@@ -90,6 +96,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
         paddingVertical: spacing.sm,
     },
     pressed: { backgroundColor: colors.inputBackground },
-    labels: { flex: 1 },
-    value: { maxWidth: '50%' },
+    trailingValue: { maxWidth: '60%', textAlign: 'right' },
 }));

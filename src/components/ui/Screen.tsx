@@ -2,36 +2,23 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { createThemedStyles, MaxFontScaleContext, maxFontScales, sizes, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { ScreenFooter } from './ScreenFooter';
 import { Text } from './Text';
 import { useIsWideLayout } from './useIsWideLayout';
 
-/** Titles are large already. Any larger, "Workspaces" would not fit beside its button at 320 pt. */
-const MAX_TITLE_FONT_SCALE = 1.1;
-const MIN_TITLE_FONT_SCALE = 0.6;
-
 interface ScreenTitleProps {
     readonly title: string;
     readonly subtitle?: ReactNode;
-    /** Fits the title into one line instead of three. */
-    readonly isSingleLine?: boolean;
 }
 
 /** The large title under a back bar. A screen with its own list puts it in the list's header. */
-export function ScreenTitle({ title, subtitle, isSingleLine = false }: ScreenTitleProps): ReactElement {
+export function ScreenTitle({ title, subtitle }: ScreenTitleProps): ReactElement {
     const styles = useStyles();
     return (
         <View style={styles.titleBlock}>
-            <Text
-                variant="title"
-                role="heading"
-                numberOfLines={isSingleLine ? 1 : 3}
-                adjustsFontSizeToFit
-                minimumFontScale={MIN_TITLE_FONT_SCALE}
-                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            >
+            <Text variant="title" role="heading">
                 {title}
             </Text>
             {typeof subtitle === 'string' ? <Text variant="secondary">{subtitle}</Text> : subtitle}
@@ -79,32 +66,29 @@ export function Screen({
     return (
         <View style={[styles.screen, safeAreaPadding]}>
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                {onBack && (
-                    <View style={[styles.backBar, column]}>
-                        <IconButton icon={backIcon} label={backLabel} onPress={onBack} />
-                        <View style={styles.fill}>
-                            {barTitle !== undefined && (
-                                <Text
-                                    variant="heading"
-                                    role="heading"
-                                    numberOfLines={1}
-                                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-                                >
-                                    {barTitle}
-                                </Text>
-                            )}
+                <MaxFontScaleContext value={maxFontScales.bar}>
+                    {onBack && (
+                        <View style={[styles.backBar, column]}>
+                            <IconButton icon={backIcon} label={backLabel} onPress={onBack} />
+                            <View style={styles.fill}>
+                                {barTitle !== undefined && (
+                                    <Text variant="heading" role="heading" numberOfLines={1}>
+                                        {barTitle}
+                                    </Text>
+                                )}
+                            </View>
+                            {actions}
                         </View>
-                        {actions}
-                    </View>
-                )}
-                {!onBack && title !== undefined && (
-                    <View style={[styles.titleBar, column]}>
-                        <View style={styles.fill}>
-                            <ScreenTitle title={title} subtitle={subtitle} isSingleLine />
+                    )}
+                    {!onBack && title !== undefined && (
+                        <View style={[styles.titleBar, column]}>
+                            <View style={styles.fill}>
+                                <ScreenTitle title={title} subtitle={subtitle} />
+                            </View>
+                            {actions}
                         </View>
-                        {actions}
-                    </View>
-                )}
+                    )}
+                </MaxFontScaleContext>
                 {isScrollable ? (
                     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, column]}>
                         {titleUnderBar}
@@ -118,7 +102,9 @@ export function Screen({
                 )}
                 {footer && (
                     <ScreenFooter>
-                        <View style={[styles.footer, column]}>{footer}</View>
+                        <View style={[styles.footer, column]}>
+                            <MaxFontScaleContext value={maxFontScales.panel}>{footer}</MaxFontScaleContext>
+                        </View>
                     </ScreenFooter>
                 )}
             </KeyboardAvoidingView>

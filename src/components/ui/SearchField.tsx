@@ -4,6 +4,7 @@ import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { BaseTextInput } from './BaseTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useIsStackedLayout } from './useIsStackedLayout';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -16,6 +17,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, placeholder, value, onChangeText }: SearchFieldProps): ReactElement {
     const styles = useStyles();
+    const isStacked = useIsStackedLayout();
     const [isFocused, setIsFocused] = useState(false);
     return (
         <View style={[styles.box, isFocused && styles.focused]}>
@@ -23,7 +25,7 @@ export function SearchField({ label, placeholder, value, onChangeText }: SearchF
             <BaseTextInput
                 role="searchbox"
                 aria-label={label}
-                placeholder={placeholder}
+                placeholder={isStacked ? 'Search' : placeholder}
                 value={value}
                 onChangeText={onChangeText}
                 onFocus={() => setIsFocused(true)}

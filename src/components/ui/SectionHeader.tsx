@@ -41,12 +41,14 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
 const styles = StyleSheet.create({
     header: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
-        gap: spacing.md,
+        alignContent: 'center',
+        columnGap: spacing.md,
         minHeight: sizes.touchTarget,
         marginBottom: -spacing.md,
     },
-    title: { flex: 1 },
+    title: { flexGrow: 1 },
     action: {
         flexDirection: 'row',
         alignItems: 'center',

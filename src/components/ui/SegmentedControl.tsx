@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, shadows, sizes, spacing, useFontScale } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -29,6 +29,8 @@ export function SegmentedControl<Value extends string | number>({
     style,
 }: SegmentedControlProps<Value>): ReactElement {
     const styles = useStyles();
+    // Enlarged labels need segments as wide as their text, and wrap to further rows.
+    const targetWidth = useFontScale() > 1 ? styles.contentWidth : styles.equalWidth;
     return (
         <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
             {options.map((option) => {
@@ -45,17 +47,11 @@ export function SegmentedControl<Value extends string | number>({
                             playHaptic('selection');
                             onChange(option.value);
                         }}
-                        style={styles.target}
+                        style={[styles.target, targetWidth]}
                     >
                         <View style={[styles.segment, isSelected && styles.selected]}>
                             {option.icon && <Icon name={option.icon} size={14} color={color} />}
-                            <Text
-                                variant="label"
-                                color={color}
-                                numberOfLines={1}
-                                adjustsFontSizeToFit
-                                style={styles.label}
-                            >
+                            <Text variant="label" color={color} align="center" style={styles.label}>
                                 {option.label}
                             </Text>
                         </View>
@@ -69,11 +65,14 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createThemedStyles(({ colors }) => ({
     track: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         paddingHorizontal: TRACK_PADDING,
         borderRadius: radii.control,
         backgroundColor: colors.inputBackground,
     },
-    target: { flex: 1, paddingVertical: TRACK_PADDING },
+    target: { minWidth: sizes.touchTarget, maxWidth: '100%', paddingVertical: TRACK_PADDING },
+    equalWidth: { flex: 1 },
+    contentWidth: { flexGrow: 1 },
     segment: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -120,7 +120,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
         paddingVertical: spacing.xl,
     },
     column: { width: '100%', maxWidth: 340, gap: spacing.sm },
-    actions: { paddingHorizontal: spacing.lg, gap: spacing.xs },
+    actions: { maxWidth: 308, gap: spacing.xs },
     message: { fontSize: 15, lineHeight: 22 },
     errorBadge: {
         width: 88,

@@ -44,8 +44,7 @@ export function Stepper({
                 variant="bodyStrong"
                 align="center"
                 aria-live="polite"
-                numberOfLines={1}
-                adjustsFontSizeToFit
+
                 style={styles.value}
             >
                 {formatValue(value)}

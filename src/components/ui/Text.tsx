@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useTheme, type ColorRole, type TextVariant } from '../../theme';
+import { MaxFontScaleContext, typography, useFontScale, useTheme, type ColorRole, type TextVariant } from '../../theme';
 
-const MAX_FONT_SCALE = 2;
+/** In points. Headings stop growing at this size, where a long word still fits a 320 pt window. */
+const MAX_FONT_SIZE = 33;
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorRole>> = {
     secondary: 'textSecondary',
@@ -14,14 +15,28 @@ interface TextProps extends NativeTextProps {
     readonly variant?: TextVariant;
     readonly color?: ColorRole;
     readonly align?: 'center' | 'right';
+    /** The limit at the default text size. It grows with the text, so that about as many words stay visible. */
+    readonly numberOfLines?: number;
 }
 
-export function Text({ variant = 'body', color, align, style, ...textProps }: TextProps): ReactElement {
+export function Text({
+    variant = 'body',
+    color,
+    align,
+    numberOfLines,
+    maxFontSizeMultiplier,
+    style,
+    ...textProps
+}: TextProps): ReactElement {
     const { colors } = useTheme();
     const colorRole = color ?? DEFAULT_COLORS[variant] ?? 'text';
+    const inheritedMaxScale = useContext(MaxFontScaleContext);
+    const maxScale = maxFontSizeMultiplier ?? Math.min(inheritedMaxScale, MAX_FONT_SIZE / typography[variant].fontSize);
+    const fontScale = Math.min(useFontScale(), maxScale);
     return (
         <NativeText
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={numberOfLines && Math.max(numberOfLines, Math.round(numberOfLines * fontScale))}
+            maxFontSizeMultiplier={maxScale}
             style={[typography[variant], { color: colors[colorRole], textAlign: align }, style]}
             {...textProps}
         />

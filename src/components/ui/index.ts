@@ -1,3 +1,4 @@
+export { AccessoryLayout } from './AccessoryLayout';
 export { showActionSheet, type SheetAction } from './actionSheet';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
@@ -30,6 +31,7 @@ export type { Tone } from './tones';
 export { Touchable } from './Touchable';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useHardwareBack } from './useHardwareBack';
+export { useIsStackedLayout } from './useIsStackedLayout';
 export { useIsWideLayout } from './useIsWideLayout';
 export { useStableCallback } from './useStableCallback';
 export { useToastClearance } from './useToastClearance';

@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { MeasureHighlight } from '../../components/practice/MeasureHighlight';
 import { RecordingNotice } from '../../components/practice/RecordingNotice';
@@ -20,7 +19,8 @@ import { DEFAULT_TRANSPORT_SETTINGS } from '../../playback/Transport';
 import { findMeasureEntryIndex } from '../../playback/position';
 import type { ScoreAudio } from '../../services/account/scoreAudio';
 import { saveRecordingAlignment } from '../../services/practice/recordingAlignment';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
+import { TopBar } from '../viewer/TopBar';
 import { AlignmentOptionsSheet } from './AlignmentOptionsSheet';
 import { AlignmentPanel, type AlignmentTool } from './AlignmentPanel';
 import { useAlignmentDraft } from './useAlignmentDraft';
@@ -39,7 +39,6 @@ interface AlignmentEditorProps {
 
 export function AlignmentEditor({ score, audio, onClose }: AlignmentEditorProps): ReactElement {
     const styles = useStyles();
-    const safeArea = useSafeAreaInsets();
     const account = useAccount();
     const draft = useAlignmentDraft(score);
     const allowRemoval = useDiscardGuard(draft.hasChanges);
@@ -110,14 +109,9 @@ export function AlignmentEditor({ score, audio, onClose }: AlignmentEditorProps)
 
     return (
         <View style={styles.screen}>
-            <View
-                style={[
-                    styles.bar,
-                    { marginTop: safeArea.top, marginLeft: safeArea.left, marginRight: safeArea.right },
-                ]}
-            >
+            <TopBar>
                 <IconButton icon="close" label="Close" onPress={onClose} />
-                <Text variant="section" role="heading" numberOfLines={2} adjustsFontSizeToFit style={styles.title}>
+                <Text variant="section" role="heading" numberOfLines={2} style={styles.title}>
                     {ALIGNMENT_TITLE}
                 </Text>
                 <IconButton
@@ -132,8 +126,9 @@ export function AlignmentEditor({ score, audio, onClose }: AlignmentEditorProps)
                     isPill
                     isDisabled={!draft.hasChanges}
                     onPress={() => runReportingErrors(saveAlignment)}
+                    style={styles.save}
                 />
-            </View>
+            </TopBar>
             <ScoreView
                 ref={scoreViewRef}
                 score={score}
@@ -170,14 +165,6 @@ export function AlignmentEditor({ score, audio, onClose }: AlignmentEditorProps)
 
 const useStyles = createThemedStyles(({ colors }) => ({
     screen: { flex: 1, backgroundColor: colors.scoreBackground },
-    bar: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        minHeight: sizes.row,
-        paddingLeft: spacing.xs,
-        paddingRight: spacing.md,
-        borderBottomWidth: sizes.border,
-        borderBottomColor: colors.border,
-    },
     title: { flex: 1 },
+    save: { marginRight: spacing.sm },
 }));

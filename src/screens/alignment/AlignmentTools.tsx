@@ -45,7 +45,7 @@ export function StartTool({ draft, transport, durationMs }: ToolProps): ReactEle
     const moveStart = (startMs: number): void => draft.applyEdit(setStartTime(draft.alignment, startMs));
     return (
         <ToolLayout hint="Play, and mark where the first measure begins.">
-            <View style={styles.fill}>
+            <View style={styles.stepper}>
                 <Stepper
                     label="start time"
                     value={draft.timeline.entries[0].startMs}
@@ -56,7 +56,12 @@ export function StartTool({ draft, transport, durationMs }: ToolProps): ReactEle
                     onChange={moveStart}
                 />
             </View>
-            <Button label="Starts here" variant="secondary" onPress={() => moveStart(transport.getTimeMs())} />
+            <Button
+                label="Starts here"
+                variant="secondary"
+                onPress={() => moveStart(transport.getTimeMs())}
+                style={styles.button}
+            />
         </ToolLayout>
     );
 }
@@ -115,7 +120,7 @@ export function CorrectionTool({ draft, transport, durationMs }: ToolProps): Rea
 
     return (
         <ToolLayout hint={`Measure ${describeEntry(draft, entry)} starts here. Tap another to select it.`}>
-            <View style={styles.fill}>
+            <View style={styles.stepper}>
                 <Stepper
                     label="measure time"
                     value={entry.startMs}
@@ -126,15 +131,17 @@ export function CorrectionTool({ draft, transport, durationMs }: ToolProps): Rea
                     onChange={(timeMs) => draft.applyEdit(correctMeasureTime(header, alignment, selectedIndex, timeMs))}
                 />
             </View>
-            <Button label="Listen" icon="ear-outline" variant="secondary" onPress={playMeasure} />
+            <Button label="Listen" icon="ear-outline" variant="secondary" onPress={playMeasure} style={styles.button} />
         </ToolLayout>
     );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
     tool: { gap: spacing.sm },
-    controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: TOOL_HEIGHT },
-    fill: { flex: 1 },
+    controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, minHeight: TOOL_HEIGHT },
+    // Beside the stepper the button keeps almost its own width. Wrapped, it fills the line.
+    stepper: { flexGrow: 100 },
+    button: { flexGrow: 1 },
     tapButton: {
         flex: 1,
         minHeight: TOOL_HEIGHT,

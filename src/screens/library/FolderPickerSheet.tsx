@@ -1,11 +1,11 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, ButtonRow, ChoiceRow, Icon, RowGroup, Sheet } from '../../components/ui';
+import { Button, ButtonRow, ChoiceRow, Icon, RowGroup, Sheet, useIsStackedLayout } from '../../components/ui';
 import { useFolderTree } from '../../hooks/library/useLibraryQueries';
 import { useAccount } from '../../hooks/useAccount';
 import { groupFoldersByParent, readFolderTree, type Folder, type FolderTree } from '../../storage/library/folderTree';
-import { sizes, spacing } from '../../theme';
+import { MaxFontScaleContext, maxFontScales, sizes, spacing } from '../../theme';
 import { promptNewFolder } from './libraryDialogs';
 
 const MAX_INDENTED_DEPTH = 6;
@@ -40,6 +40,7 @@ export function FolderPickerSheet({
     const [chosenId, setChosenId] = useState(initialFolderId);
     const [revealedId, setRevealedId] = useState(initialFolderId);
     const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+    const isStacked = useIsStackedLayout();
     const selectedId = tree.get(chosenId ?? '')?.id ?? null;
 
     const indentedFolders = flattenTree(tree, excludedFolderIds);
@@ -68,13 +69,15 @@ export function FolderPickerSheet({
             title={title}
             subtitle={subtitle}
             layout="list"
-            listHeight={(indentedFolders.length + SPARE_ROW_COUNT) * ROW_PITCH}
+            listHeight={isStacked ? sizes.maxSheetListHeight : (indentedFolders.length + SPARE_ROW_COUNT) * ROW_PITCH}
             onClose={onClose}
             footer={
-                <ButtonRow>
-                    <Button label="New folder" variant="secondary" onPress={addFolder} />
-                    <Button label={confirmLabel} onPress={confirmChoice} />
-                </ButtonRow>
+                <MaxFontScaleContext value={maxFontScales.bar}>
+                    <ButtonRow>
+                        <Button label="New folder" variant="secondary" onPress={addFolder} />
+                        <Button label={confirmLabel} onPress={confirmChoice} />
+                    </ButtonRow>
+                </MaxFontScaleContext>
             }
         >
             <BottomSheetScrollView

@@ -7,7 +7,17 @@ import { QueryFallback } from '../../components/app/QueryFallback';
 import { formatCount } from '../../components/app/formatCount';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { formatContents } from '../../components/library/libraryText';
-import { Button, Card, EmptyState, Icon, Screen, ScreenTitle, showToast, Text } from '../../components/ui';
+import {
+    AccessoryLayout,
+    Button,
+    Card,
+    EmptyState,
+    Icon,
+    Screen,
+    ScreenTitle,
+    showToast,
+    Text,
+} from '../../components/ui';
 import { useRecentlyDeleted } from '../../hooks/library/useLibraryQueries';
 import { useAccount } from '../../hooks/useAccount';
 import { restoreItems } from '../../services/library/libraryEdits';
@@ -71,10 +81,19 @@ function DeletedEntryCard({ entry }: { readonly entry: DeletedEntry }): ReactEle
         });
     }
 
+    const restoreButton = (
+        <Button
+            label="Restore"
+            accessibilityLabel={`Restore ${name}`}
+            variant="secondary"
+            isPill
+            onPress={restoreEntry}
+        />
+    );
     return (
         <Card style={styles.card}>
             {kind === 'folder' && <Icon name="folder" size={24} color="primary" />}
-            <View style={styles.labels}>
+            <AccessoryLayout accessory={restoreButton}>
                 <Text variant={kind === 'folder' ? 'bodyStrong' : 'scoreTitle'} numberOfLines={2}>
                     {name}
                 </Text>
@@ -87,14 +106,7 @@ function DeletedEntryCard({ entry }: { readonly entry: DeletedEntry }): ReactEle
                     </Text>
                 )}
                 <Text variant="caption">{formatCount(remainingDays, 'day')} left</Text>
-            </View>
-            <Button
-                label="Restore"
-                accessibilityLabel={`Restore ${name}`}
-                variant="secondary"
-                isPill
-                onPress={restoreEntry}
-            />
+            </AccessoryLayout>
         </Card>
     );
 }
@@ -103,5 +115,4 @@ const styles = StyleSheet.create({
     content: { paddingHorizontal: spacing.page, paddingBottom: spacing.lg },
     header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
     card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.cardGap },
-    labels: { flex: 1, gap: 2 },
 });

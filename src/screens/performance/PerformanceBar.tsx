@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { MISSING_SCORE_TITLE } from '../../components/ensemble/ensembleText';
 import { Chip, IconButton, showActionSheet, Text } from '../../components/ui';
 import type { Setlist, SetlistEntry } from '../../services/setlists/setlistQueries';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { TopBar } from '../viewer/TopBar';
 
 interface PerformanceBarProps {
     readonly setlist: Setlist;
@@ -21,8 +21,7 @@ function getEntryTitle(entry: SetlistEntry): string {
 
 export function PerformanceBar(props: PerformanceBarProps): ReactElement {
     const { setlist, index, isAutoScrollOn, onToggleAutoScroll, onSelect, onClose } = props;
-    const styles = useStyles();
-    const safeArea = useSafeAreaInsets();
+
     const { name, entries } = setlist;
     const nextEntry = entries.at(index + 1);
     const progress = `${index + 1} of ${entries.length}`;
@@ -39,19 +38,10 @@ export function PerformanceBar(props: PerformanceBarProps): ReactElement {
     }
 
     return (
-        <View
-            style={[
-                styles.bar,
-                {
-                    paddingTop: safeArea.top,
-                    paddingLeft: safeArea.left + spacing.xs,
-                    paddingRight: safeArea.right + spacing.md,
-                },
-            ]}
-        >
+        <TopBar>
             <IconButton icon="close" label="End performance" onPress={onClose} />
             <View aria-live="polite" style={styles.labels}>
-                <Text variant="scoreTitle" role="heading" numberOfLines={1}>
+                <Text variant="scoreTitle" role="heading" numberOfLines={1} style={styles.title}>
                     {getEntryTitle(entries[index])}
                 </Text>
                 <Text variant="caption" numberOfLines={1}>
@@ -64,23 +54,20 @@ export function PerformanceBar(props: PerformanceBarProps): ReactElement {
                 isSelected={isAutoScrollOn}
                 onPress={onToggleAutoScroll}
             />
-            <Chip
-                label={progress}
-                trailingIcon="chevron-down"
-                accessibilityLabel={`${progress}, running order`}
-                onPress={showRunningOrder}
-            />
-        </View>
+            <View style={styles.progress}>
+                <Chip
+                    label={progress}
+                    trailingIcon="chevron-down"
+                    accessibilityLabel={`${progress}, running order`}
+                    onPress={showRunningOrder}
+                />
+            </View>
+        </TopBar>
     );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-    bar: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.xs,
-        borderBottomWidth: sizes.border,
-        borderBottomColor: colors.border,
-    },
-    labels: { flex: 1, paddingVertical: spacing.xs },
-}));
+const styles = StyleSheet.create({
+    labels: { flex: 1 },
+    title: { fontSize: 17, lineHeight: 22 },
+    progress: { marginLeft: spacing.xs, marginRight: spacing.sm },
+});

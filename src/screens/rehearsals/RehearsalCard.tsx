@@ -49,7 +49,7 @@ function DetailLine({ icon, text }: { readonly icon: IconName; readonly text: st
     return (
         <View style={styles.line}>
             <Icon name={icon} size={15} color="textSecondary" />
-            <Text variant="secondary" numberOfLines={1} style={styles.lineText}>
+            <Text variant="secondary" numberOfLines={2} style={styles.lineText}>
                 {text}
             </Text>
         </View>

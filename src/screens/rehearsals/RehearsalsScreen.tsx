@@ -13,7 +13,7 @@ import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { exportCalendar } from '../../services/rehearsals/calendarExport';
 import type { Rehearsal } from '../../services/rehearsals/rehearsalQueries';
 import { groupSchedule, type RehearsalPeriod } from '../../services/rehearsals/rehearsalSchedule';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { RehearsalCard } from './RehearsalCard';
 import type { RehearsalsStackParamList } from './routes';
 
@@ -86,7 +86,13 @@ export function RehearsalsScreen({
                 header={
                     <>
                         <OfflineBanner />
-                        <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+                        <SegmentedControl
+                            label="Period"
+                            options={PERIOD_OPTIONS}
+                            value={period}
+                            onChange={setPeriod}
+                            style={styles.period}
+                        />
                     </>
                 }
                 footer={
@@ -107,5 +113,6 @@ export function RehearsalsScreen({
 }
 
 const styles = StyleSheet.create({
+    period: { maxWidth: sizes.dialogWidth },
     heading: { marginTop: spacing.sm },
 });

@@ -90,5 +90,5 @@ function SetlistCard({ setlist, onPress }: SetlistCardProps): ReactElement {
 
 const styles = StyleSheet.create({
     card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    labels: { flex: 1, gap: spacing.xs },
+    labels: { flex: 1, alignSelf: 'flex-start', gap: spacing.xs },
 });

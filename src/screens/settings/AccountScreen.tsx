@@ -48,7 +48,7 @@ export function AccountScreen({ navigation }: NativeStackScreenProps<SettingsSta
                     title="Email"
                     subtitle={user.email}
                     icon="mail-outline"
-                    trailing={user.emailVerified && <Chip label="Verified" tone="success" />}
+                    accessory={user.emailVerified && <Chip label="Verified" tone="success" />}
                 />
                 <Row title="Change name" icon="person-outline" hasChevron onPress={promptForName} />
                 <Row

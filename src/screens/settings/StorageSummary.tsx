@@ -77,7 +77,13 @@ export function StorageSummary(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
     container: { padding: spacing.card, gap: spacing.sm },
-    totalRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
+    totalRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        columnGap: spacing.sm,
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+    },
     bar: {
         height: BAR_HEIGHT,
         flexDirection: 'row',

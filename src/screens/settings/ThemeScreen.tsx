@@ -1,21 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
-import { ChoiceIndicator, playHaptic, Screen, Text, Touchable } from '../../components/ui';
+import { ChoiceIndicator, playHaptic, Screen, Text, Touchable, useIsStackedLayout } from '../../components/ui';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { saveThemePreference, useThemePreference } from '../../store/themePreferenceStore';
-import { createThemedStyles, radii, spacing, themes } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, themes, useFontScale } from '../../theme';
 import type { ThemePreference } from '../../theme';
 import { ThemePreview } from './ThemePreview';
 import { THEME_LABELS } from './themeLabels';
 
+const TWO_COLUMN_BREAKPOINT = 240;
 const PREFERENCE_ROWS: readonly (readonly ThemePreference[])[] = [
     ['system', 'light'],
     ['sepia', 'stage'],
 ];
 
-function ThemeOption({ preference }: { readonly preference: ThemePreference }): ReactElement {
+interface ThemeOptionProps {
+    readonly preference: ThemePreference;
+    readonly style: StyleProp<ViewStyle>;
+}
+
+function ThemeOption({ preference, style }: ThemeOptionProps): ReactElement {
     const styles = useStyles();
     const { files } = useDeviceServices();
     const isSelected = useThemePreference() === preference;
@@ -34,7 +40,7 @@ function ThemeOption({ preference }: { readonly preference: ThemePreference }): 
             aria-checked={isSelected}
             aria-label={name}
             onPress={selectTheme}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[styles.option, style, isSelected && styles.selected]}
         >
             <View style={styles.preview}>
                 <ThemePreview leftTheme={leftTheme} rightTheme={rightTheme} />
@@ -55,13 +61,15 @@ function ThemeOption({ preference }: { readonly preference: ThemePreference }): 
 export function ThemeScreen(): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
+    const isWide = useWindowDimensions().width / useFontScale() >= sizes.wideBreakpoint;
+    const isStacked = useIsStackedLayout(TWO_COLUMN_BREAKPOINT);
     return (
         <Screen title="Theme" subtitle="For the music and everything around it." onBack={navigation.goBack}>
-            <View role="radiogroup" aria-label="Theme" style={styles.grid}>
+            <View role="radiogroup" aria-label="Theme" style={[styles.grid, isWide && styles.row]}>
                 {PREFERENCE_ROWS.map((preferences) => (
-                    <View key={preferences[0]} style={styles.row}>
+                    <View key={preferences[0]} style={[isStacked ? styles.grid : styles.row, isWide && styles.fill]}>
                         {preferences.map((preference) => (
-                            <ThemeOption key={preference} preference={preference} />
+                            <ThemeOption key={preference} preference={preference} style={!isStacked && styles.fill} />
                         ))}
                     </View>
                 ))}
@@ -75,7 +83,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     row: { flexDirection: 'row', gap: spacing.md },
     fill: { flex: 1 },
     option: {
-        flex: 1,
         overflow: 'hidden',
         borderWidth: 2,
         borderColor: colors.border,

@@ -50,7 +50,9 @@ export function SyncSummaryCard(): ReactElement {
             </Text>
             <SyncButton />
             {lastSyncedAt !== null && (
-                <Text variant="caption">Last synced {formatDistanceToNow(lastSyncedAt)} ago</Text>
+                <Text variant="caption" align="center">
+                    Last synced {formatDistanceToNow(lastSyncedAt)} ago
+                </Text>
             )}
         </Card>
     );

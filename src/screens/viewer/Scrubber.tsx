@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/ui';
 import type { MeasureSummary } from '../../notation/model';
-import { sizes, spacing, useTheme } from '../../theme';
+import { maxFontScales, sizes, spacing, useTheme } from '../../theme';
 
 interface ScrubberProps {
     readonly measures: readonly MeasureSummary[];
@@ -23,7 +23,7 @@ export function Scrubber({ measures, topMeasure, onScrub, onOpenGoTo }: Scrubber
                     variant="captionStrong"
                     color="primary"
                     numberOfLines={1}
-                    maxFontSizeMultiplier={1.2}
+                    maxFontSizeMultiplier={maxFontScales.bar}
                     style={styles.label}
                 >
                     m. {label}

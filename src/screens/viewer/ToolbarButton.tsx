@@ -1,10 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, Touchable } from '../../components/ui';
-import { createThemedStyles, radii, sizes } from '../../theme';
-
-// Six labels share a 320 pt row, so they grow less than other text.
-const MAX_LABEL_FONT_SCALE = 1.15;
+import { createThemedStyles, maxFontScales, radii, sizes, useFontScale } from '../../theme';
 
 interface ToolbarButtonProps {
     readonly label: string;
@@ -17,21 +14,22 @@ interface ToolbarButtonProps {
 
 export function ToolbarButton({ label, icon, onPress, isSelected, style }: ToolbarButtonProps): ReactElement {
     const styles = useStyles();
+    // An enlarged long label takes its room from the short ones.
+    const width = useFontScale() > 1 ? styles.contentWidth : styles.equalWidth;
     return (
         <Touchable
             role={isSelected === undefined ? 'button' : 'radio'}
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onPress()}
-            style={[styles.button, isSelected && styles.selected, style]}
+            style={[styles.button, width, isSelected && styles.selected, style]}
         >
             <View style={styles.icon}>{icon}</View>
             <Text
                 variant="captionStrong"
                 color={isSelected ? 'primary' : 'text'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+
+                maxFontSizeMultiplier={maxFontScales.bar}
                 style={styles.label}
             >
                 {label}
@@ -42,7 +40,6 @@ export function ToolbarButton({ label, icon, onPress, isSelected, style }: Toolb
 
 const useStyles = createThemedStyles(({ colors }) => ({
     button: {
-        flex: 1,
         alignItems: 'center',
         justifyContent: 'center',
         gap: 2,
@@ -50,6 +47,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
         minHeight: sizes.row,
         borderRadius: radii.control,
     },
+    equalWidth: { flex: 1 },
+    contentWidth: { flexGrow: 1 },
     selected: { backgroundColor: colors.primaryContainer },
     icon: { height: 24, alignItems: 'center', justifyContent: 'center' },
     label: { fontSize: 11, letterSpacing: -0.1 },

@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '../../components/ui';
 import type { ScoreRecord } from '../../storage/entities';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { createThemedStyles, MaxFontScaleContext, maxFontScales, sizes, spacing } from '../../theme';
 
 /** The same in every mode and at every text size, so that the music never moves when the bar changes. */
 export const TOP_BAR_HEIGHT = 56;
-const MAX_TITLE_FONT_SCALE = 1.3;
 
 export function TopBar({ children }: { readonly children: ReactNode }): ReactElement {
     const styles = useStyles();
@@ -18,7 +17,11 @@ export function TopBar({ children }: { readonly children: ReactNode }): ReactEle
         paddingLeft: left + spacing.xs,
         paddingRight: right + spacing.xs,
     };
-    return <View style={[styles.bar, frame]}>{children}</View>;
+    return (
+        <View style={[styles.bar, frame]}>
+            <MaxFontScaleContext value={maxFontScales.bar}>{children}</MaxFontScaleContext>
+        </View>
+    );
 }
 
 interface TitleBarProps {
@@ -38,14 +41,14 @@ export function TitleBar({ record, onBack, children }: TitleBarProps): ReactElem
                         variant="scoreTitle"
                         role="heading"
                         numberOfLines={1}
-                        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+
                         style={styles.title}
                     >
                         {record.title}
                     </Text>
                 )}
                 {Boolean(record?.composer) && (
-                    <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+                    <Text variant="caption" numberOfLines={1}>
                         {record?.composer}
                     </Text>
                 )}

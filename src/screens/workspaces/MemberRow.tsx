@@ -2,7 +2,7 @@ import { format, isToday, isYesterday } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROLE_LABELS } from '../../components/ensemble/ensembleText';
-import { Avatar, Chip, Text, Touchable } from '../../components/ui';
+import { AccessoryLayout, Avatar, Chip, Text, Touchable } from '../../components/ui';
 import { useUnsentState } from '../../hooks/ensemble/useUnsentState';
 import { useAccount } from '../../hooks/useAccount';
 import type { Member } from '../../services/workspaces/workspaceQueries';
@@ -34,10 +34,17 @@ export function MemberRow({ member, canManage }: MemberRowProps): ReactElement {
     const detail = unsentState ? UNSENT_LABELS[unsentState] : describeMember(member);
     const isEditable = canManage && !member.isCurrentUser;
     const label = [name, detail, ROLE_LABELS[role]].filter(Boolean).join(', ');
+    const roleChip = (
+        <Chip
+            label={ROLE_LABELS[role]}
+            tone={role === 'owner' ? 'primary' : 'neutral'}
+            trailingIcon={isEditable ? 'chevron-down' : undefined}
+        />
+    );
     const content = (
         <>
             <Avatar name={displayName} icon={invitedAt === null ? undefined : 'mail-outline'} />
-            <View style={styles.labels}>
+            <AccessoryLayout accessory={roleChip}>
                 <Text variant="bodyStrong" numberOfLines={2}>
                     {name}
                 </Text>
@@ -51,12 +58,7 @@ export function MemberRow({ member, canManage }: MemberRowProps): ReactElement {
                         {detail}
                     </Text>
                 )}
-            </View>
-            <Chip
-                label={ROLE_LABELS[role]}
-                tone={role === 'owner' ? 'primary' : 'neutral'}
-                trailingIcon={isEditable ? 'chevron-down' : undefined}
-            />
+            </AccessoryLayout>
         </>
     );
     return isEditable ? (
@@ -79,5 +81,4 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.card,
         paddingVertical: spacing.sm,
     },
-    labels: { flex: 1 },
 });

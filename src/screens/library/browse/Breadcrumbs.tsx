@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
         columnGap: 6,
         marginVertical: -spacing.xs,
     },
-    crumb: { justifyContent: 'center', minHeight: sizes.touchTarget, maxWidth: 180 },
+    crumb: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, maxWidth: '90%' },
 });

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSyncRefreshControl } from '../../../components/app/useSyncRefreshControl';
-import { useIsWideLayout } from '../../../components/ui';
+import { useIsStackedLayout, useIsWideLayout } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
 import type { LibraryListing, LibraryLocation } from '../../../services/library/libraryListing';
 import type { ScoreSummary } from '../../../storage/library/scoreLists';
-import { spacing } from '../../../theme';
+import { spacing, useFontScale } from '../../../theme';
 import { promptNewFolder } from '../libraryDialogs';
 import { LibraryRowView } from './LibraryRowView';
 import { buildLibraryRows, getRowKey, type ColumnCounts } from './libraryRows';
@@ -64,11 +64,12 @@ export function LibraryList({
 }
 
 function useColumnCounts(): ColumnCounts {
-    const { width, fontScale } = useWindowDimensions();
+    const isStacked = useIsStackedLayout(MIN_TWO_FOLDER_WIDTH);
+    const fontScale = useFontScale();
     if (useIsWideLayout()) {
-        return { folderColumnCount: 4, scoreColumnCount: 2 };
+        return { folderColumnCount: fontScale > 1 ? 2 : 4, scoreColumnCount: 2 };
     }
-    return { folderColumnCount: width / fontScale < MIN_TWO_FOLDER_WIDTH ? 1 : 2, scoreColumnCount: 1 };
+    return { folderColumnCount: isStacked ? 1 : 2, scoreColumnCount: 1 };
 }
 
 const styles = StyleSheet.create({

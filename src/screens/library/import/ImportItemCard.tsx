@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScoreOpening } from '../../../components/library/ScoreOpening';
-import { Card, Chip, FieldError, IconButton, ProgressBar, Text } from '../../../components/ui';
+import { AccessoryLayout, Card, Chip, FieldError, IconButton, ProgressBar, Text } from '../../../components/ui';
 import type { ImportItem } from '../../../services/library/ImportBatch';
 import { spacing } from '../../../theme';
 
@@ -20,7 +20,7 @@ export const ImportItemCard = memo(function ImportItemCard({ item, index, onEdit
         <View role="group" aria-label={title} style={styles.item}>
             <Card style={styles.card}>
                 <View style={styles.header}>
-                    <View style={styles.labels}>
+                    <AccessoryLayout accessory={<OutcomeChip status={status} />}>
                         <Text variant={preview ? 'scoreTitle' : 'bodyStrong'} numberOfLines={2}>
                             {title}
                         </Text>
@@ -32,9 +32,7 @@ export const ImportItemCard = memo(function ImportItemCard({ item, index, onEdit
                         {(status === 'waiting' || status === 'reading') && (
                             <Text variant="secondary">{status === 'waiting' ? 'Waiting…' : 'Reading…'}</Text>
                         )}
-                    </View>
-                    {status === 'imported' && <Chip label="Imported" tone="success" icon="checkmark-circle" />}
-                    {status === 'skipped' && <Chip label="Skipped" tone="neutral" />}
+                    </AccessoryLayout>
                     {status === 'ready' && onEdit && (
                         <IconButton
                             icon="create-outline"
@@ -60,10 +58,17 @@ export const ImportItemCard = memo(function ImportItemCard({ item, index, onEdit
     );
 });
 
+function OutcomeChip({ status }: Pick<ImportItem, 'status'>): ReactElement | null {
+    if (status === 'imported') {
+        return <Chip label="Imported" tone="success" icon="checkmark-circle" />;
+    }
+    return status === 'skipped' ? <Chip label="Skipped" tone="neutral" /> : null;
+}
+
 const styles = StyleSheet.create({
     item: { paddingBottom: spacing.cardGap },
     card: { gap: spacing.xs, paddingVertical: spacing.md },
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    labels: { flex: 1 },
+
     editButton: { marginRight: -spacing.cardGap },
 });

@@ -5,7 +5,16 @@ import { useIsTwoColumnPanel } from '../../../components/practice/PanelSurface';
 import { Button, ChoiceIndicator, playHaptic, SegmentedControl, Text, Touchable } from '../../../components/ui';
 import { MAX_TEXT_LENGTH } from '../../../notation/anchors/annotation';
 import { PRIVATE_AUDIENCE, type AnnotationAudience } from '../../../services/annotations/annotationEdits';
-import { createThemedStyles, radii, shadows, sizes, spacing } from '../../../theme';
+import {
+    createThemedStyles,
+    MaxFontScaleContext,
+    maxFontScales,
+    radii,
+    shadows,
+    sizes,
+    spacing,
+    useFontScale,
+} from '../../../theme';
 import { ToolbarButton } from '../ToolbarButton';
 import { ColorSheet } from './ColorSheet';
 import { ColorSwatches } from './ColorSwatches';
@@ -20,6 +29,7 @@ import type { TextDraft } from './useTextTool';
 const PANEL_TOOLS: readonly AnnotationTool[] = ['text', 'symbol', 'fingering', 'highlight', 'ink', 'erase'];
 /** Below this window width the Private and Shared segments have no room for icons. */
 const SEGMENT_ICON_MIN_WIDTH = 408;
+const AUDIENCE_MIN_WIDTH = 120;
 const MAX_PANEL_WIDTH = 860;
 
 interface EditorProps {
@@ -38,17 +48,19 @@ export function AnnotationPanel({ editor }: EditorProps): ReactElement {
     const { draft } = editor.text;
     return (
         <View style={[styles.panel, padding]}>
-            {draft ? (
-                <TextOptions editor={editor} draft={draft} />
-            ) : (
-                <View style={[styles.content, isTwoColumn && styles.columns]}>
-                    <View style={[styles.rows, isTwoColumn && styles.fill]}>
-                        <OptionsRow editor={editor} />
-                        <ToolRow editor={editor} />
+            <MaxFontScaleContext value={maxFontScales.panel}>
+                {draft ? (
+                    <TextOptions editor={editor} draft={draft} />
+                ) : (
+                    <View style={[styles.content, isTwoColumn && styles.columns]}>
+                        <View style={[styles.rows, isTwoColumn && styles.fill]}>
+                            <OptionsRow editor={editor} />
+                            <ToolRow editor={editor} />
+                        </View>
+                        <StyleControls editor={editor} />
                     </View>
-                    <StyleControls editor={editor} />
-                </View>
-            )}
+                )}
+            </MaxFontScaleContext>
         </View>
     );
 }
@@ -146,7 +158,8 @@ function StyleControls({ editor }: EditorProps): ReactElement {
 
 function AudienceControl({ editor: { selection, sharing, edits } }: EditorProps): ReactElement {
     const styles = useStyles();
-    const hasIcons = useWindowDimensions().width >= SEGMENT_ICON_MIN_WIDTH;
+    const fontScale = useFontScale();
+    const hasIcons = useWindowDimensions().width / fontScale >= SEGMENT_ICON_MIN_WIDTH;
     const isDisabled = selection !== null && !edits.isEditable(selection);
 
     function changeAudience(audience: AnnotationAudience): void {
@@ -168,7 +181,7 @@ function AudienceControl({ editor: { selection, sharing, edits } }: EditorProps)
             onChange={(visibility) =>
                 visibility === 'shared' ? sharing.chooseWorkspace(changeAudience) : changeAudience(PRIVATE_AUDIENCE)
             }
-            style={styles.audience}
+            style={[styles.audience, { flexBasis: AUDIENCE_MIN_WIDTH * fontScale }]}
         />
     );
 }
@@ -237,7 +250,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     wrapped: { flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
     options: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
     styleControls: { gap: spacing.xs, maxWidth: 420, width: '100%', flexShrink: 1, alignSelf: 'center' },
-    audience: { flexGrow: 1, flexBasis: 120 },
+    audience: { flexGrow: 1 },
     textOptions: { maxWidth: 460 },
     checkbox: { gap: spacing.xs, minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
 }));

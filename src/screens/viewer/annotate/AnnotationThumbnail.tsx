@@ -27,7 +27,7 @@ export function AnnotationThumbnail({ annotation }: { readonly annotation: Annot
                 />
             )}
             {(annotation.type === 'text' || annotation.type === 'fingering') && (
-                <Text variant="section" allowFontScaling={false} numberOfLines={1} style={{ color }}>
+                <Text variant="section" maxFontSizeMultiplier={1} numberOfLines={1} style={{ color }}>
                     {annotation.type === 'text' ? 'Aa' : annotation.payload.text}
                 </Text>
             )}

@@ -26,7 +26,7 @@ import {
     type AnnotationListing,
     type ScoreAnnotation,
 } from '../../../services/annotations/annotationQueries';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { listPartNames } from '../partNames';
 import { AnnotationThumbnail } from './AnnotationThumbnail';
 import { describeContent, describeMeasures, describeOwnership } from './describeAnnotation';
@@ -142,17 +142,19 @@ export function LayersSheet({
             },
         };
         return orphaned.length > 0 ? null : (
-            <EmptyState
-                isCompact
-                title="No marks yet"
-                message="Words, symbols, fingerings and highlights will be listed here."
-                action={action}
-            />
+            <View style={styles.empty}>
+                <EmptyState
+                    isCompact
+                    title="No marks yet"
+                    message="Words, symbols, fingerings and highlights will be listed here."
+                    action={action}
+                />
+            </View>
         );
     }
 
     return (
-        <Sheet title="Marks and layers" layout="list" onClose={onClose}>
+        <Sheet title="Marks and layers" layout="list" listHeight={sizes.maxSheetListHeight} onClose={onClose}>
             <BottomSheetFlatList
                 data={placed}
                 keyExtractor={(annotation: ScoreAnnotation) => annotation.id}
@@ -207,5 +209,6 @@ function OrphanedAnnotations({ annotations, editor: { edits, sharing } }: Orphan
 const styles = StyleSheet.create({
     // Rows bring their own padding, which lines their content up with the page margin.
     list: { paddingHorizontal: spacing.page - spacing.card },
+    empty: { paddingHorizontal: spacing.card },
     header: { gap: spacing.md, paddingHorizontal: spacing.card, paddingBottom: spacing.xs },
 });

@@ -23,7 +23,7 @@ export function SelectionOptions({ editor, annotation, onEdit, onDelete }: Selec
                 <Text variant="label" numberOfLines={1}>
                     {describeContent(annotation)}
                 </Text>
-                <Text variant="caption" numberOfLines={1}>
+                <Text variant="caption" numberOfLines={2}>
                     {describeOwnership(annotation, userId, editor.sharing.workspaces)}
                 </Text>
             </View>

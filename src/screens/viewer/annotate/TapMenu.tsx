@@ -9,7 +9,7 @@ import { findAnchorNote, findMeasureBounds, findStaffBounds } from '../../../not
 import type { NoteBounds } from '../../../notation/engraving/engravedSystem';
 import { findTimeX } from '../../../notation/engraving/timeColumns';
 import type { ScoreAnnotation } from '../../../services/annotations/annotationQueries';
-import { createThemedStyles, radii, shadows, sizes, spacing } from '../../../theme';
+import { createThemedStyles, MaxFontScaleContext, maxFontScales, radii, shadows, sizes, spacing } from '../../../theme';
 import { ToolbarButton } from '../ToolbarButton';
 import { NoteRing } from './NoteRing';
 import { SelectionOptions } from './SelectionOptions';
@@ -89,33 +89,35 @@ export function TapMenu({
                 onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
                 style={[styles.menu, position]}
             >
-                {annotation && (
-                    <View style={[styles.row, styles.annotation, hit.isOnStaff && styles.divided]}>
-                        <SelectionOptions
-                            editor={editor}
-                            annotation={annotation}
-                            onEdit={() => onEdit(annotation)}
-                            onDelete={() => onDelete(annotation)}
-                        />
-                    </View>
-                )}
-                {hit.isOnStaff && (
-                    <>
-                        <Text variant="caption" align="center" numberOfLines={1} style={styles.caption}>
-                            Measure {measureLabel} · {workspace ? `Shared with ${workspace.name}` : 'Private'}
-                        </Text>
-                        <View style={styles.row}>
-                            {types.map((type) => (
-                                <ToolbarButton
-                                    key={type}
-                                    label={TOOL_LABELS[type]}
-                                    icon={<ToolIcon tool={type} />}
-                                    onPress={() => onAdd(type)}
-                                />
-                            ))}
+                <MaxFontScaleContext value={maxFontScales.bar}>
+                    {annotation && (
+                        <View style={[styles.row, styles.annotation, hit.isOnStaff && styles.divided]}>
+                            <SelectionOptions
+                                editor={editor}
+                                annotation={annotation}
+                                onEdit={() => onEdit(annotation)}
+                                onDelete={() => onDelete(annotation)}
+                            />
                         </View>
-                    </>
-                )}
+                    )}
+                    {hit.isOnStaff && (
+                        <>
+                            <Text variant="caption" align="center" numberOfLines={1} style={styles.caption}>
+                                Measure {measureLabel} · {workspace ? `Shared with ${workspace.name}` : 'Private'}
+                            </Text>
+                            <View style={styles.row}>
+                                {types.map((type) => (
+                                    <ToolbarButton
+                                        key={type}
+                                        label={TOOL_LABELS[type]}
+                                        icon={<ToolIcon tool={type} />}
+                                        onPress={() => onAdd(type)}
+                                    />
+                                ))}
+                            </View>
+                        </>
+                    )}
+                </MaxFontScaleContext>
             </View>
         </>
     );

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { IconButton, Text } from '../../../components/ui';
 import { ANNOTATION_SYMBOL_NAMES, ANNOTATION_SYMBOLS } from '../../../notation/anchors/symbols';
 import { DEFAULT_STAFF_SPACE_PX } from '../../../notation/layout/scoreLayout';
-import { resolveInkColor, spacing, useTheme } from '../../../theme';
+import { maxFontScales, resolveInkColor, spacing, useTheme } from '../../../theme';
 import { OptionButton } from './OptionButton';
 import { SymbolGlyph } from './SymbolGlyph';
 import { PEN_WIDTHS, type AnnotationTool } from './tools';
@@ -48,8 +48,7 @@ export function ToolOptions({ editor, onOpenSymbols }: ToolOptionsProps): ReactE
             <Text
                 variant="secondary"
                 align={tool === 'ink' ? 'right' : 'center'}
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.1}
+                maxFontSizeMultiplier={maxFontScales.bar}
                 style={styles.hint}
             >
                 {TOOL_HINTS[tool]}
@@ -124,9 +123,7 @@ function FingeringKeypad({ editor: { fingering } }: OptionsProps): ReactElement 
             <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.keys}>
                 {FINGERING_KEYS.map((key) => (
                     <OptionButton key={key} label={`Finger ${key}`} onPress={() => fingering.enterFingering(key)}>
-                        <Text variant="section" maxFontSizeMultiplier={1.4}>
-                            {key}
-                        </Text>
+                        <Text variant="section">{key}</Text>
                     </OptionButton>
                 ))}
             </ScrollView>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { PlayButton } from '../../../components/practice/PlayButton';
-import { Chip, IconButton } from '../../../components/ui';
+import { Chip, IconButton, useIsStackedLayout } from '../../../components/ui';
 import type { Cursor } from '../../../hooks/practice/useCursor';
 import { usePreference } from '../../../hooks/usePreference';
 import type { Transport } from '../../../playback/Transport';
@@ -28,16 +28,15 @@ interface PlayPanelProps {
     readonly onClose: () => void;
 }
 
-function describePassage({ header, settings, trainer }: Practice): string {
+function describePassage({ header, settings, trainer }: Practice): string[] {
     if (!settings.loop) {
-        return `of ${getMeasureLabel(header, header.measures.length)}`;
+        return [`of ${getMeasureLabel(header, header.measures.length)}`];
     }
     const loopText = `Looping ${formatLoop(header, settings.loop)}`;
-    return trainer ? `${loopText}\nTrainer at ${formatPercent(settings.tempoPct)}` : loopText;
+    return trainer ? [loopText, `Trainer at ${formatPercent(settings.tempoPct)}`] : [loopText];
 }
 
 export function PlayPanel({ practice, accompaniment, transport, cursor, onClose }: PlayPanelProps): ReactElement {
-    const status = useStore(transport.store, (state) => state.status);
     const [isMetronomeOn] = usePreference(IS_METRONOME_ON);
     const [openSheet, setOpenSheet] = useState<'sound' | 'options' | null>(null);
     const closeSheet = (): void => setOpenSheet(null);
@@ -69,31 +68,13 @@ export function PlayPanel({ practice, accompaniment, transport, cursor, onClose 
                     <TransposeControls key="transpose" practice={practice} />,
                 ]}
             >
-                <View style={styles.transport}>
-                    <PositionLabel header={practice.header} cursor={cursor} detail={describePassage(practice)} />
-                    <IconButton
-                        icon="play-skip-back"
-                        label="Back to start"
-                        iconSize={20}
-                        onPress={() => transport.seekToStart()}
-                    />
-                    <PlayButton
-                        status={status}
-                        isLoading={accompaniment.player === null}
-                        isDisabled={accompaniment.isUnavailable}
-                        onPress={() => transport.toggle()}
-                    />
-                    <View style={styles.loop}>
-                        <LoopButton practice={practice} cursor={cursor} />
-                    </View>
-                    <View style={styles.options}>
-                        <IconButton
-                            icon="options-outline"
-                            label="Practice options"
-                            onPress={() => setOpenSheet('options')}
-                        />
-                    </View>
-                </View>
+                <TransportControls
+                    practice={practice}
+                    accompaniment={accompaniment}
+                    transport={transport}
+                    cursor={cursor}
+                    onOpenOptions={() => setOpenSheet('options')}
+                />
             </PracticePanel>
             {openSheet === 'sound' && (
                 <SoundSheet practice={practice} accompaniment={accompaniment} onClose={closeSheet} />
@@ -103,9 +84,43 @@ export function PlayPanel({ practice, accompaniment, transport, cursor, onClose 
     );
 }
 
+interface TransportControlsProps extends Omit<PlayPanelProps, 'onClose'> {
+    readonly onOpenOptions: () => void;
+}
+
+function TransportControls(props: TransportControlsProps): ReactElement {
+    const { practice, accompaniment, transport, cursor, onOpenOptions } = props;
+    const status = useStore(transport.store, (state) => state.status);
+    const isStacked = useIsStackedLayout();
+    return (
+        <View style={[styles.transport, isStacked && styles.stackedTransport]}>
+            <PositionLabel header={practice.header} cursor={cursor} details={describePassage(practice)} />
+            <IconButton
+                icon="play-skip-back"
+                label="Back to start"
+                iconSize={20}
+                onPress={() => transport.seekToStart()}
+            />
+            <PlayButton
+                status={status}
+                isLoading={accompaniment.player === null}
+                isDisabled={accompaniment.isUnavailable}
+                onPress={() => transport.toggle()}
+            />
+            <View style={styles.loop}>
+                <LoopButton practice={practice} cursor={cursor} />
+            </View>
+            <View style={!isStacked && styles.options}>
+                <IconButton icon="options-outline" label="Practice options" onPress={onOpenOptions} />
+            </View>
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
-    accessory: { flexDirection: 'row', gap: spacing.sm },
+    accessory: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
     transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    stackedTransport: { flexWrap: 'wrap', justifyContent: 'space-evenly' },
     loop: { marginLeft: spacing.xs },
     options: { flexGrow: 2, alignItems: 'flex-end', marginRight: -spacing.cardGap },
 });

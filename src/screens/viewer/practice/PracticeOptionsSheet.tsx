@@ -52,7 +52,7 @@ export function PracticeOptionsSheet({ practice, onClose }: PracticeOptionsSheet
                 {isTrainerOn && (
                     <Row
                         title="Tempo now"
-                        trailing={
+                        accessory={
                             <Stepper
                                 {...tempoRange}
                                 label="tempo"
@@ -65,7 +65,7 @@ export function PracticeOptionsSheet({ practice, onClose }: PracticeOptionsSheet
                 {isTrainerOn && (
                     <Row
                         title="Each pass"
-                        trailing={
+                        accessory={
                             <Stepper
                                 label="step"
                                 value={trainer.stepPct}
@@ -80,7 +80,7 @@ export function PracticeOptionsSheet({ practice, onClose }: PracticeOptionsSheet
                 {isTrainerOn && (
                     <Row
                         title="Goal"
-                        trailing={
+                        accessory={
                             <Stepper
                                 {...tempoRange}
                                 label="goal"

@@ -2,7 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { PlayButton } from '../../../components/practice/PlayButton';
-import { Button, Icon, IconButton, playHaptic, showUndoToast, Text, Touchable } from '../../../components/ui';
+import {
+    Button,
+    Icon,
+    IconButton,
+    playHaptic,
+    showUndoToast,
+    Text,
+    Touchable,
+    useIsStackedLayout,
+} from '../../../components/ui';
 import type { Cursor } from '../../../hooks/practice/useCursor';
 import type { AutoScroller } from '../../../playback/scroll/AutoScroller';
 import type { NudgeDirection } from '../../../playback/scroll/ScrollRun';
@@ -86,12 +95,13 @@ export function ScrollControls({ practice, scroller, cursor }: ScrollControlsPro
     const isRunning = useStore(scroller.store, (state) => state.isRunning);
     const speed = useStore(scroller.store, (state) => state.speed);
     const pace = describePace(practice, speed);
+    const isStacked = useIsStackedLayout();
     return (
-        <View style={styles.line}>
+        <View style={[styles.line, isStacked && styles.stackedLine]}>
             <PositionLabel
                 header={header}
                 cursor={cursor}
-                detail={settings.loop ? `Looping ${formatLoop(header, settings.loop)}\n${pace}` : pace}
+                details={settings.loop ? [`Looping ${formatLoop(header, settings.loop)}`, pace] : [pace]}
             />
             <NudgeButton direction="slower" scroller={scroller} />
             <PlayButton
@@ -128,6 +138,7 @@ function NudgeButton({ direction, scroller }: NudgeButtonProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
     line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    stackedLine: { flexWrap: 'wrap', justifyContent: 'space-evenly' },
     reset: { flexShrink: 1, marginLeft: 'auto' },
     nudge: {
         minWidth: 60,
