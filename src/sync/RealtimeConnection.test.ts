@@ -47,3 +47,15 @@ test('does not pull at a heartbeat that is not ahead of the cursor', async () =>
     await deliverHeartbeat(socket);
     expect(requestPull).not.toHaveBeenCalled();
 });
+
+test('reconnects by itself after the socket is cut, and pulls what it missed', async () => {
+    const phone = await scenario.openDevice();
+    const { device: tablet } = await openConnectedDevice();
+    tablet.proxy.setSocketsBlocked(true);
+    const folder = saveRecord(phone.account, 'folder', draftFolder(phone.account.userId));
+    await phone.sync();
+    tablet.proxy.setSocketsBlocked(false);
+    const findFolder = () => findRecord(tablet.account.db, 'folder', folder.id);
+    // Shorter than the polling interval, so that only the socket can cause the pull.
+    expect(await waitUntil('the folder', findFolder, 20_000)).toEqual(folder);
+});

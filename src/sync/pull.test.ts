@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { waitUntil } from '../../dev/launcher/waitUntil';
 import { draftFolder } from '../../test/recordDrafts';
 import { readDeviceView } from '../../test/sync/serverView';
-import { holdRequests, setUpSyncScenario } from '../../test/sync/syncScenario';
+import { holdRequests, listPushedOps, setUpSyncScenario } from '../../test/sync/syncScenario';
 import { findRecord } from '../storage/records';
 import { folders } from '../storage/schema';
 import { saveRecord, saveRecords } from './edits';
@@ -49,6 +49,26 @@ test('pulls on reconnecting', async () => {
     const { arrival } = holdRequests(phone, '/sync/pull');
     phone.setOnline(true);
     await expect(arrival).resolves.toMatchObject({ method: 'GET' });
+});
+
+test('pulls on returning to the foreground', async () => {
+    const phone = await scenario.openDevice();
+    const { arrival } = holdRequests(phone, '/sync/pull');
+    phone.services.enterForeground();
+    await expect(arrival).resolves.toMatchObject({ method: 'GET' });
+});
+
+test('changes and sends nothing when the data generation changes although no record was lost', async () => {
+    const { owner, member } = await scenario.shareScore('editor');
+    for (const device of [owner, member]) {
+        await device.sync();
+        const expectedView = readDeviceView(device.account.db);
+        device.proxy.exchanges.length = 0;
+        scenario.server.replaceDataGeneration();
+        await device.sync();
+        expect(device.proxy.exchanges.some(({ path }) => path.includes('since=&'))).toBe(true);
+        expect([readDeviceView(device.account.db), listPushedOps(device)]).toEqual([expectedView, []]);
+    }
 });
 
 test('resumes a pull from its last page after a restart', async () => {

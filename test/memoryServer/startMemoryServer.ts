@@ -22,6 +22,7 @@ export interface MemoryServer extends TestServer {
     /** While muted, sockets get no `record:changed`, as when another instance takes the push and Redis is down. */
     setAnnouncementsMuted(isMuted: boolean): void;
     sendHeartbeats(): void;
+    replaceDataGeneration(): void;
 }
 
 interface Request {
@@ -36,12 +37,12 @@ interface Request {
  * the Go server's behavior. A `TestDevice` reaches it through a proxy that can delay, drop or answer 500.
  */
 export async function startMemoryServer(): Promise<MemoryServer> {
-    const dataGeneration = randomUUID();
     const accounts = new MemoryAccounts();
     const blobs = new Map<string, StoredBlob>();
     const socketUserIds = new Map<WebSocket, string>();
     const records = new MemoryRecords(() => accounts.listUsers(), announceChange);
     let areAnnouncementsMuted = false;
+    let dataGeneration = randomUUID();
 
     function sendMessage(socket: WebSocket, message: ApiSchemas['ServerMessage']): void {
         socket.send(JSON.stringify(message));
@@ -162,6 +163,7 @@ export async function startMemoryServer(): Promise<MemoryServer> {
         apiUrl: `http://127.0.0.1:${await listenOnLoopback(server)}`,
         blobs,
         setAnnouncementsMuted: (isMuted) => void (areAnnouncementsMuted = isMuted),
+        replaceDataGeneration: () => void (dataGeneration = randomUUID()),
         sendHeartbeats: () => socketUserIds.forEach((userId, socket) => sendCursor(socket, userId, 'heartbeat')),
         inbox: { waitForCode: async (address) => accounts.findByEmail(address)?.mailedCode ?? '' },
         async stop() {
