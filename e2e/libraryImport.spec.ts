@@ -45,71 +45,90 @@ test('acceptance 2: a text file renamed to .xml shows the error and creates no s
     await startImport(page, createFile('notes.xml', 'Bring pencils on Thursday.'));
     await expect(page.getByText(UNREADABLE_MESSAGE)).toBeVisible();
 
-    await pickFiles(page.getByRole('button', { name: 'Choose another file' }), [PDF_FILE]);
-    await expect(page.getByText(/This is a PDF.*MusicXML/)).toBeVisible();
-
     await pressButton(page, 'Cancel');
     await expect(page.getByRole('button', { name: 'Import your first score' })).toBeVisible();
     expect((await callApi('GET', '/sync/pull', { token: user.token })).changes).toEqual([]);
 });
 
-test('library import: edits, duplicates, several files and files opened from another app', async ({ openDevice }) => {
+test('library import: a PDF chosen as the next file is told how to get MusicXML', async ({ openDevice }) => {
+    const page = await openDevice(await createUser());
+    await startImport(page, createFile('notes.xml', 'Bring pencils on Thursday.'));
+
+    await pickFiles(page.getByRole('button', { name: 'Choose another file' }), [PDF_FILE]);
+    await expect(page.getByText(/This is a PDF.*MusicXML/)).toBeVisible();
+});
+
+test('library import: a blank title is refused', async ({ openDevice }) => {
+    const page = await openDevice(await createUser());
+
+    await startImport(page, createDemoFile('shenandoah'));
+    await page.getByRole('textbox', { name: 'Title' }).fill(' ');
+    await pressButton(page, 'Add to library');
+    await expect(page.getByText('Give the score a title.')).toBeVisible();
+});
+
+test('library import: an edited title is not discarded without a question', async ({ openDevice }) => {
     const page = await openDevice(await createUser());
     const dialog = page.getByRole('alertdialog');
+    await startImport(page, createDemoFile('shenandoah'));
 
-    await test.step('an edited title is validated and not discarded without a question', async () => {
-        await startImport(page, createDemoFile('shenandoah'));
-        await page.getByRole('textbox', { name: 'Title' }).fill(' ');
-        await pressButton(page, 'Add to library');
-        await expect(page.getByText('Give the score a title.')).toBeVisible();
-        await page.getByRole('textbox', { name: 'Title' }).fill('River song');
-        await pressButton(page, 'Cancel');
-        await pressButton(dialog, 'Keep editing');
-        await pressButton(page, 'Add to library');
-        await expect(page.getByRole('searchbox')).toBeVisible();
-        await expectScoreTitles(page, ['River song']);
-    });
+    await page.getByRole('textbox', { name: 'Title' }).fill('River song');
+    await pressButton(page, 'Cancel');
+    await pressButton(dialog, 'Keep editing');
+    await pressButton(page, 'Add to library');
+    await expect(page.getByRole('searchbox')).toBeVisible();
+    await expectScoreTitles(page, ['River song']);
+});
 
-    await test.step('a duplicate asks first', async () => {
-        await startImport(page, createDemoFile('shenandoah'));
-        await pressButton(page, 'Add to library');
-        await expect(dialog).toContainText('Import anyway?');
-        await pressButton(dialog, 'Import anyway');
-        await expectScoreTitles(page, ['Shenandoah', 'River song']);
-    });
+test('library import: a duplicate asks first', async ({ openDevice }) => {
+    const page = await openDevice(await createUser());
+    const dialog = page.getByRole('alertdialog');
+    await importScore(page, createDemoFile('shenandoah'), { title: 'River song' });
 
-    await test.step('each of several files gets its own result', async () => {
-        const container = '<container><rootfiles><rootfile full-path="score.xml"/></rootfiles></container>';
-        const archive = zipSync({
-            'META-INF/container.xml': strToU8(container),
-            'score.xml': DEMO_SCORES.furElise.bytes,
-        });
-        await startImport(page, createFile('elise.mxl', archive), PDF_FILE, createDemoFile('shenandoah'));
-        await pressButton(page, 'Edit Für Elise');
-        await page.getByRole('textbox', { name: 'Title' }).fill('Bagatelle');
-        await pressButton(page, 'Save');
-        await pressButton(page, 'Add 2 scores');
-        await pressButton(dialog, 'Skip duplicates');
-        await expect(page.getByText('1 of 3 files imported.')).toBeVisible();
-        await expect(getScoreCard(page, 'Bagatelle')).toContainText('Imported');
-        await expect(getScoreCard(page, 'sonata.pdf')).toContainText(UNREADABLE_MESSAGE);
-        await expect(getScoreCard(page, 'Shenandoah')).toContainText('Skipped');
-        await pressButton(page, 'Done');
-        await expectScoreTitles(page, ['Bagatelle', 'Shenandoah', 'River song']);
-    });
+    await startImport(page, createDemoFile('shenandoah'));
+    await pressButton(page, 'Add to library');
+    await expect(dialog).toContainText('Import anyway?');
+    await pressButton(dialog, 'Import anyway');
+    await expectScoreTitles(page, ['Shenandoah', 'River song']);
+});
 
-    await test.step('a file opened from another app leads to Import from any tab', async () => {
-        await openTab(page, 'Settings');
-        const xml = buildMusicXml({
-            title: 'Scale',
-            parts: [{ name: 'Flute', staves: [{ voices: ['C5:4 D5 E5 F5'] }] }],
-        });
-        await page.evaluate((content) => {
-            const dataTransfer = new DataTransfer();
-            dataTransfer.items.add(new File([content], 'scale.musicxml'));
-            window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
-        }, xml);
-        await pressButton(page, 'Add to library');
-        await expectScoreTitles(page, ['Scale', 'Bagatelle', 'Shenandoah', 'River song']);
+test('library import: each of several files gets its own result', async ({ openDevice }) => {
+    const page = await openDevice(await createUser());
+    const dialog = page.getByRole('alertdialog');
+    await importScore(page, createDemoFile('shenandoah'), { title: 'River song' });
+
+    const container = '<container><rootfiles><rootfile full-path="score.xml"/></rootfiles></container>';
+    const archive = zipSync({
+        'META-INF/container.xml': strToU8(container),
+        'score.xml': DEMO_SCORES.furElise.bytes,
     });
+    await startImport(page, createFile('elise.mxl', archive), PDF_FILE, createDemoFile('shenandoah'));
+    await pressButton(page, 'Edit Für Elise');
+    await page.getByRole('textbox', { name: 'Title' }).fill('Bagatelle');
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Add 2 scores');
+    await pressButton(dialog, 'Skip duplicates');
+    await expect(page.getByText('1 of 3 files imported.')).toBeVisible();
+    await expect(getScoreCard(page, 'Bagatelle')).toContainText('Imported');
+    await expect(getScoreCard(page, 'sonata.pdf')).toContainText(UNREADABLE_MESSAGE);
+    await expect(getScoreCard(page, 'Shenandoah')).toContainText('Skipped');
+    await pressButton(page, 'Done');
+    await expectScoreTitles(page, ['Bagatelle', 'River song']);
+});
+
+test('library import: a file opened from another app leads to Import from any tab', async ({ openDevice }) => {
+    const page = await openDevice(await createUser());
+
+    await openTab(page, 'Settings');
+    const xml = buildMusicXml({
+        title: 'Scale',
+        parts: [{ name: 'Flute', staves: [{ voices: ['C5:4 D5 E5 F5'] }] }],
+    });
+    await page.evaluate((content) => {
+        const dataTransfer = new DataTransfer();
+        dataTransfer.items.add(new File([content], 'scale.musicxml'));
+        window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+    }, xml);
+    await pressButton(page, 'Add to library');
+    await expectScoreTitles(page, ['Scale']);
 });

@@ -13,6 +13,8 @@ export function createDemoFile(name: keyof typeof DEMO_SCORES): TestFile {
     return createFile(DEMO_SCORES[name].fileName, DEMO_SCORES[name].bytes);
 }
 
+export const THREE_FILES = [createDemoFile('shenandoah'), createDemoFile('amazingGrace'), createDemoFile('furElise')];
+
 /** Presses `trigger` and answers the file picker that it opens. */
 export async function pickFiles(trigger: Locator, files: TestFile[]) {
     const fileChooser = trigger.page().waitForEvent('filechooser');

@@ -6,16 +6,19 @@ import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import { buildMusicXml } from '../../dev/demo/scores/builder/buildMusicXml';
 import type { ScoreSource } from '../../dev/demo/scores/builder/scoreSource';
+import { parseSource } from '../../test/fixtures/scores';
 import { pullRecords } from './ensembleRecords';
 import { createFile, importScore, openScore, type TestFile } from './library';
 import { type TestUser } from './users';
-import { getButton, waitForScore, waitUntilStable } from './viewer';
+import { getButton, locateMeasure, waitForScore, waitUntilStable } from './viewer';
 
 declare global {
     interface Window {
         shownPositions: string[];
     }
 }
+
+export const FAST_POLLING = { intervals: [100] };
 
 /** An mp3 of a 440 Hz tone. */
 export function createToneFile(durationSeconds: number): TestFile {
@@ -59,8 +62,17 @@ export function getPosition(page: Page) {
     return page.getByTestId('practice-position');
 }
 
+export async function locateMeasureCenter(page: Page, source: ScoreSource, measure: number) {
+    const { left, right, top, staffSpacePx } = await locateMeasure(page, parseSource(source), measure);
+    return { x: (left + right) / 2, y: top + 2 * staffSpacePx, right };
+}
+
+export async function getCurrentMeasure(page: Page) {
+    return Number((await getPosition(page).textContent()).split(' ')[1]);
+}
+
 /** Collects each measure number that the panel shows from now on. */
-export async function recordMeasures(page: Page) {
+async function recordMeasures(page: Page) {
     await getPosition(page).evaluate((label) => {
         window.shownPositions = [label.textContent];
         const observer = new MutationObserver(() => window.shownPositions.push(label.textContent));
@@ -69,8 +81,15 @@ export async function recordMeasures(page: Page) {
     return async () => (await page.evaluate(() => window.shownPositions)).map((text) => Number(text.split(' ')[1]));
 }
 
-export function countLoopTurns(measures: number[]) {
+function countLoopTurns(measures: number[]) {
     return measures.filter((measure, index) => measure < measures[index - 1]).length;
+}
+
+/** Resolves with the measures that the panel shows until the loop has turned twice. */
+export async function recordTwoLoopTurns(page: Page) {
+    const listMeasures = await recordMeasures(page);
+    await expect.poll(async () => countLoopTurns(await listMeasures()), FAST_POLLING).toBeGreaterThanOrEqual(2);
+    return listMeasures();
 }
 
 /** The server's copy of the user's only record of `entity`. */

@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
+export const A4_HZ = 440;
+export const B4_HZ = 493.9;
+
 interface SoundProbe {
     analyser?: AnalyserNode;
     recording?: HTMLAudioElement;

@@ -13,6 +13,7 @@ export type ToolName = 'Text' | 'Symbol' | 'Fingering' | 'Highlight' | 'Pen' | '
 
 const TOP_BAR_HEIGHT_PX = 56;
 const TOUCH_STEP_COUNT = 8;
+const HALF_STAFF_SPACE_PX = 3.6;
 
 export function getButton(page: Page, name: string) {
     return page.getByRole('button', { name, exact: true });
@@ -46,10 +47,6 @@ export async function waitUntilStable(locator: Locator) {
         expect(box).toEqual(previousBox);
     }).toPass();
     return box!;
-}
-
-export async function listSystemNames(page: Page) {
-    return getSystems(page).evaluateAll((systems) => systems.map((system) => system.ariaLabel!.split(',')[0]));
 }
 
 /** The name of the first system whose middle is below the top bar. */
@@ -227,6 +224,11 @@ export async function addFingering(page: Page, note: Point, finger: string) {
 export async function getCenter(locator: Locator): Promise<Point> {
     const { x, y, width, height } = await waitUntilStable(locator);
     return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Asserts that two page coordinates agree within half a staff space. */
+export function expectNear(actual: number, expected: number) {
+    expect(Math.abs(actual - expected)).toBeLessThanOrEqual(HALF_STAFF_SPACE_PX);
 }
 
 /** While reading, this opens a menu with the mark's author, and either "Edit mark" or "Read-only". */
