@@ -75,13 +75,18 @@ export function createAnnotationIndex(
     const editionVersion = Math.max(0, ...mappings.map((mapping) => mapping.fromVersion + 1));
     const filter = { scoreId: score.id, editionVersion };
     const outdatedRecords = mappings.length > 0 ? listOutdatedAnnotationRecords(db, filter) : [];
-    const outdated = indexAnnotations(placeRecords(outdatedRecords, score).placed);
+    // Filtered first, so that hidden layers are not validated.
+    const placeShownRecords = (records: readonly LiveAnnotationRecord[]): readonly ScoreAnnotation[] =>
+        placeRecords(
+            hiddenLayerIds.length > 0
+                ? records.filter((record) => !hiddenLayerIds.includes(getLayerId(record)))
+                : records,
+            score,
+        ).placed;
+    const outdated = indexAnnotations(placeShownRecords(outdatedRecords));
     return {
         listInRange: (range) =>
-            [
-                ...outdated.listInRange(range),
-                ...placeRecords(listAnnotationRecordsInRange(db, filter, range), score).placed,
-            ].filter((annotation) => !hiddenLayerIds.includes(getLayerId(annotation))),
+            outdated.listInRange(range).concat(placeShownRecords(listAnnotationRecordsInRange(db, filter, range))),
         listRanges: () => [...outdated.listRanges(), ...listAnnotationRanges(db, filter)],
     };
 }
