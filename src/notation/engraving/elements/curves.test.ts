@@ -33,6 +33,13 @@ describe('ties', () => {
         expect(tieOfLowerNote.x).toBeGreaterThan(displacedHead.right);
     });
 
+    test('keep a visible length after the dots of a chord in a crowded measure', () => {
+        const voice = 'E4+G4+B4+D5:16.~ E4+G4+B4+D5:32 '.repeat(8).trim();
+        const lengths = listCurves(engraveFirst(parseVoice(voice), NARROW)).map(({ x, right }) => right - x);
+        expect(lengths).toHaveLength(32);
+        expect(Math.min(...lengths)).toBeGreaterThan(0.5);
+    });
+
     test('continue on the next system', () => {
         const [first, second] = engraveAll(parseVoice('C5:4 C5 C5 G4~ | G4 C5 C5 C5'), NARROW);
         expect(listCurves(first)[0].right).toBeCloseTo(first.bounds.measures[0].right, 0);
@@ -57,6 +64,12 @@ describe('a note tied over the barline', () => {
         const [accidental] = listElements(system, 'accidental');
         expect(listCurves(system)[0].right).toBeLessThan(accidental.x);
         expect(accidental.right).toBeLessThan(listElements(system, 'notehead')[0].x);
+    });
+
+    test('has its tie end before the repeated sign of a neighbouring note', () => {
+        const [, system] = engraveAll(parseVoice('C5:4 C5 C5 Db5+E5~ | Db5+E5 C5 C5 C5'), NARROW);
+        const tieRights = listCurves(system).map(({ right }) => right);
+        expect(Math.max(...tieRights)).toBeLessThan(listElements(system, 'accidental')[0].x);
     });
 
     test('has no sign inside a system, where the tie reaches its notehead', () => {

@@ -76,10 +76,23 @@ function findStartX(end: TieEnd, side: Side, isOuter: boolean): number {
     return chord.x + Math.max(width, ...listHeadsInPath(end, side).map((other) => other.x + other.width)) + HEAD_GAP;
 }
 
+/** The left edge of the note's own accidental, and of any other in its chord that reaches `tieY`. */
+function findAccidentalX({ chord, head, isResumed }: TieEnd, tieY: number): number | undefined {
+    let left: number | undefined;
+    for (const other of chord.layout.heads) {
+        const sign = isResumed || other.note.accidental ? other.accidental : undefined;
+        if (sign && (other === head || (tieY > other.y + sign.top && tieY < other.y + sign.bottom))) {
+            left = Math.min(left ?? Infinity, other.accidentalX);
+        }
+    }
+    return left;
+}
+
 function findEndX(end: TieEnd, side: Side, isOuter: boolean): number {
-    const { chord, head, isResumed } = end;
-    if (head.accidental && (isResumed || head.note.accidental)) {
-        return chord.x + head.accidentalX - HEAD_GAP;
+    const { chord, head } = end;
+    const accidentalX = findAccidentalX(end, head.y + side * (isOuter ? OUTER_OFFSET_Y : INNER_OFFSET_Y));
+    if (accidentalX !== undefined) {
+        return chord.x + accidentalX - HEAD_GAP;
     }
     if (isOuter) {
         const isBlockedByStem = chord.layout.hasStem && chord.layout.stemSide === BELOW && side === BELOW;

@@ -54,7 +54,9 @@ export function positionDots(chords: readonly ChordLayout[], headsRight: number)
         const anchorX = chord.rest || standsApart ? getChordRight(chord) : headsRight;
         const x = anchorX + (DOT_GAP + (hasFlagBesideDot(chord) ? FLAG_CLEARANCE : 0)) * chord.scale;
         chord.dotX = x - chord.offsetX;
-        right = Math.max(right, x + ((dotCount - 1) * DOT_SPACING + DOT_WIDTH) * chord.scale);
+        // The tie of an inner note, or of one with an articulation, starts after the dots.
+        const tieRoom = chord.heads.length > 1 || chord.chord.marks ? chord.connectorRoom : 0;
+        right = Math.max(right, x + ((dotCount - 1) * DOT_SPACING + DOT_WIDTH) * chord.scale + tieRoom);
     }
     return right;
 }
