@@ -69,10 +69,14 @@ export function getBulge(progress: number, skew: number): number {
 }
 
 function drawTaperedCurve(canvas: Canvas, { from, to, side, height, skew = 0 }: Curve): void {
-    const [width, rise] = [toDisplayUnits(to.x - from.x), toDisplayUnits(to.y - from.y)];
-    const [near, far] = [getShoulder(skew), 1 - getShoulder(-skew)];
-    const [nearX, nearY] = [Math.round(width * near), Math.round(rise * near)];
-    const [farX, farY] = [Math.round(width * far), Math.round(rise * far)];
+    const width = toDisplayUnits(to.x - from.x);
+    const rise = toDisplayUnits(to.y - from.y);
+    const near = getShoulder(skew);
+    const far = 1 - getShoulder(-skew);
+    const nearX = Math.round(width * near);
+    const nearY = Math.round(rise * near);
+    const farX = Math.round(width * far);
+    const farY = Math.round(rise * far);
     // The two edges are offset vertically, which would leave a steep curve thin.
     const slope = (to.y - from.y) / (to.x - from.x);
     const swell = (MIDDLE_THICKNESS * Math.min(MAX_THICKENING, Math.hypot(1, slope)) - END_THICKNESS) / 2;
@@ -80,7 +84,8 @@ function drawTaperedCurve(canvas: Canvas, { from, to, side, height, skew = 0 }: 
     const upper = toDisplayUnits((side * height - swell) / PEAK_RATIO);
     // The steep end of a skewed curve gets its thickness from a sideways offset.
     const spread = toDisplayUnits(side * skew * MIDDLE_THICKNESS);
-    const [lowerNearX, lowerFarX] = skew > 0 ? [nearX - spread, farX] : [nearX, farX - spread];
+    const lowerNearX = skew > 0 ? nearX - spread : nearX;
+    const lowerFarX = skew > 0 ? farX : farX - spread;
     const lowerEdge = `c${lowerNearX} ${nearY + lower} ${lowerFarX} ${farY + lower} ${width} ${rise}`;
     const upperEdge = `c${farX - width} ${farY + upper - rise} ${nearX - width} ${nearY + upper - rise} ${-width} ${-rise}`;
     canvas.drawOutline(

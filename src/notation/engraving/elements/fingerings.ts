@@ -76,17 +76,19 @@ function findDefaultSide({ layout }: PlacedChord, chords: readonly PlacedChord[]
 }
 
 function listFingerings(chords: readonly PlacedChord[]): PlacedFingering[] {
-    // On tablature, a finger number would read as a fret.
-    return chords
-        .filter(({ layout }) => !layout.geometry.isTablature && layout.heads.some((head) => head.note.fingerings))
-        .flatMap((chord) => {
-            const defaultSide = findDefaultSide(chord, chords);
-            return chord.layout.heads.flatMap((head) =>
-                (head.note.fingerings ?? []).map((fingering) => {
-                    return { chord, head, fingering, side: toSide(fingering.placement) ?? defaultSide };
-                }),
-            );
-        });
+    const placed: PlacedFingering[] = [];
+    for (const chord of chords) {
+        for (const head of chord.layout.heads) {
+            // On tablature, a finger number would read as a fret.
+            if (head.note.fingerings && !chord.layout.geometry.isTablature) {
+                const defaultSide = findDefaultSide(chord, chords);
+                for (const fingering of head.note.fingerings) {
+                    placed.push({ chord, head, fingering, side: toSide(fingering.placement) ?? defaultSide });
+                }
+            }
+        }
+    }
+    return placed;
 }
 
 /** From the staff outwards, so that the numbers of simultaneous notes stand in the order of their pitches. */

@@ -22,6 +22,13 @@ function orderFromOutside(entries: StackEntry[]): StackEntry[] {
     return entries.map((_, index) => entries[index % 2 === 0 ? index / 2 : entries.length - (index + 1) / 2]);
 }
 
+/** Tied accidentals are drawn only at the start of a system, so they go last, where their absence leaves no gap. */
+function orderEntries(entries: readonly StackEntry[]): StackEntry[] {
+    const written = entries.filter(({ head }) => head.note.accidental);
+    const tied = entries.filter(({ head }) => !head.note.accidental);
+    return orderFromOutside(written).concat(orderFromOutside(tied));
+}
+
 function overlapsVertically(first: StackEntry, second: StackEntry): boolean {
     return (
         first.head.y + first.sign.top + VERTICAL_TOLERANCE < second.head.y + second.sign.bottom &&
@@ -65,10 +72,7 @@ export function stackAccidentals(chords: readonly ChordLayout[]): number {
     }
     const maxRight = left - HEAD_GAP;
     const placed: StackEntry[] = [];
-    // Tied accidentals are drawn only at the start of a system, so they go where their absence leaves no gap.
-    const written = orderFromOutside(entries.filter(({ head }) => head.note.accidental));
-    const tied = written.length < entries.length ? entries.filter(({ head }) => !head.note.accidental) : [];
-    for (const entry of written.concat(orderFromOutside(tied))) {
+    for (const entry of entries.length === 1 ? entries : orderEntries(entries)) {
         const twin = placed.find(({ head, sign }) => head.y === entry.head.y && sign === entry.sign);
         entry.left = twin ? twin.left : findFreeLeft(entry, placed, maxRight);
         entry.head.accidentalX = entry.left - entry.chord.offsetX;
