@@ -68,7 +68,7 @@ export async function locateMeasureCenter(page: Page, source: ScoreSource, measu
 }
 
 export async function getCurrentMeasure(page: Page) {
-    return Number((await getPosition(page).textContent()).split(' ')[1]);
+    return Number((await getPosition(page).innerText()).split(' ')[1]);
 }
 
 /** Collects each measure number that the panel shows from now on. */
