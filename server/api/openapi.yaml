@@ -402,6 +402,20 @@ components:
           type: object
           description: New part id by old part id.
           additionalProperties: { type: string }
+        notes:
+          type: array
+          description: The measures in which a note's index changed.
+          items: { $ref: '#/components/schemas/NoteMapping' }
+    NoteMapping:
+      type: object
+      required: [part, measure, noteIndices]
+      properties:
+        part: { type: string, description: The old part id. }
+        measure: { type: integer, minimum: 1, maximum: 100000, description: The old position. }
+        noteIndices:
+          type: array
+          description: The new `noteIndex` of each old note, or null if it was removed.
+          items: { type: integer, minimum: 0, maximum: 100000, nullable: true }
     Score:
       type: object
       description: >-

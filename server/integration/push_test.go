@@ -20,7 +20,8 @@ func TestEveryEntityRoundTripsWithItsOptionalFields(t *testing.T) {
 		"folderId": folder.getID(), "title": "Dvořák 🎻 '; --", "tags": []string{"a,b", `"c"`, "NULL"}, "xmlFileName": "a.mxl",
 		"durationMs": 61000, "audioVersion": 1, "audioBlobKey": user.uploadBlob(audioContentType, []byte("audio")),
 		"audioFileName": "a.mp3", "audioOffsetMs": -250, "measureTimesMs": []int{0, 2500}, "recordingMeasureOrder": []int{1, 1},
-		"version": 2, "measureMappings": []object{{"fromVersion": 1, "measures": []any{1, nil, 2}, "parts": object{"P1": "P2"}}},
+		"version": 2, "measureMappings": []object{{"fromVersion": 1, "measures": []any{1, nil, 2}, "parts": object{"P1": "P2"},
+			"notes": []object{{"part": "P1", "measure": 1, "noteIndices": []any{1, nil}}}}},
 	})
 	setlist := user.newSetlist().edit(object{"items": []object{
 		{"id": "a", "scoreId": score.getID(), "order": 0, "startMeasure": 5, "note": "attacca", "transposeSemitones": nil, "scoreVersion": 2},

@@ -1,6 +1,6 @@
 import { buildMusicXml } from '../../../dev/demo/scores/builder/buildMusicXml';
 import { createTestAccount, type TestAccount } from '../../../test/createTestAccount';
-import { mapMeasure } from '../../notation/editions/measureMappings';
+import { mapMeasure, mapNoteIndex } from '../../notation/editions/measureMappings';
 import { getRecord } from '../../storage/records';
 import { updateRecord } from '../../sync/edits';
 import { ImportBatch } from './ImportBatch';
@@ -48,6 +48,11 @@ test('increases the version, keeps the title and maps measures through every edi
     const score = getScore();
     expect(score).toMatchObject({ title: 'Renamed', version: 3, measureCount: 5 });
     expect([1, 2, 3, 4].map((position) => mapMeasure(score.measureMappings, 1, position))).toEqual([null, 1, 4, 5]);
+});
+
+test('stores where the notes of a corrected measure went', async () => {
+    await applyEdition(account, await prepareVoice('C5:1 | B4+D5 | E5 | F5'));
+    expect(mapNoteIndex(getScore().measureMappings, 1, { part: 'P1', measure: 2, noteIndex: 0 })).toBe(1);
 });
 
 test('keeps the recording’s alignment for a corrected note', async () => {

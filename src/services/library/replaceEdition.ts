@@ -39,7 +39,8 @@ export async function prepareEdition(
     const content = await readScoreFile(file, options);
     const { xmlHash: replacedHash, measureTimesMs, recordingMeasureOrder } = getRecord(account.db, 'score', scoreId);
     const currentModel = await openScoreModel(account, scoreId);
-    const { measures, parts } = await alignEditions(currentModel, content.model);
+    const alignment = await alignEditions(currentModel, content.model);
+    const { measures } = alignment;
     const isRecordingAligned = measureTimesMs !== null || recordingMeasureOrder !== null;
     const keptMeasureCount = measures.filter((position) => position !== null).length;
     return {
@@ -47,7 +48,7 @@ export async function prepareEdition(
         content,
         replacedHash,
         isIdentical: (await account.computeSha256(content.bytes)) === replacedHash,
-        alignment: { measures: [...measures], parts },
+        alignment,
         resetsRecordingAlignment:
             isRecordingAligned && serializePlaybackOrder(currentModel) !== serializePlaybackOrder(content.model),
         keptMeasureCount,
@@ -56,7 +57,7 @@ export async function prepareEdition(
     };
 }
 
-/** Saves `edition` as the score's next version, with the mapping that lets marks follow their measures. */
+/** Saves `edition` as the score's next version, with the mapping that lets marks follow their measures and notes. */
 export async function applyEdition(account: Account, edition: Edition): Promise<void> {
     const { scoreId, content, alignment, replacedHash } = edition;
     assertOwnsScores(account, [scoreId]);
