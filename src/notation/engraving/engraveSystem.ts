@@ -66,7 +66,7 @@ function drawPart(context: SystemContext, part: PlacedPart, crossStaffStems: Cro
         drawMeasureSigns(part, measure);
         drawNotes(measure);
         drawStems(measure, crossStaffStems);
-        drawBeams(measure, crossStaffStems);
+        drawBeams(part, measure, crossStaffStems);
         drawTremolos(measure);
         drawArpeggios(measure);
         drawArticulations(measure);

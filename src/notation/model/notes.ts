@@ -127,6 +127,8 @@ export interface Chord {
     readonly stem?: 'up' | 'down' | 'none';
     /** One segment per flag of `value`, primary beam first. Present exactly on the members of a beam group. */
     readonly beams?: readonly BeamSegment[];
+    /** Its beam crosses a barline. It then has a `stem`, on which all the measures agree. */
+    readonly isBeamedAcrossBarline?: true;
     readonly tremolo?: Tremolo;
     readonly arpeggio?: Arpeggio;
     readonly marks?: readonly NoteMark[];
@@ -154,8 +156,9 @@ export interface Voice {
     /** Sorted by onset, grace notes before their main note. There may be gaps in time. */
     readonly chords: readonly Chord[];
     /**
-     * Indices into `chords`, two or more per group, never a rest, and either all grace notes or none. Computed from the
-     * meter when the file has no beams. A beam never crosses a barline.
+     * Indices into `chords`, never a rest, and either all grace notes or none. Computed from the meter when the file has
+     * no beams. A group has two members or more, unless it is one measure's share of a beam that crosses a barline:
+     * then its first primary segment is not `begin`, or its last is not `end`.
      */
     readonly beamGroups?: readonly (readonly number[])[];
     readonly tuplets?: readonly Tuplet[];

@@ -131,8 +131,14 @@ function transposeChord(chord: Chord, isOnlyVoice: boolean, context: MeasureCont
         return { ...chord, rest: { ...chord.rest, staffPosition: isOnlyVoice ? undefined : movedPosition } };
     }
     const notes = chord.notes.map((note) => transposeNote(note, chord, context));
-    // The file's stem directions suit the old pitches, unless they tell voices apart.
-    const hasFreeStem = isOnlyVoice && semitones !== 0 && !tuning && !chord.grace && chord.stem !== 'none';
+    // The file's stem directions suit the old pitches, unless they tell voices apart or bind two measures.
+    const hasFreeStem =
+        isOnlyVoice &&
+        !chord.isBeamedAcrossBarline &&
+        semitones !== 0 &&
+        !tuning &&
+        !chord.grace &&
+        chord.stem !== 'none';
     return {
         ...chord,
         notes: tuning ? restringNotes(notes, tuning) : notes,

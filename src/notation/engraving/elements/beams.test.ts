@@ -1,5 +1,14 @@
-import { engraveFirst, listBands, listBeams, listElements, listGlyphs, listStems } from '../../../../test/engraving';
+import {
+    engraveAll,
+    engraveFirst,
+    listBands,
+    listBeams,
+    listElements,
+    listGlyphs,
+    listStems,
+} from '../../../../test/engraving';
 import { parseMeasures, parseVoice, writeNote } from '../../../../test/fixtures/scores';
+import { transposeScore } from '../../transposition/transposeScore';
 
 function engraveBeams(voice) {
     return listBeams(engraveFirst(parseVoice(voice, { time: '2/4' })));
@@ -41,6 +50,41 @@ test('breaks the secondary beam where the file does', () => {
         ['end', 'end'],
     ].map(([first, second]) => writeNote('G4', 3, `<beam number="1">${first}</beam><beam number="2">${second}</beam>`));
     expect(listBeams(engraveFirst(parseMeasures(notes.join(''))))).toHaveLength(3);
+});
+
+describe('across a barline', () => {
+    const writeEighth = (pitch, beam) => writeNote(pitch, 6, `<beam>${beam}</beam>`);
+    const FILLER = writeNote('rest', 24) + writeNote('rest', 12) + writeNote('rest', 6);
+    // Each alone, the low note would have its stem up and the high one down.
+    const score = parseMeasures(FILLER + writeEighth('E4', 'begin'), writeEighth('C5', 'end') + FILLER);
+
+    test.each([0, 5])('is one beam that both stems reach, when transposed by %i', (semitones) => {
+        const system = engraveFirst(transposeScore(score, { semitones }));
+        const [beam, ...otherBeams] = listBeams(system);
+        const [firstStem, lastStem] = listStems(system);
+        expect(otherBeams).toEqual([]);
+        expect([beam.x, beam.right]).toEqual([firstStem.x, expect.closeTo(lastStem.right, 1)]);
+        expect([firstStem.y, lastStem.y]).toEqual([expect.closeTo(beam.y, 1), expect.closeTo(beam.y + beam.rise, 1)]);
+    });
+
+    test('runs to the barline at a system break, and resumes before the next stem', () => {
+        const [first, second] = engraveAll(score, { widthPx: 150 });
+        expect(listBeams(first)[0].right).toBeCloseTo(first.bounds.measures[0].right, 1);
+        expect(listBeams(second)[0].x).toBeLessThan(listStems(second)[0].x - 1);
+    });
+
+    test('passes through a whole measure', () => {
+        const middle = writeEighth('F4', 'continue').repeat(8);
+        const system = engraveFirst(
+            parseMeasures(FILLER + writeEighth('E4', 'begin'), middle, writeEighth('G4', 'end') + FILLER),
+        );
+        expect([listBeams(system).length, listStems(system).length]).toEqual([1, 10]);
+    });
+
+    test('is not drawn when the file only omits the end of a beam', () => {
+        const pair = writeEighth('E4', 'begin') + writeEighth('F4', 'continue');
+        expect(listBeams(engraveFirst(parseMeasures(pair, pair)))).toHaveLength(2);
+    });
 });
 
 describe('across staves', () => {

@@ -1,7 +1,8 @@
+import type { VoiceLayout } from '../../layout/measureLayout';
 import { STEM_THICKNESS } from '../../layout/passes/noteCollisions';
 import { ABOVE, BELOW, type Side } from '../../layout/staffGeometry';
 import type { StaffCanvas } from '../staffCanvas';
-import type { PlacedChord, PlacedPartMeasure } from '../systemContext';
+import type { PlacedChord, PlacedPart, PlacedPartMeasure } from '../systemContext';
 import { BEAM_SPACING, BEAM_THICKNESS, type BeamLine, findBeamLine, getBeamY } from './beamPosition';
 import {
     type CrossStaffStem,
@@ -14,6 +15,8 @@ import {
 } from './stems';
 
 const HOOK_LENGTH = 1.1;
+// A beam from the previous system resumes this far before its first stem.
+const RESUMED_LENGTH = 1.6;
 // Of the distance to the next stem.
 const MAX_HOOK_FRACTION = 0.6;
 // The room that a stem reaching up to a beam on the staff above reserves on its own staff.
@@ -27,6 +30,22 @@ interface Beam {
     readonly line: BeamLine;
 }
 
+/** The stemmed chords of a beam, and the rests between them. */
+interface BeamGroup {
+    readonly chords: PlacedChord[];
+    readonly rests: PlacedChord[];
+}
+
+function continuesLeft({ layout }: PlacedChord, level: number): boolean {
+    const segment = layout.chord.beams?.[level];
+    return segment === 'continue' || segment === 'end';
+}
+
+function continuesRight({ layout }: PlacedChord, level: number): boolean {
+    const segment = layout.chord.beams?.[level];
+    return segment === 'begin' || segment === 'continue';
+}
+
 function countBeams({ layout }: PlacedChord): number {
     return layout.chord.beams?.length ?? 1;
 }
@@ -38,26 +57,35 @@ function drawSegment({ staff, side, scale, line }: Beam, level: number, left: nu
 
 function drawHook(beam: Beam, level: number, chords: readonly PlacedChord[], index: number): void {
     const { stemX, layout } = chords[index];
-    const isForward = index === 0 || (index < chords.length - 1 && layout.chord.beams?.[level] === 'forward hook');
-    const room = Math.abs(chords[index + (isForward ? 1 : -1)].stemX - stemX);
+    const isForward =
+        index === 0
+            ? continuesRight(chords[index], 0)
+            : index < chords.length - 1 && layout.chord.beams?.[level] === 'forward hook';
+    // A chord of a beam that crosses a system break may have no neighbour on its system.
+    const neighbor: PlacedChord | undefined = chords[index + (isForward ? 1 : -1)];
+    const room = Math.abs((neighbor?.stemX ?? Infinity) - stemX);
     const length = Math.min(HOOK_LENGTH * beam.scale, room * MAX_HOOK_FRACTION);
     drawSegment(beam, level, isForward ? stemX : stemX - length, isForward ? stemX + length : stemX + STEM_THICKNESS);
 }
 
-function joinsNext(chords: readonly PlacedChord[], index: number, level: number): boolean {
-    const segment = chords[index].layout.chord.beams?.[level];
-    const nextSegment = chords[index + 1]?.layout.chord.beams?.[level];
-    return (segment === 'begin' || segment === 'continue') && (nextSegment === 'continue' || nextSegment === 'end');
-}
-
-function drawSecondaryBeams(beam: Beam, chords: readonly PlacedChord[], level: number): void {
-    for (let index = 0; index < chords.length; index++) {
+function drawBeamLevel(beam: Beam, chords: readonly PlacedChord[], level: number): void {
+    const lastIndex = chords.length - 1;
+    const isResumed = chords[0].layout.chord.isBeamedAcrossBarline && continuesLeft(chords[0], level);
+    const isBroken = chords[lastIndex].layout.chord.isBeamedAcrossBarline && continuesRight(chords[lastIndex], level);
+    for (let index = 0; index <= lastIndex; index++) {
         const firstIndex = index;
-        while (joinsNext(chords, index, level)) {
+        while (
+            index < lastIndex &&
+            (level === 0 || (continuesRight(chords[index], level) && continuesLeft(chords[index + 1], level)))
+        ) {
             index++;
         }
-        if (index > firstIndex) {
-            drawSegment(beam, level, chords[firstIndex].stemX, chords[index].stemX + STEM_THICKNESS);
+        const extendsLeft = isResumed && firstIndex === 0;
+        const extendsRight = isBroken && index === lastIndex;
+        if (index > firstIndex || extendsLeft || extendsRight) {
+            const left = chords[firstIndex].stemX - (extendsLeft ? RESUMED_LENGTH : 0);
+            const right = extendsRight ? chords[index].measure.right : chords[index].stemX + STEM_THICKNESS;
+            drawSegment(beam, level, left, right);
         } else if (countBeams(chords[index]) > level) {
             drawHook(beam, level, chords, index);
         }
@@ -95,12 +123,8 @@ function positionBeam(chords: readonly PlacedChord[], rests: readonly PlacedChor
     return { staff, side, scale: layout.scale, line: findBeamLine(hostChords, hostRests, beamCount, crossing) };
 }
 
-function drawBeamGroup(
-    chords: readonly PlacedChord[],
-    rests: readonly PlacedChord[],
-    crossStaffStems: CrossStaffStem[],
-): void {
-    if (chords.length < 2) {
+function drawBeamGroup({ chords, rests }: BeamGroup, crossStaffStems: CrossStaffStem[]): void {
+    if (chords.length < 2 && !chords[0]?.layout.chord.isBeamedAcrossBarline) {
         chords.forEach(drawUnbeamedStem);
         return;
     }
@@ -109,32 +133,60 @@ function drawBeamGroup(
     for (const chord of chords) {
         drawBeamedStem(beam, chord, crossStaffStems);
     }
-    drawSegment(beam, 0, chords[0].stemX, chords[chords.length - 1].stemX + STEM_THICKNESS);
-    for (let level = 1; level < beamCount; level++) {
-        drawSecondaryBeams(beam, chords, level);
+    for (let level = 0; level < beamCount; level++) {
+        drawBeamLevel(beam, chords, level);
     }
     if (chords[0].layout.chord.grace === 'slashed') {
         drawGraceSlash(chords[0]);
     }
 }
 
-/** Beams, and the stems of beamed chords. */
-export function drawBeams({ layout, chords }: PlacedPartMeasure, crossStaffStems: CrossStaffStem[]): void {
-    for (const { voice, chords: voiceChords } of chords.length > 0 ? layout.voices : []) {
-        for (const indices of voice.beamGroups ?? []) {
-            const members: PlacedChord[] = [];
-            const rests: PlacedChord[] = [];
-            for (let index = indices[0], member = 0; member < indices.length; index++) {
-                const chord = chords[voiceChords[index].index];
-                const isMember = index === indices[member];
-                member += isMember ? 1 : 0;
-                if (isMember && chord.layout.hasStem) {
-                    members.push(chord);
-                } else if (chord.layout.rest) {
-                    rests.push(chord);
-                }
+function comesFromPreviousMeasure({ voice }: VoiceLayout, indices: readonly number[]): boolean {
+    const { isBeamedAcrossBarline, beams } = voice.chords[indices[0]];
+    return isBeamedAcrossBarline === true && beams?.[0] !== 'begin';
+}
+
+function goesToNextMeasure({ voice }: VoiceLayout, indices: readonly number[]): boolean {
+    const { isBeamedAcrossBarline, beams } = voice.chords[indices[indices.length - 1]];
+    return isBeamedAcrossBarline === true && beams?.[0] !== 'end';
+}
+
+/** Adds to `group` the chords at `indices`, and those of the same beam in the system's later measures. */
+function collectGroup(
+    group: BeamGroup,
+    part: PlacedPart,
+    measure: PlacedPartMeasure,
+    voice: VoiceLayout,
+    indices: readonly number[],
+): BeamGroup {
+    const continues = goesToNextMeasure(voice, indices);
+    const firstIndex = group.chords.length > 0 ? 0 : indices[0];
+    const lastIndex = continues ? voice.chords.length - 1 : indices[indices.length - 1];
+    for (let index = firstIndex, member = 0; index <= lastIndex; index++) {
+        const chord = measure.chords[voice.chords[index].index];
+        const isMember = index === indices[member];
+        member += isMember ? 1 : 0;
+        if (isMember && chord.layout.hasStem) {
+            group.chords.push(chord);
+        } else if (chord.layout.rest) {
+            group.rests.push(chord);
+        }
+    }
+    const nextMeasure = continues ? part.measures.at(part.measures.indexOf(measure) + 1) : undefined;
+    const nextVoice = nextMeasure?.layout.voices.find((other) => other.voice.id === voice.voice.id);
+    const nextIndices = nextVoice?.voice.beamGroups?.find((other) => comesFromPreviousMeasure(nextVoice, other));
+    return nextMeasure && nextVoice && nextIndices
+        ? collectGroup(group, part, nextMeasure, nextVoice, nextIndices)
+        : group;
+}
+
+/** Beams, and the stems of beamed chords. A beam across barlines is drawn with its first measure in the system. */
+export function drawBeams(part: PlacedPart, measure: PlacedPartMeasure, crossStaffStems: CrossStaffStem[]): void {
+    for (const voice of measure.chords.length > 0 ? measure.layout.voices : []) {
+        for (const indices of voice.voice.beamGroups ?? []) {
+            if (measure === part.measures[0] || !comesFromPreviousMeasure(voice, indices)) {
+                drawBeamGroup(collectGroup({ chords: [], rests: [] }, part, measure, voice, indices), crossStaffStems);
             }
-            drawBeamGroup(members, rests, crossStaffStems);
         }
     }
 }

@@ -20,7 +20,7 @@ function countFlags(chord: Chord): number {
 }
 
 /** Groups by the primary beam, tolerating a missing begin or end. */
-function groupByFile(chordDrafts: readonly ChordDraft[], indices: readonly number[]): number[][] {
+export function groupByFile(chordDrafts: readonly ChordDraft[], indices: readonly number[]): number[][] {
     const groups: number[][] = [];
     let group: number[] | undefined;
     for (const index of indices) {
@@ -135,6 +135,16 @@ function chooseSegment(members: readonly ChordDraft[], index: number, level: num
     return previous.chord.dotCount || !next.chord.dotCount ? 'backward hook' : 'forward hook';
 }
 
+/** Sets `beams` on the members of one beam. */
+export function assignSegments(members: readonly ChordDraft[]): void {
+    members.forEach(({ chord }, index) => {
+        chord.beams = [];
+        for (let level = 0; level < countFlags(chord); level++) {
+            chord.beams.push(chooseSegment(members, index, level));
+        }
+    });
+}
+
 /** Sets `beams` on the chords of one voice and returns its beam groups. */
 export function resolveBeams(chordDrafts: readonly ChordDraft[], beaming: AutomaticBeaming | undefined): number[][] {
     if (!chordDrafts.some((draft) => (beaming ? draft.chord.value >= EIGHTH_VALUE : draft.beamValues))) {
@@ -154,13 +164,7 @@ export function resolveBeams(chordDrafts: readonly ChordDraft[], beaming: Automa
         })
         .filter((group) => group.length > 1);
     for (const group of groups) {
-        const members = group.map((index) => chordDrafts[index]);
-        members.forEach(({ chord }, index) => {
-            chord.beams = [];
-            for (let level = 0; level < countFlags(chord); level++) {
-                chord.beams.push(chooseSegment(members, index, level));
-            }
-        });
+        assignSegments(group.map((index) => chordDrafts[index]));
     }
     return groups;
 }

@@ -8,6 +8,7 @@ import { createMeasureDraft } from '../reading/drafts';
 import type { MeasureDraft, PartDraft } from '../reading/drafts';
 import { parseGroupSymbol } from '../reading/readPartList';
 import type { PartIdentity } from '../reading/readPartList';
+import { joinBeamsAcrossBarlines } from './crossBarlineBeams';
 import { connectLyrics, createLyricTracker, finishLyrics } from './lyricLines';
 import { findRestRanges } from './restRanges';
 import type { SpannerList } from './spannerList';
@@ -94,6 +95,9 @@ export function* resolvePart(identity: PartIdentity, part: PartDraft, facts: Sco
         resolveStaffPositions(drafts[index], { measure, position: index + 1, singleLineNumber });
         addRequiredAccidentals(measure);
         yield (1 + index / measures.length) / 2;
+    }
+    if (part.hasBeams) {
+        joinBeamsAcrossBarlines(drafts, measures);
     }
 
     return {
