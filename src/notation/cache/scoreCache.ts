@@ -21,7 +21,7 @@ interface Chunk {
 }
 
 /** Increase it whenever the model or the importer's output changes, so that older caches read as missing. */
-const MODEL_VERSION = 2;
+const MODEL_VERSION = 3;
 const MEASURES_PER_CHUNK = 32;
 // Bounds memory while a long score is scrolled: the chunks around the screen stay loaded, the others are dropped.
 const LOADED_CHUNKS_PER_PART = 4;
