@@ -50,6 +50,8 @@ export const sizes = {
     wideBreakpoint: 768,
     /** Below this window width, divided by the font scale, a row's control moves under its label. */
     stackedBreakpoint: 260,
+    /** The same limit for a banner or card, whose control is short. */
+    tightStackedBreakpoint: 235,
 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;

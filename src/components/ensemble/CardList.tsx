@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
 import { useSyncRefreshControl } from '../app/useSyncRefreshControl';
-import { LoadingState, useIsWideLayout } from '../ui';
+import { LoadingState, useCardColumnCount } from '../ui';
 import { FirstSyncBanner } from './FirstSyncBanner';
 
 const CELL_PADDING = spacing.cardGap / 2;
@@ -30,7 +30,7 @@ export function CardList<Item>({
     footer,
     empty,
 }: CardListProps<Item>): ReactElement {
-    const columnCount = useIsWideLayout() ? 2 : 1;
+    const columnCount = useCardColumnCount();
     const isFirstSync = useSyncStatus((status) => status.isSyncing && !status.hasSyncedOnce && !status.errorCode);
     const refreshControl = useSyncRefreshControl();
 

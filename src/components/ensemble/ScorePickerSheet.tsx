@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScoreOutlines } from '../../hooks/ensemble/useScoreOutlines';
 import type { ScoreOutline } from '../../storage/workspaces/workspaceRepository';
-import { sizes, spacing } from '../../theme';
+import { MaxFontScaleContext, maxFontScales, sizes, spacing } from '../../theme';
 import { QueryFallback } from '../app/QueryFallback';
 import { formatCount } from '../app/formatCount';
 import { Button, ChoiceRow, EmptyState, FieldError, SearchField, Sheet } from '../ui';
@@ -84,12 +84,14 @@ export function ScorePickerSheet(props: ScorePickerSheetProps): ReactElement {
                     />
                 </View>
                 {shownScores.length > 1 && (
-                    <Button
-                        isPill
-                        variant="text"
-                        label={areAllSelected ? 'Select none' : 'Select all'}
-                        onPress={() => setSelection(shownScores, !areAllSelected)}
-                    />
+                    <MaxFontScaleContext value={maxFontScales.bar}>
+                        <Button
+                            isPill
+                            variant="text"
+                            label={areAllSelected ? 'Select none' : 'Select all'}
+                            onPress={() => setSelection(shownScores, !areAllSelected)}
+                        />
+                    </MaxFontScaleContext>
                 )}
             </View>
             <BottomSheetFlatList

@@ -8,9 +8,6 @@ import { NewContentDot } from './NewContentDot';
 import { ScoreOpening } from './ScoreOpening';
 import { SyncBadge } from './SyncBadge';
 
-/** Below this window width, divided by the font scale, the title needs the card's whole width. */
-const FULL_WIDTH_TITLE_BREAKPOINT = 220;
-
 interface ScoreCardProps {
     readonly score: { readonly id: string; readonly title: string; readonly composer: string };
     /** Follows the composer, such as "Yesterday" or "6 shared marks". */
@@ -35,8 +32,9 @@ export function ScoreCard({
     const { opening = null, isNew = false } = useScoreCardState(score.id).data ?? {};
     const isSelectable = isSelected !== undefined;
     const isStacked = useIsStackedLayout();
-    const hasAccessoriesBelow = useIsStackedLayout(FULL_WIDTH_TITLE_BREAKPOINT) && !isSelectable;
-    const titlePadding = badge === 'error' && !isSelectable ? styles.besideRetry : styles.besideAccessories;
+    const hasAccessoriesBelow = useIsStackedLayout(sizes.tightStackedBreakpoint) && !isSelectable;
+    const accessoryPadding = badge === 'error' ? styles.besideRetry : styles.besideAccessories;
+    const titlePadding = isSelectable ? styles.besideCheckbox : accessoryPadding;
 
     return (
         <View role="group" aria-label={score.title} style={[styles.card, isSelected && styles.selected]}>
@@ -122,6 +120,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     besideAccessories: { paddingRight: 60 },
+    besideCheckbox: { paddingRight: 28 },
     besideRetry: { paddingRight: 116 },
     byline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, paddingTop: 2 },
     shrinkable: { flexShrink: 1 },

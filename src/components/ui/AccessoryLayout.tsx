@@ -6,12 +6,14 @@ import { useIsStackedLayout } from './useIsStackedLayout';
 interface AccessoryLayoutProps {
     /** A value, chip or control whose width grows with the text. */
     readonly accessory: ReactNode;
+    /** Passed to `useIsStackedLayout`. */
+    readonly breakpoint?: number;
     readonly children: ReactNode;
 }
 
 /** Fills a row with labels and an accessory. The accessory is beside the labels, or under them with large text. */
-export function AccessoryLayout({ accessory, children }: AccessoryLayoutProps): ReactElement {
-    const isStacked = useIsStackedLayout();
+export function AccessoryLayout({ accessory, breakpoint, children }: AccessoryLayoutProps): ReactElement {
+    const isStacked = useIsStackedLayout(breakpoint);
     return (
         <View style={isStacked ? styles.column : styles.row}>
             <View style={isStacked ? styles.stretched : styles.fill}>{children}</View>

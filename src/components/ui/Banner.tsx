@@ -32,7 +32,7 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
             style={[styles.banner, { backgroundColor: colors[background] }]}
         >
             <Icon name={icon ?? (isError ? 'alert-circle' : 'information-circle-outline')} size={18} color={content} />
-            <AccessoryLayout accessory={actionButton}>
+            <AccessoryLayout accessory={actionButton} breakpoint={sizes.tightStackedBreakpoint}>
                 <Text variant="secondary" color={content} style={styles.message}>
                     {message}
                 </Text>

@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { InputProps } from '../../device/DeviceServices';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useFontScale } from '../../theme';
 import { BaseTextInput } from './BaseTextInput';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const MULTILINE_MIN_HEIGHT = 96;
 
 export interface TextFieldProps extends Omit<InputProps, 'style' | 'secureTextEntry'> {
     readonly label: string;
@@ -25,6 +27,7 @@ export function TextField({
     ...inputProps
 }: TextFieldProps): ReactElement {
     const styles = useStyles();
+    const multilineStyle = [styles.multiline, { minHeight: MULTILINE_MIN_HEIGHT * useFontScale() }];
     const [isFocused, setIsFocused] = useState(false);
     const [isRevealed, setIsRevealed] = useState(false);
     return (
@@ -46,7 +49,7 @@ export function TextField({
                         setIsFocused(false);
                         onBlur?.(event);
                     }}
-                    style={[styles.input, inputProps.multiline && styles.multiline]}
+                    style={[styles.input, inputProps.multiline && multilineStyle]}
                 />
                 {isPassword && (
                     <IconButton
@@ -78,5 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     focused: { borderColor: colors.primary },
     invalid: { borderColor: colors.danger },
     input: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    multiline: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
+    multiline: { maxHeight: 200, textAlignVertical: 'top' },
 }));

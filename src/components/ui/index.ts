@@ -29,6 +29,7 @@ export { Text } from './Text';
 export { showErrorToast, showToast, showUndoToast } from './Toast';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';
+export { useCardColumnCount } from './useCardColumnCount';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useHardwareBack } from './useHardwareBack';
 export { useIsStackedLayout } from './useIsStackedLayout';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 import { FormSubmit } from '../../components/app/FormSubmit';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, NEW_PASSWORD_INPUT } from '../../components/app/inputPresets';
@@ -16,6 +16,8 @@ import {
 } from '../../services/session/credentialSchemas';
 import { sizes, spacing } from '../../theme';
 
+/** In a lower window the wordmark would push the form off the screen, so it stands beside the form. */
+const MIN_STACKED_WINDOW_HEIGHT = 480;
 const LOGO_SIZE = 88;
 
 const MODES = [
@@ -35,7 +37,9 @@ function Wordmark(): ReactElement {
             <Text variant="display" role="heading" style={styles.name}>
                 Rastrum
             </Text>
-            <Text variant="secondary">Your scores, on every stand.</Text>
+            <Text variant="secondary" align="center">
+                Your scores, on every stand.
+            </Text>
         </View>
     );
 }
@@ -64,69 +68,70 @@ export function SignInScreen(): ReactElement {
         form.clearErrors();
     }
 
+    const { width, height } = useWindowDimensions();
+    const isLandscapePhone = width >= sizes.readableWidth && height < MIN_STACKED_WINDOW_HEIGHT;
+
     return (
         <Screen>
-            <View style={styles.column}>
+            <View style={[styles.page, isLandscapePhone && styles.sideBySide]}>
                 <Wordmark />
-                {expiredUser && (
-                    <>
-                        <Banner message="Your session has ended. Your scores and changes are safe on this device." />
-                        <Button
-                            label="Keep reading offline"
-                            variant="secondary"
-                            onPress={() => session.continueOffline()}
+                <View style={styles.form}>
+                    {expiredUser && (
+                        <>
+                            <Banner message="Your session has ended. Your scores and changes are safe on this device." />
+                            <Button
+                                label="Keep reading offline"
+                                variant="secondary"
+                                onPress={() => session.continueOffline()}
+                            />
+                        </>
+                    )}
+                    <SegmentedControl label="Account" options={MODES} value={mode} onChange={changeMode} />
+                    {isSignUp && (
+                        <FormTextField
+                            control={form.control}
+                            name="displayName"
+                            label="Name"
+                            autoComplete="name"
+                            autoCapitalize="words"
+                            returnKeyType="next"
+                            onSubmitEditing={() => form.setFocus('email')}
                         />
-                    </>
-                )}
-                <SegmentedControl label="Account" options={MODES} value={mode} onChange={changeMode} />
-                {isSignUp && (
+                    )}
                     <FormTextField
                         control={form.control}
-                        name="displayName"
-                        label="Name"
-                        autoComplete="name"
-                        autoCapitalize="words"
+                        name="email"
+                        label="Email"
+                        {...EMAIL_INPUT}
                         returnKeyType="next"
-                        onSubmitEditing={() => form.setFocus('email')}
+                        onSubmitEditing={() => form.setFocus('password')}
                     />
-                )}
-                <FormTextField
-                    control={form.control}
-                    name="email"
-                    label="Email"
-                    {...EMAIL_INPUT}
-                    returnKeyType="next"
-                    onSubmitEditing={() => form.setFocus('password')}
-                />
-                <FormTextField
-                    control={form.control}
-                    name="password"
-                    label="Password"
-                    {...(isSignUp ? NEW_PASSWORD_INPUT : CURRENT_PASSWORD_INPUT)}
-                    returnKeyType="go"
-                    onSubmitEditing={submission.submit}
-                />
-                <FormSubmit label={isSignUp ? 'Create account' : 'Sign in'} {...submission} />
-                {!isSignUp && (
-                    <Button
-                        label="Forgot password?"
-                        variant="text"
-                        onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+                    <FormTextField
+                        control={form.control}
+                        name="password"
+                        label="Password"
+                        {...(isSignUp ? NEW_PASSWORD_INPUT : CURRENT_PASSWORD_INPUT)}
+                        returnKeyType="go"
+                        onSubmitEditing={submission.submit}
                     />
-                )}
+                    <FormSubmit label={isSignUp ? 'Create account' : 'Sign in'} {...submission} />
+                    {!isSignUp && (
+                        <Button
+                            label="Forgot password?"
+                            variant="text"
+                            onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+                        />
+                    )}
+                </View>
             </View>
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    column: {
-        width: '100%',
-        maxWidth: sizes.dialogWidth,
-        alignSelf: 'center',
-        marginVertical: 'auto',
-        gap: spacing.md,
-    },
+    page: { alignItems: 'center', marginVertical: 'auto', gap: spacing.md },
+    sideBySide: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xl, paddingTop: spacing.lg },
+    form: { width: '100%', maxWidth: sizes.dialogWidth, flexShrink: 1, gap: spacing.md },
     wordmark: { alignItems: 'center', marginTop: spacing.lg, marginBottom: spacing.lg },
     logo: { width: LOGO_SIZE, height: LOGO_SIZE, marginBottom: spacing.lg },
     name: { fontSize: 36, lineHeight: 46 },

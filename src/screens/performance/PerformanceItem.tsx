@@ -7,7 +7,7 @@ import { EmptyState, Icon, Text } from '../../components/ui';
 import { useScoreTransposition } from '../../hooks/practice/useScoreTransposition';
 import { useOpenScore } from '../../hooks/viewer/useOpenScore';
 import type { SetlistEntry } from '../../services/setlists/setlistQueries';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, maxFontScales, spacing } from '../../theme';
 import { PerformedScore, type PerformedScoreProps } from './PerformedScore';
 
 interface EntryScoreProps extends Omit<PerformedScoreProps, 'score' | 'startMeasure'> {
@@ -38,7 +38,12 @@ export function PerformanceItem({ entry, onSkip, ...scoreProps }: PerformanceIte
                     ]}
                 >
                     <Icon name="reader-outline" size={16} color="primary" />
-                    <Text variant="label" color="primary" style={styles.noteText}>
+                    <Text
+                        variant="label"
+                        color="primary"
+                        maxFontSizeMultiplier={maxFontScales.panel}
+                        style={styles.noteText}
+                    >
                         {detail}
                     </Text>
                 </ScrollView>

@@ -40,7 +40,9 @@ export function AccountScreen({ navigation }: NativeStackScreenProps<SettingsSta
                 <Text variant="heading" align="center">
                     {user.displayName}
                 </Text>
-                <Text variant="secondary">Joined in {format(user.createdAt, 'MMMM yyyy')}</Text>
+                <Text variant="secondary" align="center">
+                    Joined in {format(user.createdAt, 'MMMM yyyy')}
+                </Text>
             </View>
             <VerifyEmailBanner />
             <RowGroup>

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { runReportingErrors } from '../../components/app/runReportingErrors';
 import { ChoiceIndicator, playHaptic, Screen, Text, Touchable, useIsStackedLayout } from '../../components/ui';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { saveThemePreference, useThemePreference } from '../../store/themePreferenceStore';
-import { createThemedStyles, radii, sizes, spacing, themes, useFontScale } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, themes } from '../../theme';
 import type { ThemePreference } from '../../theme';
 import { ThemePreview } from './ThemePreview';
 import { THEME_LABELS } from './themeLabels';
 
-const TWO_COLUMN_BREAKPOINT = 240;
 const PREFERENCE_ROWS: readonly (readonly ThemePreference[])[] = [
     ['system', 'light'],
     ['sepia', 'stage'],
@@ -61,8 +60,8 @@ function ThemeOption({ preference, style }: ThemeOptionProps): ReactElement {
 export function ThemeScreen(): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
-    const isWide = useWindowDimensions().width / useFontScale() >= sizes.wideBreakpoint;
-    const isStacked = useIsStackedLayout(TWO_COLUMN_BREAKPOINT);
+    const isWide = !useIsStackedLayout(sizes.wideBreakpoint);
+    const isStacked = useIsStackedLayout(sizes.tightStackedBreakpoint);
     return (
         <Screen title="Theme" subtitle="For the music and everything around it." onBack={navigation.goBack}>
             <View role="radiogroup" aria-label="Theme" style={[styles.grid, isWide && styles.row]}>

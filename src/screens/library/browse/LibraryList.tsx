@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSyncRefreshControl } from '../../../components/app/useSyncRefreshControl';
-import { useIsStackedLayout, useIsWideLayout } from '../../../components/ui';
+import { useCardColumnCount, useIsStackedLayout } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
 import type { LibraryListing, LibraryLocation } from '../../../services/library/libraryListing';
 import type { ScoreSummary } from '../../../storage/library/scoreLists';
@@ -66,7 +66,7 @@ export function LibraryList({
 function useColumnCounts(): ColumnCounts {
     const isStacked = useIsStackedLayout(MIN_TWO_FOLDER_WIDTH);
     const fontScale = useFontScale();
-    if (useIsWideLayout()) {
+    if (useCardColumnCount() === 2) {
         return { folderColumnCount: fontScale > 1 ? 2 : 4, scoreColumnCount: 2 };
     }
     return { folderColumnCount: isStacked ? 1 : 2, scoreColumnCount: 1 };

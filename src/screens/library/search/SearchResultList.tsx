@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { formatCount } from '../../../components/app/formatCount';
-import { EmptyState, ErrorState, LoadingState, Text, useIsWideLayout } from '../../../components/ui';
+import { EmptyState, ErrorState, LoadingState, Text, useCardColumnCount } from '../../../components/ui';
 import { useSearchResults } from '../../../hooks/library/useLibraryQueries';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLocalMutation } from '../../../hooks/useLocalMutation';
@@ -24,7 +24,7 @@ export function SearchResultList({ query, onClear }: SearchResultListProps): Rea
     const [limit, growLimit] = useGrowingLimit();
     const { data, isError, refetch } = useSearchResults(query, limit);
     const lyricLookup = useLocalMutation(locateLyric);
-    const columnCount = useIsWideLayout() ? 2 : 1;
+    const columnCount = useCardColumnCount();
     const listRef = useRef<FlashListRef<SearchResult[]>>(null);
 
     useEffect(() => {

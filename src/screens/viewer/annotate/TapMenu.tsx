@@ -123,14 +123,15 @@ export function TapMenu({
     );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
     menu: {
         position: 'absolute',
         width: MENU_WIDTH,
         padding: spacing.xs,
         borderRadius: radii.group,
         borderWidth: sizes.border,
-        borderColor: colors.border,
+        // A shadow does not show on a dark score.
+        borderColor: isDark ? colors.outline : colors.border,
         backgroundColor: colors.surface,
         boxShadow: shadows.floating,
     },
