@@ -29,7 +29,7 @@ export function listPianoSamples(sampleRate: number, octaves = OCTAVES): PianoSa
 }
 
 export async function decodePianoSamples(sampleRate: number, octaves = OCTAVES): Promise<SampleBank> {
-    const samples = await SampleBank.open(listPianoSamples(sampleRate, octaves));
+    const samples = new SampleBank(listPianoSamples(sampleRate, octaves));
     await samples.decodeRemaining();
     return samples;
 }

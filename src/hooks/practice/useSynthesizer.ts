@@ -23,14 +23,14 @@ interface SynthesizerOptions {
 }
 
 interface Synthesizer {
-    /** Null while it is disabled or its first sample is decoding. */
+    /** Null while it is disabled or the piano is being opened. */
     readonly player: SynthesizerPlayer | null;
     readonly hasFailed: boolean;
     readonly retry: () => void;
 }
 
-async function openPiano(audio: AudioServices): Promise<Piano> {
-    const samples = await SampleBank.open(audio.listPianoSamples());
+function openPiano(audio: AudioServices): Piano {
+    const samples = new SampleBank(audio.listPianoSamples());
     void samples.decodeRemaining();
     return new Piano(audio.getGraph(), samples);
 }

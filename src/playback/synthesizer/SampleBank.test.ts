@@ -9,7 +9,7 @@ function createSample(midiNoteNumber: number) {
 
 test('decodes a sample once, however many notes ask for it', async () => {
     const sample = createSample(60);
-    const bank = await SampleBank.open([sample, createSample(84)]);
+    const bank = new SampleBank([sample, createSample(84)]);
 
     await Promise.all([bank.decodeForNotes([59, 61]), bank.decodeRemaining()]);
 
@@ -19,7 +19,7 @@ test('decodes a sample once, however many notes ask for it', async () => {
 test('uses a neighbour for a sample that failed in the background', async () => {
     const sample = createSample(60);
     sample.decode.mockRejectedValue(new Error('out of memory'));
-    const bank = await SampleBank.open([sample, createSample(69), createSample(84)]);
+    const bank = new SampleBank([sample, createSample(69), createSample(84)]);
 
     await bank.decodeRemaining();
 
@@ -29,10 +29,18 @@ test('uses a neighbour for a sample that failed in the background', async () => 
 test('reports a failed sample and decodes it again on the next request', async () => {
     const sample = createSample(60);
     sample.decode.mockRejectedValueOnce(new Error('out of memory'));
-    const bank = await SampleBank.open([sample, createSample(84)]);
+    const bank = new SampleBank([sample, createSample(84)]);
     await expect(bank.decodeForNotes([60])).rejects.toThrow('out of memory');
 
     await bank.decodeForNotes([60]);
 
     expect(bank.findSample(60).midiNoteNumber).toBe(60);
+});
+
+test('has a sample for any note after a start that begins with a rest', async () => {
+    const bank = new SampleBank([createSample(60), createSample(84)]);
+
+    await bank.decodeForNotes([]);
+
+    expect(bank.findSample(60).midiNoteNumber).toBe(84);
 });

@@ -7,7 +7,7 @@ const ATTACK_PEAK_FRACTION = 0.05;
 const ATTACK_LEAD_SECONDS = 0.001;
 const MIDDLE_C = 60;
 /** C6 can stand in for any key, because the phone's playback rate is limited to two octaves up and C8 is the top key. */
-const FIRST_DECODED_NOTE_NUMBER = 84;
+const FALLBACK_NOTE_NUMBER = 84;
 
 export interface DecodedSample {
     readonly midiNoteNumber: number;
@@ -44,22 +44,17 @@ function findNearest<Sample extends Pick<PianoSample, 'midiNoteNumber'>>(
 /** A neighbour stands in for a failed sample, and `decodeForNotes` retries it and reports the error. */
 const ignorePreloadError = (): void => undefined;
 
-/** Decodes the piano's samples on demand. At least one is always decoded, so every note can sound on time. */
+/** Decodes the piano's samples on demand. Once `decodeForNotes` has resolved, any note can sound on time. */
 export class SampleBank {
     private readonly decodings = new Map<PianoSample, Promise<void>>();
     private readonly decodedSamples: DecodedSample[] = [];
 
-    private constructor(private readonly samples: readonly PianoSample[]) {}
+    constructor(private readonly samples: readonly PianoSample[]) {}
 
-    static async open(samples: readonly PianoSample[]): Promise<SampleBank> {
-        const bank = new SampleBank(samples);
-        await bank.decodeForNotes([FIRST_DECODED_NOTE_NUMBER]);
-        return bank;
-    }
-
-    /** Decodes the nearest sample of each note, in parallel. */
+    /** Decodes the nearest sample of each note and the fallback sample, in parallel. */
     async decodeForNotes(midiNoteNumbers: readonly number[]): Promise<void> {
-        const samples = [...new Set(midiNoteNumbers)].map((noteNumber) => findNearest(this.samples, noteNumber));
+        const noteNumbers = new Set([...midiNoteNumbers, FALLBACK_NOTE_NUMBER]);
+        const samples = [...noteNumbers].map((noteNumber) => findNearest(this.samples, noteNumber));
         await Promise.all(samples.map((sample) => this.decodeSample(sample)));
     }
 
@@ -69,6 +64,7 @@ export class SampleBank {
 
     /** One sample at a time, so that `decodeForNotes` finds the decoder threads free, and from middle C outwards. */
     async decodeRemaining(): Promise<void> {
+        await this.decodeForNotes([]).catch(ignorePreloadError);
         const getDistance = (sample: PianoSample): number => Math.abs(sample.midiNoteNumber - MIDDLE_C);
         for (const sample of [...this.samples].sort((first, second) => getDistance(first) - getDistance(second))) {
             await this.decodeSample(sample).catch(ignorePreloadError);

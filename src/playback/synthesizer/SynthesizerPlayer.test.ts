@@ -277,7 +277,7 @@ test('reads only the opening measures to start a long score', async () => {
     expect(new Set(getPartMeasure.mock.calls.map(([, position]) => position))).toEqual(new Set([1]));
 });
 
-/** A bank of A3 to C6 in which only C6 is decoded, and each other sample waits for `finishDecoding`. */
+/** A bank of A3 to C6 in which C6 decodes at once, and each other sample waits for `finishDecoding`. */
 async function openSlowSampleBank() {
     const pendingDecodings = new Map<number, () => void>();
     const slowSamples = listPianoSamples(SAMPLE_RATE, [3, 4, 5]).map(async ({ midiNoteNumber, decode }) => {
@@ -287,7 +287,7 @@ async function openSlowSampleBank() {
         return { midiNoteNumber, decode: midiNoteNumber === 84 ? async () => buffer : decodeSlowly };
     });
     return {
-        sampleBank: await SampleBank.open(await Promise.all(slowSamples)),
+        sampleBank: new SampleBank(await Promise.all(slowSamples)),
         listRequestedNotes: () => [...pendingDecodings.keys()],
         finishDecoding: (midiNoteNumber: number) => pendingDecodings.get(midiNoteNumber)?.(),
     };
