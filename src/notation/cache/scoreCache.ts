@@ -35,12 +35,12 @@ function getChunkPath(directory: string, partIndex: number, chunkIndex: number):
 }
 
 function serializeChunk(measures: readonly PartMeasure[]): string {
-    const stavesTexts = measures.map(({ staves }) => JSON.stringify(staves));
-    const distinctTexts = [...new Set(stavesTexts)];
-    const lines = measures.map((measure, index) =>
-        JSON.stringify({ ...measure, staves: distinctTexts.indexOf(stavesTexts[index]) }),
+    // The importer gives consecutive measures the same array until a clef or signature changes.
+    const distinctStaves = [...new Set(measures.map(({ staves }) => staves))];
+    const lines = measures.map((measure) =>
+        JSON.stringify({ ...measure, staves: distinctStaves.indexOf(measure.staves) }),
     );
-    return [`[${distinctTexts.join()}]`, ...lines].join('\n');
+    return [JSON.stringify(distinctStaves), ...lines].join('\n');
 }
 
 function parseChunk(text: string): Chunk {

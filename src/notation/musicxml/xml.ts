@@ -20,6 +20,7 @@ const TEXT_KEY = '#text';
 const ATTRIBUTES_KEY = ':@';
 const NO_ATTRIBUTES: XmlElement['attributes'] = {};
 const NO_CHILDREN: XmlElement['children'] = [];
+const ASCII_WORD = /^[!-~]*$/;
 const WHITESPACE = /\s+/g;
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\ufffe\uffff]/g;
 
@@ -119,6 +120,10 @@ export function isHidden(element: XmlElement): true | undefined {
 
 /** Text for display on one line. */
 export function normalizeLine(text: string): string {
+    // Most syllables, verse numbers and measure numbers have nothing to normalize.
+    if (ASCII_WORD.test(text)) {
+        return text;
+    }
     return text.replace(WHITESPACE, ' ').replace(CONTROL_CHARACTERS, '').trim().normalize();
 }
 
