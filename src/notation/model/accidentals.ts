@@ -42,7 +42,7 @@ export function getAccidentalAlter(name: string | undefined): number | undefined
     return [...ACCIDENTAL_NAMES].find(([, candidate]) => candidate === name)?.[0];
 }
 
-function getKeyAlter(key: KeySignature, step: Step): number {
+export function getKeyAlter(key: KeySignature, step: Step): number {
     if (key.alterations) {
         return key.alterations.find((alteration) => alteration.step === step)?.alter ?? 0;
     }

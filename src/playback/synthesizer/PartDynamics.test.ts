@@ -28,6 +28,7 @@ test.each([
     ['a repeat at the level written there', '!p !< C4:2 C4 !| | !f C4:1 :|', [49, 73, 96, 49, 73, 96]],
     ['a sforzando on one note', '!p C4:4 !sfz C4 C4:2', [49, 73, 49]],
     ['a forte-piano loud and then soft', '!fp C4:2 C4', [96, 49]],
+    ['a forte-pianissimo loud and then softer', '!fpp C4:2 C4', [96, 33]],
 ])('plays %s', (_, voice, expected) => {
     expect(listVelocities(voice)).toEqual(expected);
 });

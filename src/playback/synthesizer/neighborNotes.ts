@@ -4,25 +4,15 @@ import {
     STEPS,
     STEPS_PER_OCTAVE,
     type Chord,
-    type KeySignature,
     type NoteMark,
     type PartMeasure,
     type Pitch,
-    type Step,
 } from '../../notation/model';
-import { getAccidentalAlter } from '../../notation/model/accidentals';
+import { getAccidentalAlter, getKeyAlter } from '../../notation/model/accidentals';
 import { getKeyAt, listChordsByOnset } from '../../notation/model/traversal';
-
-const SHARP_ORDER = 'FCGDAEB';
 
 /** 1 is the note above, and -1 the note below. */
 export type NeighborSide = 1 | -1;
-
-function getKeyAlter({ fifths, alterations }: KeySignature, step: Step): number {
-    return alterations
-        ? (alterations.find((alteration) => alteration.step === step)?.alter ?? 0)
-        : Math.ceil((fifths - SHARP_ORDER.indexOf(step)) / STEPS_PER_OCTAVE);
-}
 
 /** The alteration that a note without a sign would have at `chord`, from the measure so far or else the key. */
 function findImpliedAlter(measure: PartMeasure, chord: Chord, pitch: Omit<Pitch, 'alter'>): number {

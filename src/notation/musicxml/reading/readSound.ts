@@ -8,6 +8,8 @@ const MAX_TEMPO_BPM = 2000;
 // MusicXML gives `dynamics` as a percentage of this velocity.
 const FORTE_VELOCITY = 90;
 const MAX_VELOCITY = 127;
+// The loud start of fp, sfzp and the like, whose remainder is the level that follows.
+const FORTE_PIANO_ATTACK = /^[sr]?f+z?(?=p)/;
 // Accents such as sfz are absent: they do not change the level of the notes that follow.
 const DYNAMIC_VELOCITIES = new Map([
     ['pppppp', 8],
@@ -16,10 +18,6 @@ const DYNAMIC_VELOCITIES = new Map([
     ['ppp', 20],
     ['pp', 33],
     ['p', 49],
-    ['fp', 49],
-    ['sfp', 49],
-    ['sfzp', 49],
-    ['sfpp', 33],
     ['mp', 64],
     ['mf', 80],
     ['f', 96],
@@ -38,7 +36,8 @@ export function addTempo(bpm: number | undefined, onset: number, measure: Measur
 
 export function addDynamicChanges(items: readonly DirectionItem[], onset: number, measure: MeasureDraft): void {
     for (const item of items) {
-        const velocity = item.kind === 'dynamic' ? DYNAMIC_VELOCITIES.get(item.text) : undefined;
+        const velocity =
+            item.kind === 'dynamic' ? DYNAMIC_VELOCITIES.get(item.text.replace(FORTE_PIANO_ATTACK, '')) : undefined;
         if (velocity) {
             measure.dynamicChanges.push({ onset, velocity });
         }
