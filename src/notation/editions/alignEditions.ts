@@ -35,8 +35,6 @@ type MeasureComparator = (oldMeasure: MeasureContent, newMeasure: MeasureContent
 // The diff's cost grows with the square of the number of differences.
 const MAX_EDIT_LENGTH = 500;
 const MAX_SIMILARITY_COMPARISONS = 2500;
-// The mappings are part of the score's record, which has to stay small enough to sync.
-const MAX_NOTE_MAPPING_COUNT = 2000;
 const TRITONE_SEMITONES = 6;
 /** The share of notes that a corrected measure keeps, strictest first. */
 const SIMILARITY_THRESHOLDS = [0.7, 0.4];
@@ -147,7 +145,7 @@ function* listNoteMappings(
 ): SlicedTask<NoteMapping[]> {
     const mappings: NoteMapping[] = [];
     for (const [index, newPosition] of measures.entries()) {
-        if (newPosition === null || mappings.length >= MAX_NOTE_MAPPING_COUNT) {
+        if (newPosition === null) {
             continue;
         }
         for (const { oldIndex, newIndex } of pairs) {

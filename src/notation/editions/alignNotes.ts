@@ -28,6 +28,9 @@ const MATCH_FIELDS: readonly (readonly IdentityField[])[] = [
     ['kind', 'onset', 'staffIndex'],
 ];
 
+/** The first of equally good shifts wins. */
+const OCTAVE_SHIFTS = [0, SEMITONES_PER_OCTAVE, -SEMITONES_PER_OCTAVE];
+
 function listIdentities({ voices }: PartMeasure, shiftSemitones: number): NoteIdentity[] {
     const identities: NoteIdentity[] = [];
     for (const { id: voiceId, chords } of voices) {
@@ -53,6 +56,30 @@ function listIdentities({ voices }: PartMeasure, shiftSemitones: number): NoteId
     return identities;
 }
 
+/** The octave, in semitones, by which `newNotes` lie above `oldNotes`. Both are on one staff. */
+function findOctaveShift(oldNotes: readonly NoteIdentity[], newNotes: readonly NoteIdentity[]): number {
+    const oldKeys = new Set(oldNotes.map(({ onset, pitch }) => `${onset},${pitch}`));
+    const countMatches = (shift: number): number =>
+        newNotes.filter(({ onset, pitch }) => pitch !== null && oldKeys.has(`${onset},${pitch - shift}`)).length;
+    const matchCounts = OCTAVE_SHIFTS.map(countMatches);
+    return OCTAVE_SHIFTS[matchCounts.indexOf(Math.max(...matchCounts))];
+}
+
+/**
+ * A key signature gives a transposition only up to its octave, and a correction may move a staff's notes by one. Read
+ * in the wrong octave, the two notes of an octave would match each other.
+ */
+function shiftToOldOctaves(oldNotes: readonly NoteIdentity[], newNotes: readonly NoteIdentity[]): NoteIdentity[] {
+    return [...new Set(newNotes.map(({ staffIndex }) => staffIndex))].flatMap((staffIndex) => {
+        const isOnStaff = (note: NoteIdentity): boolean => note.staffIndex === staffIndex;
+        const staffNotes = newNotes.filter(isOnStaff);
+        const shift = findOctaveShift(oldNotes.filter(isOnStaff), staffNotes);
+        return staffNotes.map((note) =>
+            shift === 0 || note.pitch === null ? note : { ...note, pitch: note.pitch - shift },
+        );
+    });
+}
+
 /**
  * The index in `newMeasure` of each note and rest of `oldMeasure`, or null for one that was removed.
  * `shiftSemitones` is the interval by which the new edition is transposed.
@@ -62,9 +89,10 @@ export function alignNotes(
     newMeasure: PartMeasure,
     shiftSemitones: number,
 ): (number | null)[] {
-    const freeOldNotes = new Set(listIdentities(oldMeasure, 0));
-    const freeNewNotes = new Set(listIdentities(newMeasure, shiftSemitones));
-    const noteCount = [...freeOldNotes].reduce((count, { noteIndex }) => Math.max(count, noteIndex + 1), 0);
+    const oldNotes = listIdentities(oldMeasure, 0);
+    const freeOldNotes = new Set(oldNotes);
+    const freeNewNotes = new Set(shiftToOldOctaves(oldNotes, listIdentities(newMeasure, shiftSemitones)));
+    const noteCount = oldNotes.reduce((count, { noteIndex }) => Math.max(count, noteIndex + 1), 0);
     const targets = new Array<number | null>(noteCount).fill(null);
     for (const fields of MATCH_FIELDS) {
         const formatKey = (note: NoteIdentity): string => fields.map((field) => note[field]).join();

@@ -1,6 +1,6 @@
 import { parseSource, parseVoice } from '../../../test/fixtures/scores';
 import { alignEditions } from './alignEditions';
-import { mapMeasure, mapMeasureOrNearest, mapNoteIndex, mapPartId } from './measureMappings';
+import { appendMapping, mapMeasure, mapMeasureOrNearest, mapNoteIndex, mapPartId } from './measureMappings';
 
 const [A, B, C, D] = ['C4:4 D4 E4 F4', 'G4:2 A4', 'B4:4 A4 G4 D4', 'C5:1'];
 const INSERTED = 'F5:2. E5:4';
@@ -64,6 +64,18 @@ describe('notes of a corrected measure', () => {
         const { notes } = await alignEditions(parseEdition([D, 'C4+C5:1']), transposed);
         expect(notes).toEqual([{ part: 'P1', measure: 2, noteIndices: [1, 2] }]);
     });
+
+    test('stay on their side of an octave in an edition a fifth higher', async () => {
+        const transposed = parseEdition(['G5:1', 'G4+G5:1'], 1);
+        expect((await alignEditions(parseEdition([D, 'C4+C5:1']), transposed)).notes).toEqual([]);
+    });
+
+    test('stay on their side of an octave when one of two staves moved an octave up', async () => {
+        const parsePiano = (upperVoice) =>
+            parseSource({ parts: [{ name: 'Piano', staves: [{ voices: [upperVoice] }, { voices: ['C2+C3:1'] }] }] });
+        const { notes } = await alignEditions(parsePiano('C4+C5:2 D4+D5'), parsePiano('C5+C6:2 D5+D6'));
+        expect(notes).toEqual([]);
+    });
 });
 
 describe('measure mappings', () => {
@@ -90,6 +102,13 @@ describe('measure mappings', () => {
             { ...mappings[1], notes: [{ part: 'P1', measure: 1, noteIndices: [1] }] },
         ];
         expect(mapNoteIndex(noteMappings, 1, { part: 'P1', measure: 1, noteIndex: 0 })).toBe(2);
+    });
+
+    test('leaves room for a small correction after one with more notes than the record holds', () => {
+        const notes = [{ part: 'P1', measure: 1, noteIndices: [1] }];
+        const first = appendMapping([], { fromVersion: 1, measures: [1], notes: Array(100_000).fill(notes[0]) });
+        const [large, small] = appendMapping(first, { fromVersion: 2, measures: [1], notes });
+        expect([large.notes.length < 100_000, small.notes]).toEqual([true, notes]);
     });
 
     test('follows a part id through several versions', () => {

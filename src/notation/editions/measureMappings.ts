@@ -25,6 +25,27 @@ export interface MeasureMapping {
 
 type MeasureMappings = readonly MeasureMapping[] | null | undefined;
 
+// The mappings of every edition are part of the score's record, which has to fit in one push.
+const MAX_NOTE_MAPPING_CHARACTERS = 600_000;
+
+/** Appends `mapping` with as many of its `notes` as fit in half of the remaining size, which leaves later editions some. */
+export function appendMapping<Mapping extends MeasureMapping>(
+    mappings: readonly Mapping[],
+    mapping: Mapping,
+): Mapping[] {
+    const usedCharacters = JSON.stringify(mappings.map(({ notes }) => notes)).length;
+    let freeCharacters = (MAX_NOTE_MAPPING_CHARACTERS - usedCharacters) / 2;
+    const notes: NoteMapping[] = [];
+    for (const noteMapping of mapping.notes ?? []) {
+        freeCharacters -= JSON.stringify(noteMapping).length;
+        if (freeCharacters < 0) {
+            break;
+        }
+        notes.push(noteMapping);
+    }
+    return [...mappings, { ...mapping, notes }];
+}
+
 function listMappingsFrom(mappings: MeasureMappings, fromVersion: number): MeasureMapping[] {
     return (mappings ?? [])
         .filter((mapping) => mapping.fromVersion >= fromVersion)

@@ -3,6 +3,7 @@ import { createTestAccount, type TestAccount } from '../../../test/createTestAcc
 import { mapMeasure, mapNoteIndex } from '../../notation/editions/measureMappings';
 import { getRecord } from '../../storage/records';
 import { updateRecord } from '../../sync/edits';
+import { MAX_PUSH_CHARACTERS } from '../../sync/outbox';
 import { ImportBatch } from './ImportBatch';
 import { applyEdition, prepareEdition } from './replaceEdition';
 
@@ -53,6 +54,15 @@ test('increases the version, keeps the title and maps measures through every edi
 test('stores where the notes of a corrected measure went', async () => {
     await applyEdition(account, await prepareVoice('C5:1 | B4+D5 | E5 | F5'));
     expect(mapNoteIndex(getScore().measureMappings, 1, { part: 'P1', measure: 2, noteIndex: 0 })).toBe(1);
+});
+
+test('stops storing note mappings before the record outgrows a push', async () => {
+    const notes = [{ part: 'P1', measure: 1, noteIndices: Array(MAX_PUSH_CHARACTERS / 4).fill(10) }];
+    const measureMappings = [{ fromVersion: 1, measures: [1, 2, 3, 4], notes }];
+    updateRecord(account, 'score', scoreId, { version: 2, measureMappings });
+    const edition = await prepareVoice(EXTENDED_VOICE);
+    await applyEdition(account, { ...edition, alignment: { ...edition.alignment, notes } });
+    expect(JSON.stringify(getScore()).length).toBeLessThan(MAX_PUSH_CHARACTERS);
 });
 
 test('keeps the recording’s alignment for a corrected note', async () => {

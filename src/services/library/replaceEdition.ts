@@ -1,5 +1,6 @@
 import type { ExternalFile } from '../../device/files';
 import { alignEditions } from '../../notation/editions/alignEditions';
+import { appendMapping } from '../../notation/editions/measureMappings';
 import type { Score } from '../../notation/model';
 import { computePlaybackOrder } from '../../playback/timeline/playbackOrder';
 import { getRecord } from '../../storage/records';
@@ -70,7 +71,7 @@ export async function applyEdition(account: Account, edition: Edition): Promise<
     const fields = {
         ...extractContentFields(content.model),
         ...(edition.resetsRecordingAlignment && { measureTimesMs: null, recordingMeasureOrder: null }),
-        measureMappings: [...score.measureMappings, { ...alignment, fromVersion: score.version }],
+        measureMappings: appendMapping(score.measureMappings, { ...alignment, fromVersion: score.version }),
     };
     await replaceScoreFile(account, scoreId, { ...content, fields });
 }
