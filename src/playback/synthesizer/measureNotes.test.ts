@@ -105,6 +105,11 @@ describe('ornaments', () => {
 });
 
 describe('tremolos', () => {
+    test('limits the speed of a measured tremolo whose written value is longer than its duration', () => {
+        const note = writeOrnamentedNote('A4', 3, '<tremolo type="single">2</tremolo>', '<type>breve</type>');
+        expect(listPitches(note)).toHaveLength(3);
+    });
+
     test.each([
         ['one stroke on a half note as eighths', 24, 'half', 1, 4],
         ['two strokes on a quarter as sixteenths', 12, 'quarter', 2, 4],

@@ -5,13 +5,16 @@ import { listStrikes, MAX_STRIKE_COUNT, type NoteSpan, type Strike } from './str
 const QUARTER_NOTE_VALUE = 4;
 /** From three beams on, a tremolo means "as fast as possible" unless the tempo allows counting it. */
 const UNMEASURED_BEAM_COUNT = 3;
+/** A measured tremolo is at most this many times as fast as an unmeasured one. */
+const MAX_MEASURED_SPEED_RATIO = 2;
 
 /** `writtenDuration` is outside any tuplet, so that a dotted quarter with one stroke is three notes in a triplet too. */
 function countStrikes(chord: Chord, tremolo: Tremolo, writtenDuration: number, fastNoteCount: number): number {
     const beamCount = tremolo.strokeCount + Math.max(0, Math.log2(chord.value / QUARTER_NOTE_VALUE));
     const measuredCount = tremolo.type === 'unmeasured' ? Infinity : writtenDuration * 2 ** beamCount;
-    const count = beamCount >= UNMEASURED_BEAM_COUNT ? Math.min(measuredCount, fastNoteCount) : measuredCount;
-    return Math.max(2, Math.round(Math.min(count, MAX_STRIKE_COUNT)));
+    const isUnmeasured = tremolo.type === 'unmeasured' || beamCount >= UNMEASURED_BEAM_COUNT;
+    const maxCount = fastNoteCount * (isUnmeasured ? 1 : MAX_MEASURED_SPEED_RATIO);
+    return Math.max(2, Math.round(Math.min(measuredCount, maxCount, MAX_STRIKE_COUNT)));
 }
 
 function listEvenStrikes(span: NoteSpan, count: number): Strike[] {
