@@ -1,11 +1,11 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { waitUntil } from '../../dev/launcher/waitUntil';
 import { draftFolder } from '../../test/recordDrafts';
 import { readDeviceView } from '../../test/sync/serverView';
 import { holdRequests, listPushedOps, setUpSyncScenario } from '../../test/sync/syncScenario';
 import { findRecord } from '../storage/records';
-import { folders } from '../storage/schema';
-import { saveRecord, saveRecords } from './edits';
+import { folders, preferences, snapshotRecords } from '../storage/schema';
+import { saveRecord, saveRecords, updateRecord } from './edits';
 import { computeNextPageSize, getPullCursor } from './pull';
 
 const scenario = setUpSyncScenario();
@@ -69,6 +69,37 @@ test('changes and sends nothing when the data generation changes although no rec
         expect(device.proxy.exchanges.some(({ path }) => path.includes('since=&'))).toBe(true);
         expect([readDeviceView(device.account.db), listPushedOps(device)]).toEqual([expectedView, []]);
     }
+});
+
+describe('without a stored data generation', () => {
+    function deletePreference(device, key) {
+        device.account.db.delete(preferences).where(eq(preferences.key, key)).run();
+    }
+
+    test('keeps the edits that were pushed before the first pull', async () => {
+        const [phone, tablet] = [await scenario.openDevice(), await scenario.openDevice()];
+        await pushFolders(phone, 150);
+        tablet.setOnline(false);
+        deletePreference(tablet, 'sync.dataGeneration');
+        const folder = saveRecord(tablet.account, 'folder', draftFolder(tablet.account.userId));
+        tablet.setOnline(true);
+        await tablet.sync();
+        expect(tablet.account.db.select().from(folders).all()).toHaveLength(151);
+        expect(listPushedOps(tablet).map((op) => op.entityId)).toEqual([folder.id]);
+    });
+
+    test('keeps no copy of a score that was withdrawn before the upgrade', async () => {
+        const { owner, member, membershipId, scoreId } = await scenario.shareScore('editor');
+        await owner.sync();
+        member.setOnline(false);
+        deletePreference(member, 'sync.dataGeneration');
+        updateRecord(owner.account, 'membership', membershipId, { state: 'left' });
+        await owner.sync();
+        member.setOnline(true);
+        await member.sync();
+        expect(findRecord(member.account.db, 'score', scoreId)).toBeUndefined();
+        expect([listPushedOps(member), member.account.db.select().from(snapshotRecords).all()]).toEqual([[], []]);
+    });
 });
 
 test('resumes a pull from its last page after a restart', async () => {

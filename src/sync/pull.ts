@@ -29,7 +29,7 @@ export function computeNextPageSize(pageSize: number, durationMs: number): numbe
 /** The server may have lost records that it had accepted, so the device starts over and compares what it holds. */
 function adoptDataGeneration(context: SyncContext, dataGeneration: string): void {
     context.runTransaction(() => {
-        beginRestoreRecovery(context);
+        beginRestoreRecovery(context, getPreference(context.db, DATA_GENERATION) !== null);
         setPreference(context, PULL_CURSOR, '');
         setPreference(context, DATA_GENERATION, dataGeneration);
     });

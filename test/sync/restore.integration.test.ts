@@ -1,8 +1,10 @@
+import { eq } from 'drizzle-orm';
 import { waitUntil } from '../../dev/launcher/waitUntil';
 import { attachAudio, getAudioPath } from '../../src/services/account/scoreAudio';
 import { openScoreModel } from '../../src/services/account/scoreModel';
 import { setPreference } from '../../src/storage/preferences';
 import { findRecord } from '../../src/storage/records';
+import { preferences } from '../../src/storage/schema';
 import { deleteRecords, saveRecord, saveRecords, updateRecord } from '../../src/sync/edits';
 import { KEEP_ALL_OFFLINE } from '../../src/sync/files/filePreferences';
 import { listNotices } from '../../src/sync/notices';
@@ -288,5 +290,29 @@ test('does not let a recording that a stale device uploads again replace a later
     await syncInOrder(staleTablet);
 
     expect(await pullServerView(owner.api)).toEqual(expectedView);
+    await expectConvergence();
+});
+
+test('sends nothing and loses nothing after an upgrade from a version without the data generation', async () => {
+    const { phone, editor, editorUser, workspaceId } = await createEnsemble();
+    const [scoreId, deletedScoreId] = [
+        await shareNewScore(phone, workspaceId),
+        await shareNewScore(phone, workspaceId),
+    ];
+    await attachRecording(phone, scoreId, [1]);
+    await syncInOrder(phone, editor);
+    for (const fields of [{ workspaceId, scoreId }, { scoreId }, { scoreId: deletedScoreId }]) {
+        saveRecord(editor.account, 'annotation', draftAnnotation(editorUser.id, fields));
+    }
+    await syncInOrder(editor);
+    deleteRecords(phone.account, 'score', [deletedScoreId]);
+    await syncInOrder(phone);
+
+    for (const device of [phone, editor]) {
+        device.account.db.delete(preferences).where(eq(preferences.key, 'sync.dataGeneration')).run();
+        device.proxy.exchanges.length = 0;
+        await syncInOrder(device);
+        expect([listPushedOps(device), listNotices(device.account.db)]).toEqual([[], []]);
+    }
     await expectConvergence();
 });

@@ -11,6 +11,7 @@ import {
     createSnapshot,
     deleteQueuedSnapshotRecords,
     deleteSnapshotRecords,
+    deleteWithdrawnSnapshotRecords,
     hasSnapshot,
     listLostRecords,
     updateSnapshotRecords,
@@ -18,13 +19,16 @@ import {
 } from './snapshot';
 
 const IS_REPLAY_DUE = definePreference('sync.isReplayDue', false);
+/** False on a device that has only stored its first data generation, which says nothing about a restore. */
+const HAS_SEEN_RESTORE = definePreference('sync.hasSeenRestore', false);
 
 // No replay depends on these, so their frequent changes do not cause a scan of the deferred copies.
 const LEAF_ENTITIES: readonly EntityName[] = ['annotation', 'practiceState', 'rehearsal'];
 
 /** Call it in the transaction that resets the pull cursor. */
-export function beginRestoreRecovery(store: LocalStore): void {
+export function beginRestoreRecovery(store: LocalStore, hasSeenRestore: boolean): void {
     createSnapshot(store);
+    setPreference(store, HAS_SEEN_RESTORE, hasSeenRestore);
     setPreference(store, IS_REPLAY_DUE, true);
 }
 
@@ -92,6 +96,9 @@ export function replayLostRecords(context: SyncContext): void {
     if (getPreference(context.db, IS_REPLAY_DUE)) {
         context.runTransaction(() => {
             ENTITY_NAMES.forEach((entity) => replayEntity(context, entity));
+            if (!getPreference(context.db, HAS_SEEN_RESTORE)) {
+                deleteWithdrawnSnapshotRecords(context.db);
+            }
             setPreference(context, IS_REPLAY_DUE, false);
         });
     }

@@ -43,6 +43,11 @@ export function deleteQueuedSnapshotRecords(db: Database): void {
     db.run(sql`delete from snapshot_records where entity_id in (select entity_id from outbox_ops)`);
 }
 
+/** Only a restore can have undone the user's access by mistake. Otherwise the device must not keep these records. */
+export function deleteWithdrawnSnapshotRecords(db: Database): void {
+    db.delete(snapshotRecords).where(eq(snapshotRecords.isWithdrawn, true)).run();
+}
+
 export function hasSnapshot(db: Database): boolean {
     return db.select({ entityId: snapshotRecords.entityId }).from(snapshotRecords).limit(1).get() !== undefined;
 }
