@@ -48,15 +48,17 @@ export function buildStrokePath(points: readonly Point[], scale: number): string
     if (points.length === 0) {
         return '';
     }
-    const formatPoint = (x: number, y: number): string => `${Math.round(x * scale)} ${Math.round(y * scale)}`;
-    let pathData = `M${formatPoint(points[0].x, points[0].y)}`;
+    const { round } = Math;
+    let pathData = `M${round(points[0].x * scale)} ${round(points[0].y * scale)}`;
     for (let index = 1; index < points.length - 1; index++) {
         const { x, y } = points[index];
         const next = points[index + 1];
-        pathData += `Q${formatPoint(x, y)} ${formatPoint((x + next.x) / 2, (y + next.y) / 2)}`;
+        const middleX = round(((x + next.x) / 2) * scale);
+        const middleY = round(((y + next.y) / 2) * scale);
+        pathData += `Q${round(x * scale)} ${round(y * scale)} ${middleX} ${middleY}`;
     }
     const last = points[points.length - 1];
-    return `${pathData}L${formatPoint(last.x, last.y)}`;
+    return `${pathData}L${round(last.x * scale)} ${round(last.y * scale)}`;
 }
 
 /** A rounded rectangle in display units. */

@@ -11,13 +11,25 @@ const SCORE_VERSION = sql`json_extract(anchor, '$.scoreVersion')`;
 
 // `anchor` and `payload` hold JSON already. They are concatenated, because SQLite's JSON functions would parse them.
 const RECORD_JSON = sql`concat(
-    '{"id":', json_quote(id), ',"scoreId":', json_quote(score_id), ',"authorId":', json_quote(author_id),
-    ',"visibility":', json_quote(visibility), ',"workspaceId":', json_quote(workspace_id),
-    ',"type":', json_quote(type), ',"color":', json_quote(color), ',"updatedAt":', json_quote(updated_at),
-    ',"anchor":', anchor, ',"payload":', payload, '}'
+    '[', json_array(id, author_id, visibility, workspace_id, type, color, updated_at), ',', anchor, ',', payload, ']'
 )`;
 
 export type LiveAnnotationRecord = Omit<AnnotationRecord, 'deleted'>;
+
+/** A row of `RECORD_JSON`. Field names would make it half as long again. */
+type RecordRow = readonly [
+    columns: readonly [
+        id: string,
+        authorId: string,
+        visibility: AnnotationRecord['visibility'],
+        workspaceId: string | null,
+        type: AnnotationRecord['type'],
+        color: string,
+        updatedAt: string,
+    ],
+    anchor: AnnotationRecord['anchor'],
+    payload: AnnotationRecord['payload'],
+];
 
 export interface EditionFilter {
     readonly scoreId: string;
@@ -36,7 +48,12 @@ function readAsJson<Row>(db: Database, rowJson: SQL, query: SQL): Row[] {
 }
 
 function readRecords(db: Database, scoreId: string, condition: SQL): LiveAnnotationRecord[] {
-    return readAsJson(db, RECORD_JSON, selectLiveRows(sql`*`, scoreId, condition));
+    const rows = readAsJson<RecordRow>(db, RECORD_JSON, selectLiveRows(sql`*`, scoreId, condition));
+    // Destructured by index, since an array pattern would create an iterator for each row.
+    return rows.map(({ 0: columns, 1: anchor, 2: payload }) => {
+        const { 0: id, 1: authorId, 2: visibility, 3: workspaceId, 4: type, 5: color, 6: updatedAt } = columns;
+        return { id, scoreId, authorId, visibility, workspaceId, type, color, updatedAt, anchor, payload };
+    });
 }
 
 function isOnCurrentEdition({ editionVersion }: EditionFilter): SQL {
