@@ -29,8 +29,8 @@ function restoreSnapshot({ capi, wasm }: Sqlite3Static, database: Database, snap
 }
 
 /** Wraps the connection so that each task that changes rows is followed by one snapshot. */
-function persistChanges(database: Database, saveSnapshot: () => void): SqlConnection {
-    const connection = createSqliteConnection(database);
+function persistChanges(sqlite: Sqlite3Static, database: Database, saveSnapshot: () => void): SqlConnection {
+    const connection = createSqliteConnection(sqlite, database);
     let savedChangeCount = database.changes(true);
 
     function saveIfChanged(): void {
@@ -65,7 +65,7 @@ export async function createBrowserDatabases(): Promise<DatabaseProvider> {
             if (snapshot) {
                 restoreSnapshot(sqlite, database, snapshot);
             }
-            return persistChanges(database, () => {
+            return persistChanges(sqlite, database, () => {
                 void set(databaseName, sqlite.capi.sqlite3_js_db_export(database), snapshotStore);
             });
         },

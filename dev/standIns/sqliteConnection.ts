@@ -1,8 +1,27 @@
-import type { Database, PreparedStatement } from '@sqlite.org/sqlite-wasm';
+import type { Database, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { SqlConnection, SqlResult, SqlValue } from '../../src/device/database';
 
+const textDecoder = new TextDecoder('utf-8', { ignoreBOM: true });
+
 /** Adapts a sqlite-wasm database, in the browser or under Node, to the app's connection interface. */
-export function createSqliteConnection(database: Database): SqlConnection {
+export function createSqliteConnection({ capi }: Sqlite3Static, database: Database): SqlConnection {
+    // A phone converts text natively. sqlite-wasm's own conversion first looks for its end in a JavaScript loop.
+    function readValue(statement: PreparedStatement, columnIndex: number): SqlValue {
+        return capi.sqlite3_column_type(statement, columnIndex) === capi.SQLITE_TEXT
+            ? textDecoder.decode(statement.getBlob(columnIndex) ?? undefined)
+            : (statement.get(columnIndex) as SqlValue);
+    }
+
+    function readArray(statement: PreparedStatement): SqlValue[] {
+        return Array.from({ length: statement.columnCount }, (_, columnIndex) => readValue(statement, columnIndex));
+    }
+
+    function readObject(statement: PreparedStatement): Record<string, SqlValue> {
+        return Object.fromEntries(
+            statement.getColumnNames([]).map((name, columnIndex) => [name, readValue(statement, columnIndex)]),
+        );
+    }
+
     // Not kept prepared: sqlite-wasm never frees a database that is closed with a statement still open.
     function getLastInsertRowId(): number {
         return Number(database.selectValue('SELECT last_insert_rowid()'));
@@ -29,9 +48,8 @@ export function createSqliteConnection(database: Database): SqlConnection {
     }
 
     return {
-        queryObjects: (sql, parameters) =>
-            runStatement(sql, parameters, (statement) => statement.get({}) as Record<string, SqlValue>),
-        queryArrays: (sql, parameters) => runStatement(sql, parameters, (statement) => statement.get([]) as SqlValue[]),
+        queryObjects: (sql, parameters) => runStatement(sql, parameters, readObject),
+        queryArrays: (sql, parameters) => runStatement(sql, parameters, readArray),
         close: () => database.close(),
     };
 }

@@ -50,7 +50,7 @@ function createMemoryDatabases(sqlite: Sqlite3Static, databases: Map<string, Dat
             const database = databases.get(databaseName) ?? new sqlite.oo1.DB(':memory:');
             databases.set(databaseName, database);
             // Closing would discard an in-memory database, so the connection only refuses further queries.
-            const connection = createSqliteConnection(database);
+            const connection = createSqliteConnection(sqlite, database);
             let isClosed = false;
             const getConnection = (): SqlConnection => {
                 if (isClosed) {
