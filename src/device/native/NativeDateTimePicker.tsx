@@ -1,11 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns';
+import { useCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, Text } from 'react-native';
-import { createThemedStyles, opacities, radii, sizes, spacing, typography, useTheme } from '../../theme';
+import { createThemedStyles, maxFontScales, opacities, radii, sizes, spacing, typography, useTheme } from '../../theme';
 import type { DateTimePickerProps } from '../DeviceServices';
 
-const VALUE_FORMATS = { date: 'EEE d MMM yyyy', time: 'p' };
+const DATE_FORMAT = 'EEE d MMM yyyy';
 
 function IosDateTimePicker({ onChange, ...pickerProps }: DateTimePickerProps): ReactElement {
     const { colors, isDark } = useTheme();
@@ -29,7 +30,10 @@ function AndroidDateTimePicker({
     onChange,
 }: DateTimePickerProps): ReactElement {
     const styles = useStyles();
-    const formattedValue = format(value, VALUE_FORMATS[mode]);
+    // The dialog reads this setting itself. Hermes's Intl follows only the locale.
+    const [{ uses24hourClock }] = useCalendars();
+    const timeFormat = uses24hourClock ? 'HH:mm' : 'h:mm a';
+    const formattedValue = format(value, mode === 'time' ? timeFormat : DATE_FORMAT);
     return (
         <Pressable
             role="button"
@@ -44,7 +48,9 @@ function AndroidDateTimePicker({
             }
             style={({ pressed }) => [styles.control, pressed && styles.pressed]}
         >
-            <Text style={styles.value}>{formattedValue}</Text>
+            <Text maxFontSizeMultiplier={maxFontScales.content} style={styles.value}>
+                {formattedValue}
+            </Text>
         </Pressable>
     );
 }
