@@ -5,7 +5,7 @@ import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 import { FormSubmit } from '../../components/app/FormSubmit';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, NEW_PASSWORD_INPUT } from '../../components/app/inputPresets';
-import { Banner, Button, FormTextField, Screen, SegmentedControl, Text } from '../../components/ui';
+import { Banner, Button, FormTextField, Screen, SegmentedControl, Text, useIsStackedLayout } from '../../components/ui';
 import { useServerForm } from '../../hooks/account/useServerForm';
 import { useSession, useSessionState } from '../../hooks/useSession';
 import {
@@ -68,12 +68,12 @@ export function SignInScreen(): ReactElement {
         form.clearErrors();
     }
 
-    const { width, height } = useWindowDimensions();
-    const isLandscapePhone = width >= sizes.readableWidth && height < MIN_STACKED_WINDOW_HEIGHT;
+    const { height } = useWindowDimensions();
+    const isSideBySide = !useIsStackedLayout(sizes.readableWidth) && height < MIN_STACKED_WINDOW_HEIGHT;
 
     return (
         <Screen>
-            <View style={[styles.page, isLandscapePhone && styles.sideBySide]}>
+            <View style={[styles.page, isSideBySide && styles.sideBySide]}>
                 <Wordmark />
                 <View style={styles.form}>
                     {expiredUser && (

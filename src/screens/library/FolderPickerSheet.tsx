@@ -1,11 +1,11 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, ButtonRow, ChoiceRow, Icon, RowGroup, Sheet, useIsStackedLayout } from '../../components/ui';
+import { Button, ButtonRow, ChoiceRow, Icon, RowGroup, Sheet } from '../../components/ui';
 import { useFolderTree } from '../../hooks/library/useLibraryQueries';
 import { useAccount } from '../../hooks/useAccount';
 import { groupFoldersByParent, readFolderTree, type Folder, type FolderTree } from '../../storage/library/folderTree';
-import { MaxFontScaleContext, maxFontScales, sizes, spacing } from '../../theme';
+import { MaxFontScaleContext, maxFontScales, sizes, spacing, useFontScale } from '../../theme';
 import { promptNewFolder } from './libraryDialogs';
 
 const MAX_INDENTED_DEPTH = 6;
@@ -40,7 +40,7 @@ export function FolderPickerSheet({
     const [chosenId, setChosenId] = useState(initialFolderId);
     const [revealedId, setRevealedId] = useState(initialFolderId);
     const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-    const isStacked = useIsStackedLayout();
+    const fontScale = useFontScale();
     const selectedId = tree.get(chosenId ?? '')?.id ?? null;
 
     const indentedFolders = flattenTree(tree, excludedFolderIds);
@@ -69,7 +69,7 @@ export function FolderPickerSheet({
             title={title}
             subtitle={subtitle}
             layout="list"
-            listHeight={isStacked ? sizes.maxSheetListHeight : (indentedFolders.length + SPARE_ROW_COUNT) * ROW_PITCH}
+            listHeight={(indentedFolders.length + SPARE_ROW_COUNT) * ROW_PITCH * fontScale}
             onClose={onClose}
             footer={
                 <MaxFontScaleContext value={maxFontScales.bar}>
