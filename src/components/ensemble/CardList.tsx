@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
 import { useSyncRefreshControl } from '../app/useSyncRefreshControl';
-import { LoadingState, useCardColumnCount } from '../ui';
+import { FlashListCell, LoadingState, useCardColumnCount } from '../ui';
 import { FirstSyncBanner } from './FirstSyncBanner';
 
 const CELL_PADDING = spacing.cardGap / 2;
@@ -36,6 +36,7 @@ export function CardList<Item>({
 
     return (
         <FlashList
+            CellRendererComponent={FlashListCell}
             data={items}
             numColumns={columnCount}
             keyExtractor={getKey}

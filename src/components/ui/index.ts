@@ -9,6 +9,7 @@ export { Chip } from './Chip';
 export { ChoiceIndicator, ChoiceRow } from './ChoiceRow';
 export { showChoiceDialog, showConfirmDialog, showMessageDialog, showPromptDialog } from './dialogs';
 export { FieldError } from './FieldError';
+export { FlashListCell } from './FlashListCell';
 export { FormTextField } from './FormTextField';
 export { playHaptic } from './haptics';
 export { Icon, type IconName } from './Icon';

@@ -12,6 +12,7 @@ import {
     Button,
     Card,
     EmptyState,
+    FlashListCell,
     Icon,
     Screen,
     ScreenTitle,
@@ -51,6 +52,7 @@ export function RecentlyDeletedScreen(): ReactElement {
     return (
         <Screen onBack={navigation.goBack} isScrollable={false}>
             <FlashList
+                CellRendererComponent={FlashListCell}
                 data={entries}
                 keyExtractor={(entry) => entry.id}
                 renderItem={({ item }) => <DeletedEntryCard entry={item} />}

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSyncRefreshControl } from '../../../components/app/useSyncRefreshControl';
-import { useCardColumnCount, useIsStackedLayout } from '../../../components/ui';
+import { FlashListCell, useCardColumnCount, useIsStackedLayout } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
 import type { LibraryListing, LibraryLocation } from '../../../services/library/libraryListing';
 import type { ScoreSummary } from '../../../storage/library/scoreLists';
@@ -39,6 +39,7 @@ export function LibraryList({
 
     return (
         <FlashList
+            CellRendererComponent={FlashListCell}
             data={buildLibraryRows(listing, location.kind === 'folder' && folderId === null, columns)}
             renderItem={({ item }) => (
                 <LibraryRowView

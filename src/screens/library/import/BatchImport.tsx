@@ -8,6 +8,7 @@ import {
     Banner,
     Button,
     ButtonRow,
+    FlashListCell,
     ProgressBar,
     RowGroup,
     Screen,
@@ -60,6 +61,7 @@ export function BatchImport({ session }: { readonly session: ImportSession }): R
             footer={<BatchFooter session={session} />}
         >
             <FlashList
+                CellRendererComponent={FlashListCell}
                 data={items}
                 renderItem={({ item, index }) => (
                     <ImportItemCard

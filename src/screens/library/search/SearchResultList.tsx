@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { formatCount } from '../../../components/app/formatCount';
-import { EmptyState, ErrorState, LoadingState, Text, useCardColumnCount } from '../../../components/ui';
+import { EmptyState, ErrorState, FlashListCell, LoadingState, Text, useCardColumnCount } from '../../../components/ui';
 import { useSearchResults } from '../../../hooks/library/useLibraryQueries';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLocalMutation } from '../../../hooks/useLocalMutation';
@@ -64,6 +64,7 @@ export function SearchResultList({ query, onClear }: SearchResultListProps): Rea
     const { results, hasMore } = data;
     return (
         <FlashList
+            CellRendererComponent={FlashListCell}
             ref={listRef}
             data={splitIntoRows(results, columnCount)}
             keyExtractor={(row) => row[0].id}
