@@ -45,7 +45,7 @@ export interface SystemRequest extends Viewport {
 }
 
 function createContext({ selection, slots, frame, width, overlays }: SystemRequest): SystemContext {
-    const horizontalLayout = placeMeasures(selection, slots, frame.staffLeft, width);
+    const horizontalLayout = placeMeasures(selection, slots, frame, width);
     const parts = placeParts(selection, horizontalLayout, frame, overlays);
     return {
         width: horizontalLayout.width,

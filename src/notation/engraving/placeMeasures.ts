@@ -3,7 +3,7 @@ import { createRestSpring, endsMovement, measureSlot } from '../layout/measureSl
 import { TIGHT_DENSITY } from '../layout/measureSpacing';
 import type { PartSelection } from '../layout/partSelection';
 import { getSpringLength, solveStretch, sumSpringLengths } from '../layout/springs';
-import { SIDE_MARGIN } from '../layout/systemFrame';
+import type { SystemFrame } from '../layout/systemFrame';
 import type { MeasureRange } from './engravedSystem';
 import type { PlacedMeasure } from './systemContext';
 
@@ -37,11 +37,11 @@ function getSlotSpacing(
         : selection.getSpacing(firstMeasure);
 }
 
-/** Justifies the slots of one system between `staffLeft` and the right margin. */
+/** Justifies the slots of one system within its frame. */
 export function placeMeasures(
     selection: PartSelection,
     slots: readonly MeasureRange[],
-    staffLeft: number,
+    { staffLeft, rightMargin }: SystemFrame,
     requestedWidth: number,
 ): HorizontalLayout {
     const summaries = selection.score.header.measures;
@@ -50,7 +50,7 @@ export function placeMeasures(
     const { courtesy } = slotWidths[slots.length - 1];
     const fixedWidth = slotWidths.reduce(
         (sum, { end }, index) => sum + startWidths[index] + end,
-        staffLeft + courtesy + SIDE_MARGIN,
+        staffLeft + courtesy + rightMargin,
     );
     const spacings = slots.map((slot) => getSlotSpacing(selection, slot, requestedWidth - fixedWidth));
     const springs = spacings.flatMap((spacing) => spacing.springs);

@@ -1,5 +1,6 @@
 import { toDisplayUnits } from '../fonts/glyphs';
 import { measureText, TEXT_ASCENT, type TextFont, wrapText } from '../fonts/textMetrics';
+import { computeSideMargin } from '../layout/systemFrame';
 import type { ScoreHeader } from '../model';
 import type { Drawing, TextRun } from './displayList';
 
@@ -15,7 +16,8 @@ interface BlockStyle {
 
 // The block keeps its size when the staff size changes. The lengths below are in this unit.
 const UNIT_PX = 7.2;
-const MARGIN = 2;
+const INDENT = 1;
+const CREDITS_GAP = 2;
 const TOP_MARGIN = 1.5;
 const BLOCK_GAP = 0.6;
 const LINE_HEIGHT = 1.22;
@@ -39,7 +41,8 @@ function repeatsTitle(subtitle: string, title: string): boolean {
 
 export function engraveTitleBlock({ title, subtitle, composer, lyricist }: ScoreTitles, widthPx: number): Drawing {
     const width = Math.max(MIN_WIDTH, widthPx / UNIT_PX);
-    const textWidth = width - 2 * MARGIN;
+    const margin = computeSideMargin(width) + INDENT;
+    const textWidth = width - 2 * margin;
     const texts: TextRun[] = [];
 
     /** Returns the y below the block. */
@@ -47,7 +50,7 @@ export function engraveTitleBlock({ title, subtitle, composer, lyricist }: Score
         const { font, fontSize, alignment } = style;
         const lines = wrapBlock(text, style, maxWidth);
         lines.forEach((line, index) => {
-            const x = MARGIN + (textWidth - measureText(line, font, fontSize)) * alignment;
+            const x = margin + (textWidth - measureText(line, font, fontSize)) * alignment;
             const y = toDisplayUnits(top + (index * LINE_HEIGHT + TEXT_ASCENT) * fontSize);
             texts.push({ text: line, x: [toDisplayUnits(x)], y, font, fontSize: toDisplayUnits(fontSize) });
         });
@@ -56,7 +59,7 @@ export function engraveTitleBlock({ title, subtitle, composer, lyricist }: Score
 
     const titleBottom = addBlock(title, TITLE, TOP_MARGIN, textWidth);
     const creditsTop = addBlock(repeatsTitle(subtitle, title) ? '' : subtitle, SUBTITLE, titleBottom, textWidth);
-    const creditWidth = composer && lyricist ? (textWidth - MARGIN) / 2 : textWidth;
+    const creditWidth = composer && lyricist ? (textWidth - CREDITS_GAP) / 2 : textWidth;
     const height = Math.max(
         addBlock(lyricist, LYRICIST, creditsTop, creditWidth),
         addBlock(composer, COMPOSER, creditsTop, creditWidth),

@@ -7,7 +7,7 @@ import { breakSystems } from './breakSystems';
 import { LruCache } from './lruCache';
 import { listSlots, measureSlot } from './measureSlots';
 import { selectParts } from './partSelection';
-import { computeSystemFrame, SIDE_MARGIN } from './systemFrame';
+import { computeSystemFrame } from './systemFrame';
 import { divideIntoWindows, findRangeIndex, joinSlots } from './windows';
 
 export const DEFAULT_STAFF_SPACE_PX = 7.2;
@@ -59,8 +59,9 @@ export function createScoreLayout(score: Score, options: ScoreLayoutOptions): Sc
         const startIndices = breakSystems(
             windowSlots.map((slot) => measureSlot(selection, slot)),
             {
-                firstWidth: width - SIDE_MARGIN - (window.firstMeasure === 1 ? firstFrame : laterFrame).staffLeft,
-                width: width - SIDE_MARGIN - laterFrame.staffLeft,
+                firstWidth:
+                    width - laterFrame.rightMargin - (window.firstMeasure === 1 ? firstFrame : laterFrame).staffLeft,
+                width: width - laterFrame.rightMargin - laterFrame.staffLeft,
             },
         );
         return joinSlots(windowSlots, startIndices);

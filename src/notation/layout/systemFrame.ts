@@ -3,7 +3,11 @@ import type { GroupSymbol } from '../model';
 import { listPartNames } from './partNames';
 import type { PartSelection } from './partSelection';
 
-export const SIDE_MARGIN = 1;
+// A phone gives nearly its whole width to the music. Beyond that width, the margins grow to those of a page.
+const MIN_SIDE_MARGIN = 1;
+const MAX_SIDE_MARGIN = 3.5;
+const MIN_WIDTH_TO_WIDEN_MARGINS = 80;
+const SIDE_MARGIN_GROWTH_RATIO = 0.04;
 export const PART_NAME_FONT_SIZE = 1.6;
 export const PART_NAME_GAP = 0.5;
 const GROUP_SYMBOL_WIDTHS: Readonly<Record<GroupSymbol, number>> = {
@@ -30,7 +34,7 @@ export interface StaffGroup {
     readonly offset: number;
 }
 
-/** What stands to the left of the staves. */
+/** What stands beside the staves. */
 export interface SystemFrame {
     readonly groups: readonly StaffGroup[];
     readonly groupsWidth: number;
@@ -38,6 +42,12 @@ export interface SystemFrame {
     readonly names: readonly (readonly string[])[];
     readonly areNamesInMargin: boolean;
     readonly staffLeft: number;
+    readonly rightMargin: number;
+}
+
+export function computeSideMargin(width: number): number {
+    const growth = Math.max(0, width - MIN_WIDTH_TO_WIDEN_MARGINS) * SIDE_MARGIN_GROWTH_RATIO;
+    return Math.min(MIN_SIDE_MARGIN + growth, MAX_SIDE_MARGIN);
 }
 
 /** Each group stands to the left of the larger groups that it is part of. */
@@ -78,11 +88,14 @@ export function computeSystemFrame(selection: PartSelection, width: number, isFi
         (lines, index) => lines.length <= MAX_NAME_LINE_COUNT && lines.join(' ') === names[index],
     );
     const namesWidth = areNamesInMargin ? Math.max(0, ...wrappedNames.flat().map(measureName)) : 0;
+    const sideMargin = computeSideMargin(width);
+    const labelsWidth = groupsWidth + (namesWidth && namesWidth + PART_NAME_GAP);
     return {
         groups,
         groupsWidth,
         names: areNamesInMargin ? wrappedNames : names.map((name) => (name ? [name] : [])),
         areNamesInMargin,
-        staffLeft: Math.max(SIDE_MARGIN, SIDE_MARGIN / 2 + groupsWidth + (namesWidth && namesWidth + PART_NAME_GAP)),
+        staffLeft: sideMargin + Math.max(0, labelsWidth - MIN_SIDE_MARGIN / 2),
+        rightMargin: sideMargin,
     };
 }

@@ -1,7 +1,7 @@
 import { measureText } from '../../fonts/textMetrics';
 import { ABOVE } from '../../layout/staffGeometry';
 import { setText } from '../../layout/symbols/inlineText';
-import { PART_NAME_FONT_SIZE, PART_NAME_GAP, SIDE_MARGIN } from '../../layout/systemFrame';
+import { PART_NAME_FONT_SIZE, PART_NAME_GAP } from '../../layout/systemFrame';
 import { type Canvas, getTextExtent } from '../canvas';
 import type { PlacedPart, SystemContext } from '../systemContext';
 
@@ -23,7 +23,7 @@ export function drawPartNameAboveStaff(
         return;
     }
     const indentedLeft = frame.staffLeft + ABOVE_STAFF_INDENT;
-    const text = setText(nameLines[0], 'serif', ABOVE_STAFF_FONT_SIZE, width - indentedLeft - SIDE_MARGIN);
+    const text = setText(nameLines[0], 'serif', ABOVE_STAFF_FONT_SIZE, width - indentedLeft - frame.rightMargin);
     const findBaseline = (x: number): number =>
         staff.findFreeBaseline(ABOVE, getTextExtent(text, x), ABOVE_STAFF_PADDING);
     // High notes at the start of the system would lift the name away from its staff, so it may move over the clef.
