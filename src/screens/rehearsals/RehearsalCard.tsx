@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns';
+import { useCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../components/app/formatCount';
@@ -18,7 +19,8 @@ interface RehearsalCardProps {
 export function RehearsalCard({ rehearsal, now, onPress }: RehearsalCardProps): ReactElement {
     const { title, startsAt, location, setlistName, items } = rehearsal;
     const period = getPeriod(rehearsal, now);
-    const timeRange = formatTimeRange(rehearsal);
+    const [{ uses24hourClock }] = useCalendars();
+    const timeRange = formatTimeRange(rehearsal, uses24hourClock);
     const label = [title, formatLongDate(new Date(startsAt), now), timeRange, location, setlistName]
         .filter(Boolean)
         .join(', ');

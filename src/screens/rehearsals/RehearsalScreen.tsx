@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/app/OfflineBanner';
@@ -53,6 +54,7 @@ function RehearsalContent({ rehearsal, navigation }: RehearsalContentProps): Rea
     const account = useAccount();
     const { sharing } = useDeviceServices();
     const now = useCurrentTime();
+    const [{ uses24hourClock }] = useCalendars();
     const setlist = useSetlist(rehearsal.setlistId).data;
     const { id: rehearsalId, title, workspace, startsAt, durationMin, location, seriesId, items, notes } = rehearsal;
 
@@ -98,7 +100,7 @@ function RehearsalContent({ rehearsal, navigation }: RehearsalContentProps): Rea
                     icon="time-outline"
                     title={formatLongDate(new Date(startsAt), now)}
                     titleVariant="bodyStrong"
-                    subtitle={joinDetails(formatTimeRange(rehearsal), formatMinutes(durationMin))}
+                    subtitle={joinDetails(formatTimeRange(rehearsal, uses24hourClock), formatMinutes(durationMin))}
                 />
                 {location !== '' && <Row icon="location-outline" title="Location" subtitle={location} />}
                 {setlist && (

@@ -1,4 +1,4 @@
-import { groupSchedule } from './rehearsalSchedule';
+import { formatTimeRange, groupSchedule } from './rehearsalSchedule';
 
 // A Wednesday.
 const NOW = new Date('2027-01-13T19:30');
@@ -28,4 +28,12 @@ test('groups past rehearsals from the most recent', () => {
         ['Earlier in January', '2027-01-02T19:00'],
         ['December 2026', '2026-12-17T19:00'],
     ]);
+});
+
+test.each([
+    [true, /^19.00 – 21.00$/],
+    [false, /7.00 – 9.00/],
+])('with uses24hourClock=%s writes an evening as %s', (uses24hourClock, expectedText) => {
+    const slot = { startsAt: new Date(2030, 0, 10, 19).toISOString(), durationMin: 120 };
+    expect(formatTimeRange(slot, uses24hourClock)).toMatch(expectedText);
 });

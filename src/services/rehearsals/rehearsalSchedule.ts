@@ -76,10 +76,12 @@ export function groupSchedule<Slot extends TimeSlot>(
 
 const TRAILING_DAY_PERIOD = /\s[^\d\s]+$/;
 
-/** Follows the device's 12- or 24-hour convention and names a shared day period once: "7:00 – 9:00 PM". */
-export function formatTimeRange(slot: TimeSlot): string {
+/** Names a shared day period once: "7:00 – 9:00 PM". A null `uses24hourClock` leaves the convention to the locale. */
+export function formatTimeRange(slot: TimeSlot, uses24hourClock: boolean | null): string {
+    const hourCycle = uses24hourClock ? 'h23' : 'h12';
+    const clockOptions = uses24hourClock === null ? {} : ({ hourCycle } as const);
     const [startText, endText] = [new Date(slot.startsAt), getEndTime(slot)].map((time) =>
-        time.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' }),
+        time.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit', ...clockOptions }),
     );
     const dayPeriod = TRAILING_DAY_PERIOD.exec(startText)?.[0];
     const isDayPeriodShared = dayPeriod !== undefined && endText.endsWith(dayPeriod);
