@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { createUser } from './support/users';
 import {
@@ -9,7 +9,9 @@ import {
     getButton,
     getCenter,
     getMarks,
+    goToMeasure,
     locateMeasure,
+    rotateDevice,
     selectAudience,
     selectTool,
     showOnlyPart,
@@ -35,6 +37,14 @@ async function addSelectedText(page: Page) {
     return getMarks(page, 'text');
 }
 
+/** True if the top and bottom edge of the element are both on the screen and under nothing else. */
+function isUncovered(locator: Locator) {
+    return locator.evaluate((element) => {
+        const { left, width, top, bottom } = element.getBoundingClientRect();
+        return [top + 1, bottom - 1].every((y) => document.elementFromPoint(left + width / 2, y) === element);
+    });
+}
+
 async function openLayers(page: Page) {
     await getButton(page, 'View options').click();
     await getButton(page, 'Marks and layers').click();
@@ -50,6 +60,25 @@ test('text is edited in place', async ({ openDevice }) => {
     await getButton(page, 'Save').click();
     await expect(getMarks(page, 'text')).toHaveText(['no breath']);
 });
+
+for (const measure of [13, 22]) {
+    test(`text being typed at measure ${measure} stays in view after a rotation`, async ({ openDevice }) => {
+        const page = await openDevice(await createUser());
+        await importStudy(page);
+        await goToMeasure(page, '13');
+        await selectTool(page, 'Text');
+        await tapPoint(page, await locateStudyNote(page, measure, 0));
+        const field = page.getByRole('textbox', { name: 'Mark text' });
+        await field.fill('breathe');
+
+        for (let rotationCount = 0; rotationCount < 2; rotationCount++) {
+            await rotateDevice(page);
+            await waitUntilStable(field);
+            await expect.poll(() => isUncovered(field)).toBe(true);
+        }
+        await expect(field).toHaveValue('breathe');
+    });
+}
 
 test('text that is set to all parts shows on another part', async ({ openDevice }) => {
     const page = await openDevice(await createUser());

@@ -1,7 +1,8 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ShapeLayer } from '../../../components/score/ShapeLayer';
 import type { MountedSystem, ScoreInsets, ScoreScroll } from '../../../components/score/scoreViewTypes';
+import { useStableCallback } from '../../../components/ui';
 import { doRangesOverlap, getAnnotationRange } from '../../../notation/anchors/annotationIndex';
 import { resolveHighlight } from '../../../notation/anchors/highlights';
 import { findAnchorNote, findMeasureBounds } from '../../../notation/anchors/measureBox';
@@ -24,6 +25,14 @@ export function EditorViews({ editor, systems, staffSpacePx, scroll, insets }: E
     const { settings, drawing, text, selection } = editor;
     const { draft } = text;
     const draftSystem = draft && systems.find(({ system }) => findMeasureBounds(system, draft.content.anchor.measure));
+
+    // A rotation keeps the top of the screen, which can leave the text being typed far below it.
+    const widthPx = systems.at(0)?.system.widthPx;
+    const revealDraft = useStableCallback(editor.revealDraft);
+    useEffect(() => {
+        revealDraft();
+    }, [widthPx, revealDraft]);
+
     return (
         <>
             {systems.map((placedSystem) => (

@@ -72,12 +72,16 @@ export function InlineTextInput({
 
     const { scrollRef, offset, viewportHeight } = scroll;
     useEffect(() => {
-        const lowestOffset = top + height + VISIBLE_MARGIN - (viewportHeight.get() - insets.bottom);
-        const highestOffset = top - insets.top - spacing.sm;
-        const y = Math.min(Math.max(offset.get(), lowestOffset), highestOffset);
-        if (y !== offset.get()) {
-            scrollRef.current?.scrollTo({ y, animated: true });
-        }
+        // After a reflow, the score view restores its own position until the next frame.
+        const frameId = requestAnimationFrame(() => {
+            const lowestOffset = top + height + VISIBLE_MARGIN - (viewportHeight.get() - insets.bottom);
+            const highestOffset = top - insets.top - spacing.sm;
+            const y = Math.min(Math.max(offset.get(), lowestOffset), highestOffset);
+            if (y !== offset.get()) {
+                scrollRef.current?.scrollTo({ y, animated: true });
+            }
+        });
+        return () => cancelAnimationFrame(frameId);
     }, [top, height, insets.top, insets.bottom, scrollRef, offset, viewportHeight]);
 
     return (

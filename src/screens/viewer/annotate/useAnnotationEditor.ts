@@ -49,6 +49,8 @@ export interface AnnotationEditor {
     findAnnotationAt(point: ContentPoint, radiusPx?: number): ScoreAnnotation | null;
     selectAnnotation(annotation: ScoreAnnotation | null): void;
     moveSelection(drag: AnnotationDrag): boolean;
+    /** Scrolls to the text that is being typed, if there is any. */
+    revealDraft(): void;
     undo(): void;
     redo(): void;
 }
@@ -175,6 +177,7 @@ export function useAnnotationEditor({
         findAnnotationAt,
         selectAnnotation,
         moveSelection,
+        revealDraft: () => text.draft && revealAnchor(scoreViewRef.current, text.draft.content.anchor),
         undo: () => text.commitDraft() && revealAnnotation(edits.undo()),
         redo: () => text.commitDraft() && revealAnnotation(edits.redo()),
     };
