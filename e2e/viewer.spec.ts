@@ -179,3 +179,10 @@ test('a B♭ instrument changes the notation, and is remembered', async ({ openD
     await reopenStudy(page);
     expect(await getSystems(page).first().innerHTML()).toBe(transposedDrawing);
 });
+
+test('a screen reader meets the top bar, the music and the toolbar in that order', async ({ openDevice }) => {
+    const page = await openDevice(await createUser());
+    await importStudy(page);
+
+    expect(await page.locator('body').ariaSnapshot()).toMatch(/button "Back".*img "Measures? 1.*button "Annotate"/s);
+});

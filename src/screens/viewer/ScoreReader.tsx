@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MeasureTint } from '../../components/score/MeasureTint';
 import { PedalListener } from '../../components/score/PedalListener';
 import { ScoreView } from '../../components/score/ScoreView';
@@ -37,7 +36,6 @@ interface ScoreReaderProps {
 /** The open score with its bars. It owns the mode, and joins the annotation and practice tools to the score view. */
 export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReaderProps): ReactElement {
     const styles = useStyles();
-    const safeArea = useSafeAreaInsets();
     const isFocused = useIsFocused();
     const scoreViewRef = useRef<ScoreViewHandle>(null);
     const scroll = useScoreScroll();
@@ -123,33 +121,6 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
 
     return (
         <View style={styles.screen} onLayout={onScreenLayout}>
-            <Animated.View style={[styles.score, pinch.previewStyle]}>
-                <ScoreView
-                    ref={scoreViewRef}
-                    score={score}
-                    annotations={editor.annotations}
-                    scroll={scroll}
-                    insets={insets}
-                    topPadding={topPadding}
-                    initialMeasure={params.startMeasure ?? params.loop?.startMeasure}
-                    isAnnotating={isAnnotating}
-                    isScrollEnabled={!isDrawing}
-                    gesture={isDrawing ? editor.drawing.gesture : pinch.gesture}
-                    hiddenAnnotationIds={hiddenAnnotationIds}
-                    renderSystemUnderlay={renderSystemUnderlay}
-                    renderSystemOverlay={practice.renderSystemOverlay}
-                    renderFloatingViews={renderFloatingViews}
-                    onTap={input.onTap}
-                    onDragStart={input.onDragStart}
-                    onDragEnd={input.onDragEnd}
-                    onContentChange={practice.onContentChange}
-                    onTopMeasureChange={(measure) => {
-                        setTopMeasure(measure);
-                        practice.onTopMeasureChange?.(measure);
-                    }}
-                />
-            </Animated.View>
-            <View style={[styles.statusBarCover, { height: safeArea.top }]} />
             <ViewerBars
                 score={score}
                 mode={mode}
@@ -163,7 +134,34 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
                 onScrub={(measure) => scoreViewRef.current?.scrollToMeasure(measure)}
                 onBottomBarLayout={onBottomBarLayout}
                 onBack={onBack}
-            />
+            >
+                <Animated.View style={[styles.score, pinch.previewStyle]}>
+                    <ScoreView
+                        ref={scoreViewRef}
+                        score={score}
+                        annotations={editor.annotations}
+                        scroll={scroll}
+                        insets={insets}
+                        topPadding={topPadding}
+                        initialMeasure={params.startMeasure ?? params.loop?.startMeasure}
+                        isAnnotating={isAnnotating}
+                        isScrollEnabled={!isDrawing}
+                        gesture={isDrawing ? editor.drawing.gesture : pinch.gesture}
+                        hiddenAnnotationIds={hiddenAnnotationIds}
+                        renderSystemUnderlay={renderSystemUnderlay}
+                        renderSystemOverlay={practice.renderSystemOverlay}
+                        renderFloatingViews={renderFloatingViews}
+                        onTap={input.onTap}
+                        onDragStart={input.onDragStart}
+                        onDragEnd={input.onDragEnd}
+                        onContentChange={practice.onContentChange}
+                        onTopMeasureChange={(measure) => {
+                            setTopMeasure(measure);
+                            practice.onTopMeasureChange?.(measure);
+                        }}
+                    />
+                </Animated.View>
+            </ViewerBars>
             {tapMenu.symbolSheet}
             {openSheet && (
                 <ViewerSheets
@@ -185,5 +183,4 @@ export function ScoreReader({ score, params, isTransposed, onBack }: ScoreReader
 const useStyles = createThemedStyles(({ colors }) => ({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.scoreBackground },
     score: { flex: 1, transformOrigin: 'top left' },
-    statusBarCover: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.scoreBackground },
 }));

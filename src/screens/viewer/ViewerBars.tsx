@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { KeyboardAvoidingView, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ReadyScore } from '../../hooks/viewer/useOpenScore';
+import { createThemedStyles } from '../../theme';
 import { ReadingBar } from './ReadingBar';
 import { Scrubber } from './Scrubber';
 import { SlidingBar } from './SlidingBar';
@@ -24,51 +26,62 @@ interface ViewerBarsProps {
     readonly onScrub: (measure: number) => void;
     readonly onBottomBarLayout: (event: LayoutChangeEvent) => void;
     readonly onBack: () => void;
+    readonly children: ReactNode;
 }
 
-/** The current mode's top and bottom bar, drawn over the score. */
+/** The current mode's top and bottom bar, drawn over `children`, which a screen reader meets between them. */
 export function ViewerBars(props: ViewerBarsProps): ReactElement {
     const { score, mode, editor, isVisible, onChangeMode, onOpenSheet } = props;
+    const styles = useStyles();
+    const safeArea = useSafeAreaInsets();
     return (
-        <KeyboardAvoidingView behavior="padding" enabled={editor.text.draft !== null} style={styles.bars}>
-            <SlidingBar edge="top" isVisible={isVisible}>
-                {mode === 'annotate' ? (
-                    <AnnotationBar
-                        editor={editor}
-                        onOpenLayers={() => editor.finishEditing() && onOpenSheet('layers')}
-                        onDone={() => onChangeMode('read')}
-                    />
-                ) : (
-                    <ReadingBar
-                        score={score}
-                        onBack={props.onBack}
-                        onOpenParts={() => onOpenSheet('parts')}
-                        onOpenOptions={() => onOpenSheet('display')}
-                    />
-                )}
-            </SlidingBar>
-            <SlidingBar edge="bottom" isVisible={isVisible} onLayout={props.onBottomBarLayout}>
-                {mode === 'annotate' && <AnnotationPanel editor={editor} />}
-                {getPracticeMode(mode) && props.practicePanel}
-                {mode === 'read' && (
-                    <Toolbar
-                        isTransposed={props.isTransposed}
-                        onAction={(action) => (action === 'share' ? onOpenSheet('share') : onChangeMode(action))}
-                        scrubber={
-                            <Scrubber
-                                measures={score.source.header.measures}
-                                topMeasure={props.topMeasure}
-                                onScrub={props.onScrub}
-                                onOpenGoTo={() => onOpenSheet('goTo')}
-                            />
-                        }
-                    />
-                )}
-            </SlidingBar>
-        </KeyboardAvoidingView>
+        <>
+            <View style={styles.top}>
+                <SlidingBar edge="top" isVisible={isVisible}>
+                    {mode === 'annotate' ? (
+                        <AnnotationBar
+                            editor={editor}
+                            onOpenLayers={() => editor.finishEditing() && onOpenSheet('layers')}
+                            onDone={() => onChangeMode('read')}
+                        />
+                    ) : (
+                        <ReadingBar
+                            score={score}
+                            onBack={props.onBack}
+                            onOpenParts={() => onOpenSheet('parts')}
+                            onOpenOptions={() => onOpenSheet('display')}
+                        />
+                    )}
+                </SlidingBar>
+            </View>
+            {props.children}
+            <View style={[styles.statusBarCover, { height: safeArea.top }]} />
+            <KeyboardAvoidingView behavior="padding" enabled={editor.text.draft !== null} style={styles.bottom}>
+                <SlidingBar edge="bottom" isVisible={isVisible} onLayout={props.onBottomBarLayout}>
+                    {mode === 'annotate' && <AnnotationPanel editor={editor} />}
+                    {getPracticeMode(mode) && props.practicePanel}
+                    {mode === 'read' && (
+                        <Toolbar
+                            isTransposed={props.isTransposed}
+                            onAction={(action) => (action === 'share' ? onOpenSheet('share') : onChangeMode(action))}
+                            scrubber={
+                                <Scrubber
+                                    measures={score.source.header.measures}
+                                    topMeasure={props.topMeasure}
+                                    onScrub={props.onScrub}
+                                    onOpenGoTo={() => onOpenSheet('goTo')}
+                                />
+                            }
+                        />
+                    )}
+                </SlidingBar>
+            </KeyboardAvoidingView>
+        </>
     );
 }
 
-const styles = StyleSheet.create({
-    bars: { position: 'absolute', inset: 0, justifyContent: 'space-between', pointerEvents: 'box-none' },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+    top: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+    statusBarCover: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.scoreBackground },
+    bottom: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+}));
