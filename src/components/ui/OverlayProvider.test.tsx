@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { OverlayProvider } from './OverlayProvider';
 import { Sheet } from './Sheet';
 import { showPromptDialog } from './dialogs';
+import { useOverlayStore } from './overlayStore';
 
 // The library's worklets need the Babel plugin, which Jest does not apply to it.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
@@ -53,6 +54,18 @@ test('Android’s back button asks before it discards a sheet’s changes, and c
     await pressAndroidBack();
     await pressButton('Discard');
     expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet that is animating out offers no buttons to a screen reader', () => {
+    render(
+        <Sheet title="Sort" onClose={jest.fn()}>
+            {null}
+        </Sheet>,
+    );
+    expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+    // The library's mock has no exit animation, so the views stay mounted only if the component does.
+    act(() => useOverlayStore.setState({ openSheetIds: [] }));
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
 });
 
 test('a prompt keeps its text and shows the error when saving fails', async () => {

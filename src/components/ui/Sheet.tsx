@@ -5,7 +5,7 @@ import {
     type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useId, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
 import { IsInsideSheetContext } from './BaseTextInput';
@@ -13,7 +13,7 @@ import { IconButton } from './IconButton';
 import { SheetBackdrop } from './SheetBackdrop';
 import { Text } from './Text';
 import { confirmDiscardChanges } from './dialogs';
-import { registerOpenSheet } from './overlayStore';
+import { registerOpenSheet, useIsSheetOpen } from './overlayStore';
 import { useHardwareBack } from './useHardwareBack';
 import { useStableCallback } from './useStableCallback';
 
@@ -90,8 +90,8 @@ export function Sheet({
     const listSnapPoint = listHeight === undefined ? '100%' : listHeight + LIST_CHROME_HEIGHT + insets.bottom;
     const snapPoints = useMemo(() => [listSnapPoint], [listSnapPoint]);
     const body = (
-        <View
-            role="dialog"
+        <SheetBody
+            sheetId={sheetId}
             aria-label={title}
             onAccessibilityEscape={requestClose}
             style={[isList && styles.fill, { paddingBottom: insets.bottom + spacing.lg }]}
@@ -109,7 +109,7 @@ export function Sheet({
                 <View style={isList ? styles.fill : styles.content}>{children}</View>
                 {footer && <View style={styles.footer}>{footer}</View>}
             </IsInsideSheetContext>
-        </View>
+        </SheetBody>
     );
 
     return (
@@ -139,6 +139,11 @@ export function Sheet({
             {isList ? body : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{body}</BottomSheetScrollView>}
         </BottomSheetModal>
     );
+}
+
+function SheetBody({ sheetId, ...viewProps }: ViewProps & { readonly sheetId: string }): ReactElement {
+    const isOpen = useIsSheetOpen(sheetId);
+    return <View role="dialog" aria-hidden={!isOpen} pointerEvents={isOpen ? 'auto' : 'none'} {...viewProps} />;
 }
 
 // The library's own background and handle announce themselves to screen readers as sliders.

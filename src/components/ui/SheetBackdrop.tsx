@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { Extrapolation, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '../../theme';
-import { useOverlayStore } from './overlayStore';
+import { useIsSheetOpen } from './overlayStore';
 
 interface SheetBackdropProps extends BottomSheetBackdropProps {
     readonly sheetId: string;
@@ -13,8 +13,7 @@ interface SheetBackdropProps extends BottomSheetBackdropProps {
 /** Unlike the library's backdrop, a press only reports itself, so the sheet can ask before it discards a form. */
 export function SheetBackdrop({ animatedIndex, sheetId, onPress }: SheetBackdropProps): ReactElement {
     const { colors } = useTheme();
-    // The backdrop outlives its sheet while it fades, and the user's next tap is meant for the screen beneath.
-    const isOpen = useOverlayStore(({ openSheetIds }) => openSheetIds.includes(sheetId));
+    const isOpen = useIsSheetOpen(sheetId);
     const fadeStyle = useAnimatedStyle(() => ({
         opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], Extrapolation.CLAMP),
     }));

@@ -58,3 +58,8 @@ export function registerOpenSheet(sheetId: string): () => void {
     return () =>
         useOverlayStore.setState(({ openSheetIds }) => ({ openSheetIds: openSheetIds.filter((id) => id !== sheetId) }));
 }
+
+/** False while the sheet animates out. Its views outlive the component that opened it, and must then do nothing. */
+export function useIsSheetOpen(sheetId: string): boolean {
+    return useOverlayStore(({ openSheetIds }) => openSheetIds.includes(sheetId));
+}
