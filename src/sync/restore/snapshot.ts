@@ -17,7 +17,7 @@ function matchRecords(entity: EntityName, entityIds: readonly string[]): SQL | u
     return and(inList(snapshotRecords.entityId, entityIds), eq(snapshotRecords.entity, entity));
 }
 
-/** Copies every record inside SQLite. A copy that still waits from an earlier restore stays if it is the later one. */
+/** Copies every record that is not queued. A copy that waits from an earlier restore stays if it is the later one. */
 export function createSnapshot({ db }: LocalStore): void {
     db.update(snapshotRecords).set({ serverBody: null, isWithdrawn: false }).run();
     for (const entity of ENTITY_NAMES) {
@@ -27,7 +27,8 @@ export function createSnapshot({ db }: LocalStore): void {
         );
         db.run(sql`
             insert into snapshot_records (entity, entity_id, body)
-            select ${entity}, id, json_object(${sql.join(fields, sql`, `)}) from ${table} where true
+            select ${entity}, id, json_object(${sql.join(fields, sql`, `)}) from ${table}
+            where id not in (select entity_id from outbox_ops)
             on conflict (entity_id, entity) do update set body = excluded.body
             where excluded.body ->> 'updatedAt' > body ->> 'updatedAt'
         `);
