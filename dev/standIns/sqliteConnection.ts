@@ -22,11 +22,6 @@ export function createSqliteConnection({ capi }: Sqlite3Static, database: Databa
         );
     }
 
-    // Not kept prepared: sqlite-wasm never frees a database that is closed with a statement still open.
-    function getLastInsertRowId(): number {
-        return Number(database.selectValue('SELECT last_insert_rowid()'));
-    }
-
     function runStatement<Row>(
         sql: string,
         parameters: readonly SqlValue[],
@@ -41,7 +36,8 @@ export function createSqliteConnection({ capi }: Sqlite3Static, database: Databa
             while (statement.step()) {
                 rows.push(readRow(statement));
             }
-            return { rows, changeCount: database.changes(), lastInsertRowId: getLastInsertRowId() };
+            const lastInsertRowId = Number(capi.sqlite3_last_insert_rowid(database));
+            return { rows, changeCount: database.changes(), lastInsertRowId };
         } finally {
             statement.finalize();
         }

@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { LocalStore } from './LocalStore';
-import type { Database } from './database';
+import { definePreparedQuery, type Database } from './database';
 import { preferences } from './schema';
 
 /** A JSON value that belongs to one account on one device. */
@@ -9,12 +9,20 @@ export interface Preference<Value> {
     readonly defaultValue: Value;
 }
 
+const getPreferenceQuery = definePreparedQuery((db) =>
+    db
+        .select({ value: preferences.value })
+        .from(preferences)
+        .where(eq(preferences.key, sql.placeholder('key')))
+        .prepare(),
+);
+
 export function definePreference<Value>(key: string, defaultValue: Value): Preference<Value> {
     return { key, defaultValue };
 }
 
 export function getPreference<Value>(db: Database, preference: Preference<Value>): Value {
-    const row = db.select().from(preferences).where(eq(preferences.key, preference.key)).get();
+    const row = getPreferenceQuery(db).get({ key: preference.key });
     return row ? (JSON.parse(row.value) as Value) : preference.defaultValue;
 }
 

@@ -1,7 +1,16 @@
-import { eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import type { LocalStore } from './LocalStore';
-import { inList, type Database } from './database';
+import { definePreparedQuery, inList, type Database } from './database';
 import { ENTITY_TABLES, type EntityName, type RecordOf } from './entities';
+
+const getRecordsQuery = definePreparedQuery((db, entity: EntityName) => {
+    const table = ENTITY_TABLES[entity];
+    return db
+        .select()
+        .from(table)
+        .where(inList(table.id, sql.placeholder('ids')))
+        .prepare();
+});
 
 /** Returns the record, also when it is soft-deleted. */
 export function findRecord<Entity extends EntityName>(
@@ -9,8 +18,7 @@ export function findRecord<Entity extends EntityName>(
     entity: Entity,
     id: string,
 ): RecordOf<Entity> | undefined {
-    const table = ENTITY_TABLES[entity as EntityName];
-    return db.select().from(table).where(eq(table.id, id)).get();
+    return findRecords(db, entity, [id])[0];
 }
 
 /** Returns the records that exist, soft-deleted ones included, in no particular order. */
@@ -19,8 +27,7 @@ export function findRecords<Entity extends EntityName>(
     entity: Entity,
     ids: readonly string[],
 ): RecordOf<Entity>[] {
-    const table = ENTITY_TABLES[entity as EntityName];
-    return db.select().from(table).where(inList(table.id, ids)).all();
+    return getRecordsQuery(db, entity).all({ ids: JSON.stringify(ids) });
 }
 
 export function getRecord<Entity extends EntityName>(db: Database, entity: Entity, id: string): RecordOf<Entity> {

@@ -1,5 +1,5 @@
 import { and, asc, eq, lt, ne, sql } from 'drizzle-orm';
-import { inList, type Database } from '../storage/database';
+import { definePreparedQuery, inList, type Database } from '../storage/database';
 import type { EntityRecord, FolderRecord } from '../storage/entities';
 import { findRecord } from '../storage/records';
 import { localFiles, outboxOps } from '../storage/schema';
@@ -96,21 +96,26 @@ function selectSendableOps(db: Database, candidates: readonly OutboxOp[]): Outbo
     return batch;
 }
 
-/** The next ops to push: those that are due and whose parents and files are on the server or earlier in the batch. */
-export function selectPushBatch(db: Database): OutboxOp[] {
+const getCandidatesQuery = definePreparedQuery((db) => {
     // Filtering these in SQL spares reading the many ops that a large import leaves waiting.
     const isScoreFileUploaded = sql`coalesce(${outboxOps.scoreId}, '') not in (
         select score_id from local_files where upload_state in ('pending', 'failed') and kind = 'xml'
     )`;
+    const isDue = isAttemptDue(outboxOps.nextAttemptAtMs, sql.placeholder('nowMs'));
+    return db
+        .select()
+        .from(outboxOps)
+        .where(and(ne(outboxOps.state, 'failed'), isDue, isScoreFileUploaded))
+        .orderBy(asc(outboxOps.sendRank), asc(outboxOps.sequence))
+        .limit(MAX_BATCH_OPS)
+        .offset(sql.placeholder('offset'))
+        .prepare();
+});
+
+/** The next ops to push: those that are due and whose parents and files are on the server or earlier in the batch. */
+export function selectPushBatch(db: Database): OutboxOp[] {
     for (let offset = 0; ; offset += MAX_BATCH_OPS) {
-        const candidates = db
-            .select()
-            .from(outboxOps)
-            .where(and(ne(outboxOps.state, 'failed'), isAttemptDue(outboxOps.nextAttemptAtMs), isScoreFileUploaded))
-            .orderBy(asc(outboxOps.sendRank), asc(outboxOps.sequence))
-            .limit(MAX_BATCH_OPS)
-            .offset(offset)
-            .all();
+        const candidates = getCandidatesQuery(db).all({ nowMs: Date.now(), offset });
         const batch = candidates.length === 0 ? [] : selectSendableOps(db, candidates);
         if (batch.length > 0 || candidates.length < MAX_BATCH_OPS) {
             return batch;

@@ -1,4 +1,4 @@
-import { or, gt, lte, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 
 const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;
@@ -24,7 +24,6 @@ export function countFailure(previousTries: number, errorCode: string): RetrySta
 }
 
 /** A time further ahead than any delay means that the device's clock was set back, so it counts as due. */
-export function isAttemptDue(nextAttemptAtMs: Column): SQL | undefined {
-    const nowMs = Date.now();
-    return or(lte(nextAttemptAtMs, nowMs), gt(nextAttemptAtMs, nowMs + MAX_RETRY_DELAY_MS));
+export function isAttemptDue(nextAttemptAtMs: Column, nowMs: number | Placeholder): SQL {
+    return sql`${nextAttemptAtMs} - ${nowMs} not between 1 and ${MAX_RETRY_DELAY_MS}`;
 }

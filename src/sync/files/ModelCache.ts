@@ -3,6 +3,7 @@ import { openScoreCache, writeScoreCache } from '../../notation/cache/scoreCache
 import { yieldToEventLoop } from '../../notation/eventLoop';
 import type { Score } from '../../notation/model';
 import { readScore } from '../../notation/musicxml/readScore';
+import { definePreparedQuery } from '../../storage/database';
 import { findRecord } from '../../storage/records';
 import { localFiles } from '../../storage/schema';
 import { updateScoreState } from '../../storage/scoreStates';
@@ -10,6 +11,15 @@ import { ignoreDiskFullError } from '../../storage/storageErrors';
 import type { SyncContext } from '../SyncContext';
 import { getBlobDirectoryPath, getLocalFilePath, getModelDirectoryPath } from './filePaths';
 import { findLocalFile, updateLocalFile, type FileIdentity } from './localFiles';
+
+const getUnpreparedFileQuery = definePreparedQuery((db) =>
+    db
+        .select()
+        .from(localFiles)
+        .where(and(eq(localFiles.state, 'ready'), eq(localFiles.kind, 'xml'), eq(localFiles.isPrepared, false)))
+        .limit(1)
+        .prepare(),
+);
 
 /** The opening only decorates a library card, so a score that cannot be engraved is still stored. */
 export function tryComputeOpening(context: SyncContext, model: Score): unknown {
@@ -75,12 +85,7 @@ export class ModelCache {
     }
 
     private findUnpreparedFile(): FileIdentity | undefined {
-        return this.context.db
-            .select()
-            .from(localFiles)
-            .where(and(eq(localFiles.state, 'ready'), eq(localFiles.kind, 'xml'), eq(localFiles.isPrepared, false)))
-            .limit(1)
-            .get();
+        return getUnpreparedFileQuery(this.context.db).get();
     }
 
     private async prepareFiles(): Promise<void> {

@@ -1,6 +1,6 @@
 import { and, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { LocalStore } from '../../storage/LocalStore';
-import { inList, type Database } from '../../storage/database';
+import { definePreparedQuery, inList, type Database } from '../../storage/database';
 import type { ScoreRecord } from '../../storage/entities';
 import { localFiles } from '../../storage/schema';
 import type { SyncContext } from '../SyncContext';
@@ -15,6 +15,14 @@ export type FileIdentity = Pick<LocalFile, 'blobKey' | 'scoreId' | 'kind' | 'fil
 export const IS_CURRENT_FILE = sql`exists (
     select 1 from scores where scores.id = local_files.score_id and local_files.blob_key in (xml_blob_key, audio_blob_key)
 )`;
+
+const getLocalFileQuery = definePreparedQuery((db) =>
+    db
+        .select()
+        .from(localFiles)
+        .where(eq(localFiles.blobKey, sql.placeholder('blobKey')))
+        .prepare(),
+);
 
 export function getXmlIdentity(score: ScoreRecord): FileIdentity {
     return { blobKey: score.xmlBlobKey, scoreId: score.id, kind: 'xml', fileName: score.xmlFileName };
@@ -34,7 +42,7 @@ export function findAudioIdentity(db: Database, score: ScoreRecord): FileIdentit
 }
 
 export function findLocalFile(db: Database, blobKey: string): LocalFile | undefined {
-    return db.select().from(localFiles).where(eq(localFiles.blobKey, blobKey)).get();
+    return getLocalFileQuery(db).get({ blobKey });
 }
 
 export function insertLocalFile(store: LocalStore, file: typeof localFiles.$inferInsert): LocalFile {

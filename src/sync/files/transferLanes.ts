@@ -1,5 +1,5 @@
 import { and, eq, lt, not, or, sql } from 'drizzle-orm';
-import { inList, type Database } from '../../storage/database';
+import { definePreparedQuery, inList, type Database } from '../../storage/database';
 import { localFiles } from '../../storage/schema';
 import type { SyncContext } from '../SyncContext';
 import { countFailure, INITIAL_RETRY_STATE, isAttemptDue, MAX_TRIES } from '../retryPolicy';
@@ -24,31 +24,39 @@ const FINAL_UPLOAD_ERROR_CODES: readonly SyncErrorCode[] = [
     'invalid_request',
 ];
 
+const QUEUE_CONDITIONS = {
+    upload: eq(localFiles.uploadState, 'pending'),
+    download: eq(localFiles.state, 'none'),
+    downloadRetry: and(eq(localFiles.state, 'error'), lt(localFiles.tries, MAX_TRIES)),
+};
+
+const getNextTransferQuery = definePreparedQuery((db, queue: keyof typeof QUEUE_CONDITIONS) =>
+    db
+        .select()
+        .from(localFiles)
+        .where(
+            and(
+                QUEUE_CONDITIONS[queue],
+                eq(localFiles.kind, sql.placeholder('kind')),
+                isAttemptDue(localFiles.nextAttemptAtMs, sql.placeholder('nowMs')),
+                not(inList(localFiles.blobKey, sql.placeholder('activeKeys'))),
+            ),
+        )
+        // This is the order of the indexes, and within it the order of queueing.
+        .orderBy(...(queue === 'upload' ? [] : [localFiles.isPrepared]), sql`rowid`)
+        .limit(1)
+        .prepare(),
+);
+
 export function findNextTransfer(
     db: Database,
     direction: TransferDirection,
     kind: LocalFile['kind'],
     activeKeys: readonly string[],
 ): LocalFile | undefined {
-    const conditions =
-        direction === 'upload'
-            ? [eq(localFiles.uploadState, 'pending')]
-            : [eq(localFiles.state, 'none'), and(eq(localFiles.state, 'error'), lt(localFiles.tries, MAX_TRIES))];
-    const isAvailable = and(isAttemptDue(localFiles.nextAttemptAtMs), not(inList(localFiles.blobKey, activeKeys)));
-    for (const isWaiting of conditions) {
-        const file = db
-            .select()
-            .from(localFiles)
-            .where(and(isWaiting, eq(localFiles.kind, kind), isAvailable))
-            // This is the order of the indexes, and within it the order of queueing.
-            .orderBy(...(direction === 'download' ? [localFiles.isPrepared] : []), sql`rowid`)
-            .limit(1)
-            .get();
-        if (file) {
-            return file;
-        }
-    }
-    return undefined;
+    const parameters = { kind, nowMs: Date.now(), activeKeys: JSON.stringify(activeKeys) };
+    const file = getNextTransferQuery(db, direction).get(parameters);
+    return file ?? (direction === 'download' ? getNextTransferQuery(db, 'downloadRetry').get(parameters) : undefined);
 }
 
 /** The earliest retry time after `afterMs`, or null when no transfer is backing off. */

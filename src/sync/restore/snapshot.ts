@@ -41,7 +41,11 @@ export function createSnapshot({ db }: LocalStore): void {
  * workspace's id, and reaches the server with the workspace's op.
  */
 export function deleteQueuedSnapshotRecords(db: Database): void {
-    db.run(sql`delete from snapshot_records where entity_id in (select entity_id from outbox_ops)`);
+    // Unlike `in`, `exists` makes the cost follow the snapshot, which is usually empty, and not the outbox.
+    db.run(sql`
+        delete from snapshot_records
+        where exists (select 1 from outbox_ops where outbox_ops.entity_id = snapshot_records.entity_id)
+    `);
 }
 
 /** Only a restore can have undone the user's access by mistake. Otherwise the device must not keep these records. */
