@@ -45,6 +45,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
     testTimeout: 60_000,
+    // The default leaves one core idle, which is half of a small CI machine.
+    maxWorkers: '100%',
     projects: [
         { ...nodeOptions, displayName: 'logic', testMatch: ['**/*.test.ts', '!**/*.integration.test.ts'] },
         { ...nodeOptions, displayName: 'integration', testMatch: ['**/*.integration.test.ts'] },

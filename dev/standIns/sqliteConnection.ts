@@ -4,28 +4,38 @@ import type { SqlConnection, SqlResult, SqlValue } from '../../src/device/databa
 const textDecoder = new TextDecoder('utf-8', { ignoreBOM: true });
 
 /** Adapts a sqlite-wasm database, in the browser or under Node, to the app's connection interface. */
-export function createSqliteConnection({ capi }: Sqlite3Static, database: Database): SqlConnection {
-    // A phone converts text natively. sqlite-wasm's own conversion first looks for its end in a JavaScript loop.
+export function createSqliteConnection({ capi, wasm }: Sqlite3Static, database: Database): SqlConnection {
+    // A phone reads a value in native code. sqlite-wasm's wrappers convert every argument in JavaScript, which costs
+    // more than the query when it is interpreted, so values are read through the module's exports.
     function readValue(statement: PreparedStatement, columnIndex: number): SqlValue {
-        return capi.sqlite3_column_type(statement, columnIndex) === capi.SQLITE_TEXT
-            ? textDecoder.decode(statement.getBlob(columnIndex) ?? undefined)
-            : (statement.get(columnIndex) as SqlValue);
+        const { pointer } = statement;
+        switch (wasm.exports.sqlite3_column_type(pointer, columnIndex)) {
+            case capi.SQLITE_NULL:
+                return null;
+            case capi.SQLITE_TEXT: {
+                const start = wasm.exports.sqlite3_column_text(pointer, columnIndex);
+                const length = wasm.exports.sqlite3_column_bytes(pointer, columnIndex);
+                return textDecoder.decode(wasm.heap8u().subarray(start, start + length));
+            }
+            case capi.SQLITE_BLOB:
+                return statement.getBlob(columnIndex);
+            default:
+                return wasm.exports.sqlite3_column_double(pointer, columnIndex);
+        }
     }
 
-    function readArray(statement: PreparedStatement): SqlValue[] {
-        return Array.from({ length: statement.columnCount }, (_, columnIndex) => readValue(statement, columnIndex));
+    function readArray(statement: PreparedStatement, columnNames: readonly string[]): SqlValue[] {
+        return columnNames.map((_name, columnIndex) => readValue(statement, columnIndex));
     }
 
-    function readObject(statement: PreparedStatement): Record<string, SqlValue> {
-        return Object.fromEntries(
-            statement.getColumnNames([]).map((name, columnIndex) => [name, readValue(statement, columnIndex)]),
-        );
+    function readObject(statement: PreparedStatement, columnNames: readonly string[]): Record<string, SqlValue> {
+        return Object.fromEntries(columnNames.map((name, columnIndex) => [name, readValue(statement, columnIndex)]));
     }
 
     function runStatement<Row>(
         sql: string,
         parameters: readonly SqlValue[],
-        readRow: (statement: PreparedStatement) => Row,
+        readRow: (statement: PreparedStatement, columnNames: readonly string[]) => Row,
     ): SqlResult<Row> {
         const statement = database.prepare(sql);
         try {
@@ -33,8 +43,10 @@ export function createSqliteConnection({ capi }: Sqlite3Static, database: Databa
                 statement.bind([...parameters]);
             }
             const rows: Row[] = [];
+            let columnNames: string[] | undefined;
             while (statement.step()) {
-                rows.push(readRow(statement));
+                columnNames ??= statement.getColumnNames([]);
+                rows.push(readRow(statement, columnNames));
             }
             const lastInsertRowId = Number(capi.sqlite3_last_insert_rowid(database));
             return { rows, changeCount: database.changes(), lastInsertRowId };

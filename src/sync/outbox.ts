@@ -40,8 +40,13 @@ function isRevocation({ entity, record }: EntityRecord, userId: string): boolean
     return entity === 'membership' ? record.state === 'left' && record.userId === userId : record.deleted;
 }
 
+/** The `sendRank` of the entity's ops, other than revocations. */
+export function getDependencyRank(entity: EntityName): number {
+    return ENTITY_NAMES.indexOf(entity);
+}
+
 function computeSendRank(edit: EntityRecord, isCreate: boolean, userId: string): number {
-    const dependencyRank = ENTITY_NAMES.indexOf(edit.entity);
+    const dependencyRank = getDependencyRank(edit.entity);
     const isDeferred = !isCreate && isRevocation(edit, userId);
     return isDeferred ? 2 * FIRST_REVOCATION_RANK - 1 - dependencyRank : dependencyRank;
 }

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../notation/eventLoop';
 import type { Database } from '../storage/database';
 import { definePreference, getPreference, setPreference } from '../storage/preferences';
 import type { SyncContext } from './SyncContext';
@@ -6,6 +7,7 @@ import { downloadReplacedFiles } from './files/replacedFiles';
 import { applyRemoteChanges } from './remoteChanges';
 import { comparePage } from './restore/comparison';
 import { beginRestoreRecovery, replayLostRecords, updateRestoreRecovery } from './restore/replay';
+import { createSnapshot } from './restore/snapshot';
 
 const PULL_CURSOR = definePreference('sync.pullCursor', '');
 const DATA_GENERATION = definePreference<string | null>('sync.dataGeneration', null);
@@ -27,7 +29,8 @@ export function computeNextPageSize(pageSize: number, durationMs: number): numbe
 }
 
 /** The server may have lost records that it had accepted, so the device starts over and compares what it holds. */
-function adoptDataGeneration(context: SyncContext, dataGeneration: string): void {
+async function adoptDataGeneration(context: SyncContext, dataGeneration: string): Promise<void> {
+    await createSnapshot(context.db);
     context.runTransaction(() => {
         beginRestoreRecovery(context, getPreference(context.db, DATA_GENERATION) !== null);
         setPreference(context, PULL_CURSOR, '');
@@ -44,12 +47,14 @@ export function createPagePuller(context: SyncContext): (signal: AbortSignal) =>
         const page = await context.api.pullChanges(cursor, pageSize, signal);
         context.clock.observeServerTime(page.serverTime);
         if (page.dataGeneration !== getPreference(context.db, DATA_GENERATION)) {
-            adoptDataGeneration(context, page.dataGeneration);
+            await adoptDataGeneration(context, page.dataGeneration);
             if (cursor !== '') {
                 return true;
             }
         }
+        const comparisonStartMs = performance.now();
         const comparison = comparePage(context.db, page.changes);
+        const comparisonDurationMs = performance.now() - comparisonStartMs;
         const replacedFiles = await downloadReplacedFiles(context, comparison.currentChanges, signal);
         const startMs = performance.now();
         if (page.nextCursor !== cursor) {
@@ -60,8 +65,11 @@ export function createPagePuller(context: SyncContext): (signal: AbortSignal) =>
                 setPreference(context, PULL_CURSOR, page.nextCursor);
             });
         }
-        pageSize = page.hasMore ? computeNextPageSize(pageSize, performance.now() - startMs) : INITIAL_PAGE_SIZE;
+        const durationMs = comparisonDurationMs + performance.now() - startMs;
+        pageSize = page.hasMore ? computeNextPageSize(pageSize, durationMs) : INITIAL_PAGE_SIZE;
         if (!page.hasMore) {
+            // What follows a complete pull scans the library, so it does not share a slice with the page.
+            await yieldToEventLoop();
             replayLostRecords(context);
         }
         return page.hasMore;

@@ -3,7 +3,14 @@ import { definePreparedQuery, inList, type Database } from '../storage/database'
 import type { EntityRecord, FolderRecord } from '../storage/entities';
 import { findRecord } from '../storage/records';
 import { localFiles, outboxOps } from '../storage/schema';
-import { FIRST_REVOCATION_RANK, getOpRecord, listWireOpIds, MAX_PUSH_CHARACTERS, type OutboxOp } from './outbox';
+import {
+    FIRST_REVOCATION_RANK,
+    getDependencyRank,
+    getOpRecord,
+    listWireOpIds,
+    MAX_PUSH_CHARACTERS,
+    type OutboxOp,
+} from './outbox';
 import { isAttemptDue } from './retryPolicy';
 
 // Well under the server's limit of 500, so that handling one batch does not hold the thread for long.
@@ -66,7 +73,7 @@ function findUnsentDependencies(db: Database, dependencies: readonly string[]): 
     const shareLinks = db
         .select({ key: sql<string>`(${outboxOps.body} ->> 'workspaceId') || '/' || (${outboxOps.body} ->> 'scoreId')` })
         .from(outboxOps)
-        .where(and(eq(outboxOps.entity, 'shareLink'), isBlocking))
+        .where(and(eq(outboxOps.sendRank, getDependencyRank('shareLink')), eq(outboxOps.isRejected, false)))
         .all();
     const blobs = db
         .select({ key: localFiles.blobKey })

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { waitUntil } from '../../dev/launcher/waitUntil';
+import { yieldToEventLoop } from '../../src/notation/eventLoop';
 import { attachAudio, getAudioPath } from '../../src/services/account/scoreAudio';
 import { openScoreModel } from '../../src/services/account/scoreModel';
 import { setPreference } from '../../src/storage/preferences';
@@ -8,6 +9,7 @@ import { preferences } from '../../src/storage/schema';
 import { deleteRecords, saveRecord, saveRecords, updateRecord } from '../../src/sync/edits';
 import { KEEP_ALL_OFFLINE } from '../../src/sync/files/filePreferences';
 import { listNotices } from '../../src/sync/notices';
+import { hasSnapshot, listLostRecords } from '../../src/sync/restore/snapshot';
 import { listSyncItems } from '../../src/sync/syncItems';
 import {
     draftAnnotation,
@@ -174,6 +176,26 @@ test('resumes after the app is killed between two pages', async () => {
 
     await phone.killAndRestart();
     phone.proxy.setFaultRule(null);
+    await syncInOrder(phone);
+
+    expect(await pullServerView(owner.api)).toEqual(expectedView);
+});
+
+test('resumes after the app is killed while it copies a large library', async () => {
+    const phone = await openDevice();
+    await backend.createBackup();
+    const drafts = Array.from({ length: 2500 }, () => draftFolder(owner.id));
+    saveRecords(phone.account, 'folder', drafts);
+    await syncInOrder(phone);
+    const expectedView = await pullServerView(owner.api);
+    await restoreBackup();
+    phone.setOnline(true);
+    while (!hasSnapshot(phone.account.db)) {
+        await yieldToEventLoop();
+    }
+    expect(listLostRecords(phone.account.db, 'folder').length).toBeLessThan(drafts.length);
+
+    await phone.killAndRestart();
     await syncInOrder(phone);
 
     expect(await pullServerView(owner.api)).toEqual(expectedView);

@@ -1,6 +1,6 @@
-import { and, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { LocalStore } from '../../storage/LocalStore';
-import { definePreparedQuery, inList, type Database } from '../../storage/database';
+import { definePreparedQuery, type Database } from '../../storage/database';
 import type { ScoreRecord } from '../../storage/entities';
 import { localFiles } from '../../storage/schema';
 import type { SyncContext } from '../SyncContext';
@@ -81,10 +81,13 @@ export function cancelUploads(store: LocalStore, scoreId: string, kind: LocalFil
 
 /** Uploads the score's files again after the server reported one of them missing. */
 export function requeueUploads(store: LocalStore, score: ScoreRecord): void {
-    const blobKeys = [score.xmlBlobKey, score.audioBlobKey].filter((blobKey) => blobKey !== null);
-    const condition = and(inList(localFiles.blobKey, blobKeys), eq(localFiles.state, 'ready'));
-    updateLocalFiles(store, and(condition, isNull(localFiles.uploadState)), { isResent: true });
-    updateLocalFiles(store, condition, { ...INITIAL_RETRY_STATE, uploadState: 'pending' });
+    for (const blobKey of [score.xmlBlobKey, score.audioBlobKey]) {
+        const file = blobKey === null ? undefined : findLocalFile(store.db, blobKey);
+        if (file?.state === 'ready') {
+            const isResent = file.isResent || file.uploadState === null;
+            updateLocalFile(store, file.blobKey, { ...INITIAL_RETRY_STATE, uploadState: 'pending', isResent });
+        }
+    }
 }
 
 /** Makes every transfer due now, and gives failed ones a new set of tries. */

@@ -8,12 +8,12 @@ import { enqueueRecords, getOpRecord } from '../outbox';
 import { saveComparison, type PageComparison } from './comparison';
 import { buildReplayBody, isOwnRecord, readReplayScope, type ReplayScope } from './replayRules';
 import {
-    createSnapshot,
     deleteQueuedSnapshotRecords,
     deleteSnapshotRecords,
     deleteWithdrawnSnapshotRecords,
     hasSnapshot,
     listLostRecords,
+    resetComparison,
     updateSnapshotRecords,
     type SnapshotRecord,
 } from './snapshot';
@@ -25,9 +25,10 @@ const HAS_SEEN_RESTORE = definePreference('sync.hasSeenRestore', false);
 // No replay depends on these, so their frequent changes do not cause a scan of the deferred copies.
 const LEAF_ENTITIES: readonly EntityName[] = ['annotation', 'practiceState', 'rehearsal'];
 
-/** Call it in the transaction that resets the pull cursor. */
+/** Call it after `createSnapshot`, in the transaction that resets the pull cursor. */
 export function beginRestoreRecovery(store: LocalStore, hasSeenRestore: boolean): void {
-    createSnapshot(store);
+    resetComparison(store.db);
+    deleteQueuedSnapshotRecords(store.db);
     setPreference(store, HAS_SEEN_RESTORE, hasSeenRestore);
     setPreference(store, IS_REPLAY_DUE, true);
 }

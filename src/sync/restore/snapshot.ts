@@ -1,10 +1,13 @@
-import { and, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
-import type { LocalStore } from '../../storage/LocalStore';
+import { and, eq, getTableColumns, isNotNull, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { yieldToEventLoop } from '../../notation/eventLoop';
 import { inList, type Database } from '../../storage/database';
 import { ENTITY_NAMES, ENTITY_TABLES, type EntityName } from '../../storage/entities';
 import { snapshotRecords } from '../../storage/schema';
 
 export type SnapshotRecord = typeof snapshotRecords.$inferSelect;
+
+// About 20 ms of SQLite's time.
+const ROWS_PER_SLICE = 1000;
 
 function buildJsonValue(column: Column): SQL {
     if (column.dataType === 'boolean') {
@@ -17,23 +20,39 @@ function matchRecords(entity: EntityName, entityIds: readonly string[]): SQL | u
     return and(inList(snapshotRecords.entityId, entityIds), eq(snapshotRecords.entity, entity));
 }
 
-/** Copies every record that is not queued. A copy that waits from an earlier restore stays if it is the later one. */
-export function createSnapshot({ db }: LocalStore): void {
-    db.update(snapshotRecords).set({ serverBody: null, isWithdrawn: false }).run();
-    for (const entity of ENTITY_NAMES) {
-        const table = ENTITY_TABLES[entity];
-        const fields = Object.entries<Column>(getTableColumns(table)).map(
-            ([field, column]) => sql`${field}, ${buildJsonValue(column)}`,
-        );
+async function copyRecords(db: Database, entity: EntityName): Promise<void> {
+    const table = ENTITY_TABLES[entity];
+    const fields = Object.entries<Column>(getTableColumns(table)).map(
+        ([field, column]) => sql`${field}, ${buildJsonValue(column)}`,
+    );
+    const { lastRowId } = db.get<{ lastRowId: number }>(sql`select coalesce(max(rowid), 0) as lastRowId from ${table}`);
+    for (let offset = 0; offset < lastRowId; offset += ROWS_PER_SLICE) {
         db.run(sql`
             insert into snapshot_records (entity, entity_id, body)
             select ${entity}, id, json_object(${sql.join(fields, sql`, `)}) from ${table}
-            where id not in (select entity_id from outbox_ops)
+            where rowid > ${offset} and rowid <= ${offset + ROWS_PER_SLICE}
+                and id not in (select entity_id from outbox_ops)
             on conflict (entity_id, entity) do update set body = excluded.body
             where excluded.body ->> 'updatedAt' > body ->> 'updatedAt'
         `);
+        await yieldToEventLoop();
     }
-    deleteQueuedSnapshotRecords(db);
+}
+
+/**
+ * Copies every record that is not queued. A copy that waits from an earlier restore stays if it is the later one, so an
+ * interrupted call can be repeated. An edit between two slices is queued, and so needs no copy.
+ */
+export async function createSnapshot(db: Database): Promise<void> {
+    for (const entity of ENTITY_NAMES) {
+        await copyRecords(db, entity);
+    }
+}
+
+/** Forgets what earlier pulls said about the copies. */
+export function resetComparison(db: Database): void {
+    const isCompared = or(isNotNull(snapshotRecords.serverBody), eq(snapshotRecords.isWithdrawn, true));
+    db.update(snapshotRecords).set({ serverBody: null, isWithdrawn: false }).where(isCompared).run();
 }
 
 /**
