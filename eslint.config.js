@@ -46,6 +46,13 @@ module.exports = defineConfig([
                 { alphabetize: { order: 'asc' }, groups: ['builtin', 'external', 'parent', 'sibling'] },
             ],
             curly: 'error',
+            'no-restricted-imports': [
+                'error',
+                {
+                    name: 'date-fns',
+                    message: "Import from 'date-fns/NAME': the index loads 300 modules at every start.",
+                },
+            ],
         },
     },
     {

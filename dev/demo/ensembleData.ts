@@ -1,4 +1,8 @@
-import { addDays, addWeeks, nextThursday, setHours, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addWeeks } from 'date-fns/addWeeks';
+import { nextThursday } from 'date-fns/nextThursday';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { v4 as createUuid } from 'uuid';
 import { parseAnnotations } from '../../src/notation/anchors/annotation';
 import type { Account } from '../../src/services/account/Account';

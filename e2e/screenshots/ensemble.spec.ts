@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, setHours, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { DEMO_SCORES } from '../../dev/demo/scores';
 import { draftRehearsal } from '../../test/recordDrafts';
 import {

@@ -1,4 +1,7 @@
-import { format, isSameDay, isSameYear, subDays } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
+import { subDays } from 'date-fns/subDays';
 import { formatCount } from '../app/formatCount';
 
 /** "2 folders · 9 scores", without the kinds whose count is 0. */

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, Text } from 'react-native';

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

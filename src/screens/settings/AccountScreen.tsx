@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/app/OfflineBanner';

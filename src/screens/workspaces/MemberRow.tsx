@@ -1,4 +1,6 @@
-import { format, isToday, isYesterday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROLE_LABELS } from '../../components/ensemble/ensembleText';

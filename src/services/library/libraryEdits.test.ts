@@ -1,4 +1,5 @@
-import { addDays, addHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { createTestAccount, type TestAccount } from '../../../test/createTestAccount';
 import { receiveScore, saveScore } from '../../../test/libraryRecords';
 import { draftScore } from '../../../test/recordDrafts';

@@ -1,5 +1,6 @@
-import { addDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
+import { subDays } from 'date-fns/subDays';
 import {
     listFoldersDeletedSince,
     listScoresDeletedSince,

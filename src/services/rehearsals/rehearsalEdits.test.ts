@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { createTestAccount } from '../../../test/createTestAccount';
 import { saveScore } from '../../../test/libraryRecords';
 import { restoreTimeZone, setTimeZone } from '../../../test/timeZone';

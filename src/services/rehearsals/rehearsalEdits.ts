@@ -1,4 +1,6 @@
-import { addDays, differenceInCalendarDays, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { set } from 'date-fns/set';
 import { v4 as createUuid } from 'uuid';
 import type { RecordPatch, RehearsalRecord } from '../../storage/entities';
 import { findRecord, getRecord } from '../../storage/records';

@@ -1,4 +1,6 @@
-import { addDays, setHours, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { RehearsalRecord } from '../../storage/entities';
 import { findRecord, findRecords } from '../../storage/records';
 import { selectRehearsals } from '../../storage/rehearsals/rehearsalRepository';

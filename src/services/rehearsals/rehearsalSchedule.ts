@@ -1,11 +1,9 @@
-import {
-    addMinutes,
-    differenceInCalendarDays,
-    differenceInCalendarWeeks,
-    format,
-    isSameMonth,
-    isSameYear,
-} from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarWeeks } from 'date-fns/differenceInCalendarWeeks';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
 
 export type RehearsalPeriod = 'upcoming' | 'past';
 

@@ -1,4 +1,5 @@
-import { addWeeks, differenceInCalendarDays } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 const DAYS_PER_WEEK = 7;
 
