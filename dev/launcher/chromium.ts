@@ -1,7 +1,8 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a page with less work than the full browser, and each test opens its own.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
     const executablePath =
