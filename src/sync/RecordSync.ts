@@ -85,10 +85,6 @@ export class RecordSync {
             if (this.controller && this.isPullRequested) {
                 await this.pullNextPage(this.controller.signal);
             }
-            if (this.isPushRequested) {
-                // Storing a page and selecting a batch each take a good part of the 100 ms that a slice may last.
-                await yieldToEventLoop();
-            }
         }
         this.loop = null;
         this.status.setState({ isSyncing: false });

@@ -3,10 +3,12 @@ import { waitUntil } from '../../dev/launcher/waitUntil';
 import { draftFolder } from '../../test/recordDrafts';
 import { readDeviceView } from '../../test/sync/serverView';
 import { holdRequests, listPushedOps, setUpSyncScenario } from '../../test/sync/syncScenario';
-import { findRecord } from '../storage/records';
+import { findRecord, writeRecords } from '../storage/records';
 import { folders, preferences, snapshotRecords } from '../storage/schema';
 import { saveRecord, saveRecords, updateRecord } from './edits';
 import { computeNextPageSize, getPullCursor } from './pull';
+import { createSnapshot } from './restore/snapshot';
+import { discardSyncItem, listSyncItems } from './syncItems';
 
 const scenario = setUpSyncScenario();
 
@@ -88,6 +90,16 @@ describe('without a stored data generation', () => {
         expect(listPushedOps(tablet).map((op) => op.entityId)).toEqual([folder.id]);
     });
 
+    test('does not store a first page that arrived before the records were copied', async () => {
+        const phone = await scenario.openDevice();
+        await pushFolders(phone, 1);
+        deletePreference(phone, 'sync.dataGeneration');
+        deletePreference(phone, 'sync.pullCursor');
+        phone.proxy.exchanges.length = 0;
+        await phone.sync();
+        expect(phone.proxy.exchanges.filter(({ path }) => path.includes('since=&'))).toHaveLength(2);
+    });
+
     test('keeps no copy of a score that was withdrawn before the upgrade', async () => {
         const { owner, member, membershipId, scoreId } = await scenario.shareScore('editor');
         await owner.sync();
@@ -100,6 +112,29 @@ describe('without a stored data generation', () => {
         expect(findRecord(member.account.db, 'score', scoreId)).toBeUndefined();
         expect([listPushedOps(member), member.account.db.select().from(snapshotRecords).all()]).toEqual([[], []]);
     });
+});
+
+test('follows a large last page with one more request', async () => {
+    const [phone, tablet] = [await scenario.openDevice(), await scenario.openDevice()];
+    await pushFolders(phone, 250);
+    // With pages that take no time, the second has room for 200 records.
+    jest.spyOn(performance, 'now').mockReturnValue(0);
+    tablet.proxy.exchanges.length = 0;
+    await tablet.sync();
+    const pageSizes = tablet.proxy.exchanges.map(({ path }) => new URLSearchParams(path).get('limit'));
+    expect(pageSizes).toEqual(['100', '200', '100']);
+});
+
+test('discarding a refused record also discards its copy for a restored server', async () => {
+    const phone = await scenario.openDevice();
+    const { account } = phone;
+    const lostFolder = { ...draftFolder(account.userId), updatedAt: account.clock.createTimestamp() };
+    writeRecords(account, 'folder', [lostFolder]);
+    await createSnapshot(account.db);
+    updateRecord(account, 'folder', lostFolder.id, { name: '' });
+    await phone.sync();
+    discardSyncItem(account, listSyncItems(account.db)[0].id);
+    expect(account.db.select().from(snapshotRecords).all()).toEqual([]);
 });
 
 test('resumes a pull from its last page after a restart', async () => {

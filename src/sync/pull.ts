@@ -1,4 +1,3 @@
-import { yieldToEventLoop } from '../notation/eventLoop';
 import type { Database } from '../storage/database';
 import { definePreference, getPreference, setPreference } from '../storage/preferences';
 import type { SyncContext } from './SyncContext';
@@ -7,7 +6,7 @@ import { downloadReplacedFiles } from './files/replacedFiles';
 import { applyRemoteChanges } from './remoteChanges';
 import { comparePage } from './restore/comparison';
 import { beginRestoreRecovery, replayLostRecords, updateRestoreRecovery } from './restore/replay';
-import { createSnapshot } from './restore/snapshot';
+import { createSnapshot, hasSnapshot } from './restore/snapshot';
 
 const PULL_CURSOR = definePreference('sync.pullCursor', '');
 const DATA_GENERATION = definePreference<string | null>('sync.dataGeneration', null);
@@ -38,7 +37,7 @@ async function adoptDataGeneration(context: SyncContext, dataGeneration: string)
     });
 }
 
-/** Returns a function that pulls and stores one page, and resolves with whether more pages follow. */
+/** Returns a function that pulls and stores one page, and resolves with whether to pull again. */
 export function createPagePuller(context: SyncContext): (signal: AbortSignal) => Promise<boolean> {
     let pageSize = INITIAL_PAGE_SIZE;
 
@@ -48,7 +47,8 @@ export function createPagePuller(context: SyncContext): (signal: AbortSignal) =>
         context.clock.observeServerTime(page.serverTime);
         if (page.dataGeneration !== getPreference(context.db, DATA_GENERATION)) {
             await adoptDataGeneration(context, page.dataGeneration);
-            if (cursor !== '') {
+            // Copying yields to timers, which Android pauses in the background, so the page may be stale by now.
+            if (cursor !== '' || hasSnapshot(context.db)) {
                 return true;
             }
         }
@@ -67,11 +67,11 @@ export function createPagePuller(context: SyncContext): (signal: AbortSignal) =>
         }
         const durationMs = comparisonDurationMs + performance.now() - startMs;
         pageSize = page.hasMore ? computeNextPageSize(pageSize, durationMs) : INITIAL_PAGE_SIZE;
-        if (!page.hasMore) {
-            // What follows a complete pull scans the library, so it does not share a slice with the page.
-            await yieldToEventLoop();
+        // Completing a pull scans the library. One more request keeps that out of the slice of a large page.
+        const isComplete = !page.hasMore && page.changes.length <= INITIAL_PAGE_SIZE;
+        if (isComplete) {
             replayLostRecords(context);
         }
-        return page.hasMore;
+        return !isComplete;
     };
 }

@@ -7,6 +7,7 @@ import type { SyncContext } from './SyncContext';
 import { findLocalFile } from './files/localFiles';
 import { getRecordLabel } from './notices';
 import { getOpRecord, removeOps, type OutboxOp } from './outbox';
+import { deleteSnapshotRecords } from './restore/snapshot';
 
 // The status has the full counts. A longer list would only slow the sync screen down.
 const MAX_LISTED_ITEMS = 100;
@@ -97,7 +98,10 @@ export function discardSyncItem(context: SyncContext, itemId: string): void {
     const ops = [op, ...dependentOps];
     context.runTransaction(() => {
         removeOps(context, ops);
-        ops.forEach(({ entity, entityId }) => removeRecords(context, entity, [entityId]));
+        for (const { entity, entityId } of ops) {
+            removeRecords(context, entity, [entityId]);
+            deleteSnapshotRecords(context.db, entity, [entityId]);
+        }
     });
 }
 

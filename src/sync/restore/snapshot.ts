@@ -49,7 +49,7 @@ export async function createSnapshot(db: Database): Promise<void> {
     }
 }
 
-/** Forgets what earlier pulls said about the copies. */
+/** Clears `serverBody` and `isWithdrawn` on every copy. */
 export function resetComparison(db: Database): void {
     const isCompared = or(isNotNull(snapshotRecords.serverBody), eq(snapshotRecords.isWithdrawn, true));
     db.update(snapshotRecords).set({ serverBody: null, isWithdrawn: false }).where(isCompared).run();
