@@ -1,6 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/launcher/chromium';
 
+const launchOptions = getChromiumLaunchOptions();
+// A test's page closes before V8's optimizing compilers, or its second parse for stack traces, repay their CPU time.
+const V8_ARGUMENT = '--js-flags=--no-opt --no-maglev --no-enable-lazy-source-positions';
+
 export default defineConfig({
     globalSetup: './e2e/support/globalSetup.ts',
     fullyParallel: true,
@@ -15,7 +19,7 @@ export default defineConfig({
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
         screenshot: 'only-on-failure',
-        launchOptions: getChromiumLaunchOptions(),
+        launchOptions: { ...launchOptions, args: [...(launchOptions.args ?? []), V8_ARGUMENT] },
     },
     projects: [
         { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },

@@ -16,7 +16,7 @@ export async function loadSession(storage: SecureStorage): Promise<StoredSession
     return JSON.parse((await storage.getItem(SESSION_KEY)) ?? 'null');
 }
 
-export function saveSession(storage: SecureStorage, session: StoredSession): Promise<void> {
+export function saveSession(storage: Pick<SecureStorage, 'setItem'>, session: StoredSession): Promise<void> {
     return storage.setItem(SESSION_KEY, JSON.stringify(session));
 }
 
